@@ -1,0 +1,8 @@
+export { signInCalls, truckSchema } from './accounts';
+export * from './contract';
+export type { Access, CallDefinition } from './define';
+export * from './errors';
+export { TRIP_STEPS, type TripStep } from './orders';
+export { supportCalls, type Page, type PageCursor } from './support';
+export type { TruckMatch } from './trucks';
+export type { PaymentOutcome } from './wallet';
