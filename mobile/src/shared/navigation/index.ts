@@ -1,0 +1,3 @@
+export * from './hooks';
+export * from './navigationRef';
+export type * from './routes';

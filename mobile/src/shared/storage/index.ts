@@ -1,0 +1,2 @@
+export { flushStorage, type KeyValueStorage } from './keyValueStorage';
+export * from './persistedStores';
