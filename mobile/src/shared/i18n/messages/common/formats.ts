@@ -1,0 +1,60 @@
+import { defineMessages } from '../../defineMessages';
+
+/** The part of the `common` namespace that `shared/format` uses. `datePattern` is date-fns syntax. */
+export const formatMessages = defineMessages({
+  en: {
+    datePattern: { day: 'MMM d', dayWithYear: 'MMM d, yyyy', month: 'MMMM yyyy' },
+    day: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
+    age: { now: 'Just now', past: '{{duration}} ago' },
+    unit: { km: 'km', tonne: 't', metre: 'm', cubicMetre: 'm³', yuan: 'yuan' },
+    quantity: {
+      minutes: '{{count}} min',
+      hours: '{{count}} h',
+      days_one: '{{count}} day',
+      days_other: '{{count}} days',
+      km: '{{value}} km',
+      tonnes: '{{value}} t',
+      metres: '{{value}} m',
+      cubicMetres: '{{value}} m³',
+      yuanPerKm: '¥{{value}}/km',
+      approximate: 'about {{value}}',
+      pair: '{{first}} {{second}}',
+    },
+    party: {
+      name: { driver: 'Driver {{surname}}', shipper: 'Shipper {{surname}}' },
+      unrated: { driver: 'New driver', shipper: 'New shipper' },
+      deleted: 'Deleted user',
+      rating: 'Rated {{rating}} out of 5',
+      trips_one: '{{count}} trip',
+      trips_other: '{{count}} trips',
+      cancellations_one: '{{count}} cancellation',
+      cancellations_other: '{{count}} cancellations',
+    },
+  },
+  zh: {
+    datePattern: { day: 'M月d日', dayWithYear: 'yyyy年M月d日', month: 'yyyy年M月' },
+    day: { yesterday: '昨天', today: '今天', tomorrow: '明天' },
+    age: { now: '刚刚', past: '{{duration}}前' },
+    unit: { km: '公里', tonne: '吨', metre: '米', cubicMetre: '方', yuan: '元' },
+    quantity: {
+      minutes: '{{count}}分钟',
+      hours: '{{count}}小时',
+      days_other: '{{count}}天',
+      km: '{{value}}公里',
+      tonnes: '{{value}}吨',
+      metres: '{{value}}米',
+      cubicMetres: '{{value}}方',
+      yuanPerKm: '¥{{value}}/公里',
+      approximate: '约{{value}}',
+      pair: '{{first}}{{second}}',
+    },
+    party: {
+      name: { driver: '{{surname}}师傅', shipper: '{{surname}}老板' },
+      unrated: { driver: '新司机', shipper: '新货主' },
+      deleted: '已注销用户',
+      rating: '评分{{rating}}，满分5分',
+      trips_other: '成交{{count}}单',
+      cancellations_other: '取消{{count}}次',
+    },
+  },
+});

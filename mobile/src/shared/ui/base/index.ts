@@ -1,0 +1,11 @@
+export { Avatar } from './Avatar';
+export { BellMark, Wordmark } from './BellMark';
+export { Button, type Action, type ButtonProps } from './Button';
+export { Card } from './Card';
+export { Divider } from './Divider';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { UnreadCount, UnreadDot } from './Indicators';
+export { joinLabels } from './joinLabels';
+export { Row, Stack } from './Stack';
+export { Text } from './Text';
