@@ -8,6 +8,8 @@ export const INPUT_ISSUES = [
   'pasted_text_too_long',
   'not_a_number',
   'ambiguous_separator',
+  'number_not_exact',
+  'price_per_unit',
   'not_an_amount',
   'not_whole_yuan',
   'price_too_low',
