@@ -31,7 +31,7 @@ function findStep(order: Order, command: OrderCommand): OrderStep | null {
 /** A decision with other terms than the recorded one is a new command, not a repeat. */
 function isRepeat(order: Order, command: OrderCommand): boolean {
   const decision = order.dispute?.resolution?.decision;
-  if (decision?.event === command.event) {
+  if (decision?.event === command.event && command.by === 'support') {
     return decision.event === 'decide_for_driver'
       ? decision.deduction_cny === (command.deduction_cny ?? 0)
       : decision.finding === (command.finding ?? 'none');
