@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import type { Language } from '@camelbell/domain';
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
+import { getConsoleUrl, getPhoneUrl } from '../../../dev/control/addresses';
+import type { Account, Scenario, StaffAccount } from '../../../dev/scenario';
+import { createScenario } from '../../../dev/scenario';
+import { createHttpTransport } from '../../../dev/scenario/httpTransport';
+import { guardContext } from './guards';
+import { callControl, stackPorts } from './stack';
+
+const LOCALES: Record<Language, string> = { zh: 'zh-CN', en: 'en-US' };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+interface PageOptions extends BrowserContextOptions {
+  /** The device's language. Defaults to English. */
+  language?: Language;
+}
+
+interface PhoneOptions extends PageOptions {
+  /** The name for `updateDeviceState`. Defaults to a unique one. */
+  device?: string;
+}
+
+interface TestFixtures {
+  /** Page errors and external requests so far. The test fails unless it ends empty. */
+  violations: string[];
+  /** Opens `url` in a browser context of its own. */
+  openPage(url: string, options?: PageOptions): Promise<Page>;
+  /** Opens the app, signed in as `account` or signed out. */
+  openPhone(account?: Account | null, options?: PhoneOptions): Promise<Page>;
+  openConsole(staff?: StaffAccount | null, options?: PageOptions): Promise<Page>;
+  /** Moves the whole stack's clock and runs the sweep. The test must be tagged `@clock`. */
+  advanceClock(durationMs: number): Promise<void>;
+}
+
+export const test = baseTest.extend<TestFixtures, { scenario: Scenario }>({
+  scenario: [
+    async ({}, provide) => {
+      const transport = await createHttpTransport(stackPorts);
+      await provide(createScenario(transport));
+      await transport.firestore.terminate();
+    },
+    { scope: 'worker' },
+  ],
+
+  violations: async ({}, provide) => {
+    const violations: string[] = [];
+    await provide(violations);
+    expect(violations).toEqual([]);
+  },
+
+  context: async ({ context, violations }, provide) => {
+    await guardContext(context, violations);
+    await provide(context);
+  },
+
+  openPage: async ({ browser, violations }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (url, { language = 'en', ...options } = {}) => {
+      const context = await browser.newContext({ locale: LOCALES[language], ...options });
+      contexts.push(context);
+      await guardContext(context, violations);
+      const page = await context.newPage();
+      await page.goto(url);
+      return page;
+    });
+    for (const context of contexts) {
+      for (const page of context.pages()) await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
+  },
+
+  openPhone: ({ openPage }, provide) =>
+    provide((account, { device = `test-${randomUUID()}`, ...options } = {}) =>
+      openPage(getPhoneUrl(stackPorts, device, account?.token), {
+        viewport: PHONE_VIEWPORT,
+        ...options,
+      }),
+    ),
+
+  openConsole: ({ openPage }, provide) =>
+    provide((staff, options) => openPage(getConsoleUrl(stackPorts, staff?.token), options)),
+
+  advanceClock: async ({}, provide, testInfo) => {
+    if (!testInfo.tags.includes('@clock')) throw new Error('advanceClock needs the @clock tag');
+    await provide(async (durationMs) => {
+      await callControl('advanceClock', { duration_ms: durationMs });
+    });
+  },
+});

@@ -1,0 +1,1 @@
+export { ensureFirestoreEmulator as setup } from './firestoreEmulator';

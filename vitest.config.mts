@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+/** A lock conflict costs about 3 s on the emulator, and race tests cause several. */
+const EMULATOR_TEST_TIMEOUT_MS = 60_000;
+
+function defineEmulatorProject(name: string) {
+  return {
+    test: {
+      name,
+      include: [`test/${name}/**/*.test.ts`],
+      globalSetup: 'test/support/globalSetup.ts',
+      testTimeout: EMULATOR_TEST_TIMEOUT_MS,
+      hookTimeout: EMULATOR_TEST_TIMEOUT_MS,
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
+        test: {
+          name: 'unit',
+          include: ['{domain,functions,mobile,console,dev,test/support}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'dev/state/**'],
+          testTimeout: 30_000,
+        },
+      },
+      ...['rules', 'server', 'simulation'].map(defineEmulatorProject),
+    ],
+  },
+});
