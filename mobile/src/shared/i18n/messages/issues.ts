@@ -37,6 +37,8 @@ export const issues: Record<Language, Record<InputIssue, string>> = defineMessag
     not_a_number: 'Enter one number, such as 9.6.',
     ambiguous_separator:
       'The comma, dot or space could mean two things. Write it like 1500 or 1.5.',
+    number_not_exact: 'Enter one exact number, not a range.',
+    price_per_unit: 'Enter the total for the whole load, not a unit price.',
     not_an_amount: 'Enter one amount, such as 2000.',
     not_whole_yuan: 'Enter whole yuan, with no decimals.',
     price_too_low: `The price must be at least ${formatYuan(MIN_PRICE_CNY)}.`,
@@ -83,6 +85,8 @@ export const issues: Record<Language, Record<InputIssue, string>> = defineMessag
     pasted_text_too_long: `最多粘贴${MAX_PASTED_TEXT_LENGTH}个字`,
     not_a_number: '请填写一个数字，如 9.6',
     ambiguous_separator: '逗号、小数点或空格有歧义，请写成 1500 或 1.5',
+    number_not_exact: '请填一个确定的数，不要填范围或约数',
+    price_per_unit: '请填整车总价，不要填单价',
     not_an_amount: '请填写一个金额，如 2000',
     not_whole_yuan: '金额须为整数元',
     price_too_low: `运费不能低于${formatYuan(MIN_PRICE_CNY)}`,

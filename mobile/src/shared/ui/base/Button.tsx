@@ -19,7 +19,7 @@ export interface ButtonProps extends Action {
   icon?: IconName;
   loading?: boolean;
   disabled?: boolean;
-  /** Takes the remaining width of a `Row` or `BottomBar`. */
+  /** Takes the remaining width of a `Row`. */
   flex?: boolean;
   'aria-label'?: string;
   testID?: string;

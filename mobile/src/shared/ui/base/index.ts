@@ -9,3 +9,4 @@ export { UnreadCount, UnreadDot } from './Indicators';
 export { joinLabels } from './joinLabels';
 export { Row, Stack } from './Stack';
 export { Text } from './Text';
+export { ValueRow, type ValueRowProps } from './ValueRow';

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { createStyles } from '../../theme';
+import { Stack, Text } from '../base';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  body?: string;
+  /** Called for Android's back button and the screen reader's escape gesture. */
+  onClose: () => void;
+  /** Buttons, the main one first. They stay visible while the content scrolls. */
+  actions: ReactNode;
+  children?: ReactNode;
+}
+
+export function Dialog({ visible, title, body, onClose, actions, children }: DialogProps) {
+  const styles = useStyles();
+  // No animation: iOS drops a dialog or picker that is presented while another is animating out.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={styles.panel} onAccessibilityEscape={onClose}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+            {body ? <Text tone="secondary">{body}</Text> : null}
+            {children}
+          </ScrollView>
+          <Stack gap="sm" style={styles.actions}>
+            {actions}
+          </Stack>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '85%',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+}));

@@ -1,0 +1,14 @@
+export { Chip } from './Chip';
+export { ChipGroup, MultiChipGroup } from './ChipGroup';
+export { ChipRow } from './ChipRow';
+export { Field } from './Field';
+export { LanguageSwitch } from './LanguageSwitch';
+export type { Option } from './options';
+export { PhotoField } from './PhotoField';
+export { PickerField } from './PickerField';
+export { SelectField } from './SelectField';
+export { StarRating } from './StarRating';
+export { Switch, SwitchRow } from './SwitchRow';
+export { TextField } from './TextField';
+export { UnderlinedTabs } from './UnderlinedTabs';
+export { useAppForm, withForm } from './useAppForm';

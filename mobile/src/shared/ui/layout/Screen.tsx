@@ -1,0 +1,83 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import type { ReactNode, Ref } from 'react';
+import { createContext, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme';
+
+/** An app-wide banner, such as the offline notice, that every `Screen` shows under its top bar. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  children: ReactNode;
+  topBar?: ReactNode;
+  /** Pinned between the top bar and the content: a notice, tabs or filters. */
+  banner?: ReactNode;
+  bottomBar?: ReactNode;
+  /** Set to false if the content is a list that scrolls itself. */
+  scroll?: boolean;
+  /** Adds the gutter and a gap between children. Defaults to `scroll`. */
+  padded?: boolean;
+  background?: 'canvas' | 'card';
+  scrollRef?: Ref<ScrollView>;
+  testID?: string;
+}
+
+export function Screen({
+  children,
+  topBar,
+  banner,
+  bottomBar,
+  scroll = true,
+  padded = scroll,
+  background = 'canvas',
+  scrollRef,
+  testID,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const appBanner = useContext(ScreenBannerContext);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+
+  // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      testID={testID}
+      style={[
+        styles.fill,
+        styles[background],
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[topBar ? styles.card : null, { paddingTop: insets.top }]}>{topBar}</View>
+      {appBanner}
+      {banner}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          style={styles.fill}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrollContent, padded && styles.padded]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+      )}
+      <View style={[bottomBar ? styles.card : null, { paddingBottom: bottomInset }]}>
+        {bottomBar}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  fill: { flex: 1 },
+  canvas: { backgroundColor: colors.canvas },
+  card: { backgroundColor: colors.card },
+  scrollContent: { flexGrow: 1 },
+  padded: { gap: spacing.lg, padding: spacing.lg },
+}));
