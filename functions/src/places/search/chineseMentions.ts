@@ -1,0 +1,114 @@
+import { listLineage } from '../divisions';
+import { ETHNIC_GROUP } from '../stems';
+import { readChineseContext } from './chineseContext';
+import type { LexiconEntry } from './lexicon';
+import { getChineseLexicon, getHomophoneLexicon, getSyllablesByCharacter } from './lexicon';
+import type { Mention } from './mention';
+import { createOccurrenceLimiter } from './mention';
+
+const MIN_STEM_LENGTH = 2;
+const MAX_STEM_LENGTH = 10;
+const MAX_HOMOPHONE_LENGTH = 4;
+const MAX_SUFFIX_LENGTH = 18;
+
+const DIVISION_SUFFIX = new RegExp(
+  `^(?:${ETHNIC_GROUP}*族?自治[区州县旗]|${ETHNIC_GROUP}+[区县]|群岛(?:的岛礁及其海域)?|行政委员会|` +
+    '[地新林矿特]区|省(?!道)|市(?!场)|县(?!道)|[区盟旗州])',
+);
+const TOWNSHIP_SUFFIX = new RegExp(
+  `^${ETHNIC_GROUP}*(?:街道(?:办事处|办)?|民族乡|镇|乡|苏木|地区)`,
+);
+const GENERIC_NAME = /^(?:[城郊矿东西新园]区$|高新|经开|经济|开发区|工业园|保税)/;
+/** A name that is complete without a further suffix, such as 唐县 or 达茂旗. */
+const SELF_SUFFIXED_NAME = /[县旗盟州镇乡]$/;
+
+/** A span of text that spells the stem of each of `entries`. */
+interface StemMatch {
+  start: number;
+  stem: string;
+  entries: LexiconEntry[];
+  isHomophone: boolean;
+}
+
+function findHomophoneEntries(stem: string): LexiconEntry[] {
+  if (stem.length > MAX_HOMOPHONE_LENGTH) return [];
+  const characters = [...stem];
+  const syllables = characters.map((character) => getSyllablesByCharacter().get(character));
+  return (getHomophoneLexicon().get(syllables.join(' ')) ?? [])
+    .filter((division) => division.stem !== stem)
+    .filter((division) => characters.some((character, index) => division.stem[index] === character))
+    .map((division) => ({ kind: 'official', name: division.officialName, division }));
+}
+
+function findStemMatches(text: string): StemMatch[] {
+  const isWithinLimit = createOccurrenceLimiter();
+  const matches: StemMatch[] = [];
+  for (const { 0: run, index: runStart } of text.matchAll(/\p{Script=Han}+/gu)) {
+    for (let offset = 0; offset < run.length; offset++) {
+      const maxLength = Math.min(MAX_STEM_LENGTH, run.length - offset);
+      for (let length = MIN_STEM_LENGTH; length <= maxLength; length++) {
+        const stem = run.slice(offset, offset + length);
+        const entries = getChineseLexicon().get(stem) ?? [];
+        const homophones = findHomophoneEntries(stem);
+        if (entries.length + homophones.length === 0 || !isWithinLimit(stem)) continue;
+        const start = runStart + offset;
+        matches.push({ start, stem, entries, isHomophone: false });
+        matches.push({ start, stem, entries: homophones, isHomophone: true });
+      }
+    }
+  }
+  return matches.filter(({ entries }) => entries.length > 0);
+}
+
+/** True for 长沙县 in 长沙市, whose stem alone means the ancestor. */
+function isNamedAsAncestor({ kind, division }: LexiconEntry, stem: string): boolean {
+  if (kind === 'township') return listLineage(division).some((ancestor) => ancestor.stem === stem);
+  const ownStem = kind === 'official' ? division.stem : stem;
+  return division.level === 'county' && division.parent?.stem === ownStem;
+}
+
+function getSpelling({ kind }: LexiconEntry, isHomophone: boolean): Mention['spelling'] {
+  if (isHomophone) return 'homophone';
+  return kind === 'alias' ? 'alias' : 'official';
+}
+
+/** Reads each entry both without and with its suffix, since the 市 of 济南市中区 is not a suffix. */
+function toMentions(text: string, { start, stem, entries, isHomophone }: StemMatch): Mention[] {
+  const stemEnd = start + stem.length;
+  const followingText = text.slice(stemEnd, stemEnd + MAX_SUFFIX_LENGTH);
+  const divisionSuffix = DIVISION_SUFFIX.exec(followingText)?.[0];
+  const townshipSuffix = TOWNSHIP_SUFFIX.exec(followingText)?.[0];
+  const stemContext = readChineseContext(text, start, stemEnd, false);
+  const isGeneric = GENERIC_NAME.test(stem);
+
+  return entries.flatMap((entry) => {
+    const { kind, name, division } = entry;
+    const level = kind === 'township' || kind === 'zone' ? kind : division.level;
+    const spelling = getSpelling(entry, isHomophone);
+
+    function createMention(end: number, suffix: Mention['suffix']): Mention {
+      const context = suffix === 'none' ? stemContext : readChineseContext(text, start, end, true);
+      return { start, end, division, level, suffix, spelling, isGeneric, ...context };
+    }
+
+    if (kind === 'zone') return [createMention(stemEnd, isGeneric ? 'changed' : 'none')];
+    const needsExactSuffix = isNamedAsAncestor(entry, stem);
+    const isSelfSuffixed = name === stem && SELF_SUFFIXED_NAME.test(name);
+    const mentions = needsExactSuffix
+      ? []
+      : [createMention(stemEnd, isSelfSuffixed ? 'exact' : 'none')];
+    const suffixText = kind === 'township' ? townshipSuffix : divisionSuffix;
+    if (suffixText) {
+      const isExact = suffixText.includes(name.slice(-1));
+      if (isExact || !needsExactSuffix) {
+        mentions.push(createMention(stemEnd + suffixText.length, isExact ? 'exact' : 'changed'));
+      }
+    }
+    return mentions;
+  });
+}
+
+/** Returns every reading of every place name in `text`, which must be in simplified characters. */
+export function findChineseMentions(text: string): Mention[] {
+  return findStemMatches(text).flatMap((match) => toMentions(text, match));
+}

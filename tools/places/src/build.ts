@@ -1,0 +1,95 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type {
+  DivisionRow,
+  NameRow,
+  PlaceDataFiles,
+} from '../../../functions/src/places/dataFormat';
+import type { Center } from './centers';
+import { locateCenters } from './centers';
+import type { Division } from './divisions';
+import { getDivision, readDivisions } from './divisions';
+import { readSettlements } from './gazetteer';
+import { roundTo } from './geometry';
+import { buildLandMask, buildTerritoryRows } from './landMask';
+import { getDisplayName, getEnglishName, getSyllables } from './naming';
+import { buildRoadNetwork } from './roadNetwork';
+import { buildRoadRows } from './roadRows';
+import { buildSyllableRows } from './syllables';
+import { ALIASES, ZONE_NAMES } from './tables/aliases';
+import { createTerrainLookup } from './terrain';
+import { locateTownships } from './townships';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../functions/src/places/data');
+
+/** Writes one row a line, which keeps the diff of a rebuild readable. */
+function writeDataFile<Name extends keyof PlaceDataFiles>(name: Name, rows: PlaceDataFiles[Name]) {
+  const lines = rows.map((row) => JSON.stringify(row));
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.json`), `[\n${lines.join(',\n')}\n]\n`);
+  console.log(`${name}.json: ${rows.length} rows`);
+}
+
+function toDivisionRow(division: Division, centers: Map<string, Center>): DivisionRow {
+  const { code, level, parent, name, stem } = division;
+  const center = centers.get(level === 'province' ? `${code.slice(0, 2)}0100` : code);
+  if (!center) throw new RangeError(`No centre for code=${code}`);
+  return [
+    code,
+    parent?.code ?? null,
+    name,
+    stem,
+    getDisplayName(division),
+    getEnglishName(division),
+    getSyllables(stem).join(' '),
+    roundTo(center.lat, 3),
+    roundTo(center.lng, 3),
+    center.approximate,
+    Math.round(center.population / 1000),
+  ];
+}
+
+function listTableNames(table: [code: string, names: string][], divisionCode: string): string[] {
+  return table.filter(([code]) => code === divisionCode).map(([, names]) => names);
+}
+
+function toNameRow({ code, zones, townships }: Division): NameRow {
+  return [
+    code,
+    listTableNames(ALIASES, code).join(' '),
+    [...zones, ...listTableNames(ZONE_NAMES, code)].join(' '),
+    townships.join(' '),
+  ];
+}
+
+function buildPlaceData(): void {
+  const divisionsByCode = readDivisions();
+  for (const [code] of [...ALIASES, ...ZONE_NAMES]) getDivision(divisionsByCode, code);
+  const divisions = [...divisionsByCode.values()].sort((first, second) =>
+    first.code.localeCompare(second.code),
+  );
+  const settlements = readSettlements();
+  const townships = locateTownships(divisions, settlements);
+  const centers = locateCenters(divisions, settlements, townships);
+  const landMask = buildLandMask();
+  const roadNetwork = buildRoadNetwork(divisions, centers, landMask);
+
+  writeDataFile(
+    'divisions',
+    divisions.map((division) => toDivisionRow(division, centers)),
+  );
+  writeDataFile('names', divisions.map(toNameRow));
+  writeDataFile('syllables', buildSyllableRows(divisions.map(({ name }) => name)));
+  writeDataFile(
+    'settlements',
+    [...townships.keys()]
+      .sort()
+      .map((code) => [
+        code,
+        (townships.get(code) ?? []).flatMap(({ lat, lng }) => [roundTo(lat, 2), roundTo(lng, 2)]),
+      ]),
+  );
+  writeDataFile('territory', buildTerritoryRows(landMask));
+  writeDataFile('roads', buildRoadRows(roadNetwork, createTerrainLookup(settlements)));
+}
+
+buildPlaceData();

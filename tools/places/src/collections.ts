@@ -1,0 +1,13 @@
+export { findMinimum, groupBy } from '../../../functions/src/places/collections';
+
+/** Parses `key=value` entries separated by commas or line breaks. A key may repeat. */
+export function parseEntries(table: string): [key: string, value: string][] {
+  return table
+    .trim()
+    .split(/\s*[,\n]\s*/)
+    .map((entry) => {
+      const [key, value] = entry.split('=');
+      if (!key || !value) throw new SyntaxError(`Expected key=value, got entry="${entry}"`);
+      return [key, value];
+    });
+}

@@ -1,0 +1,2 @@
+export const ALIASES: [string, string][] = [];
+export const ZONE_NAMES: [string, string][] = [];
