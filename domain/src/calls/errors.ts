@@ -69,7 +69,6 @@ export interface ErrorDetails {
   order_state_changed: { status: OrderStatus };
   total_changed: { total_cny: number };
   refund_changed: { refund_cny: number };
-  payment_pending: NoDetails;
   rating_closed: NoDetails;
   insufficient_balance: { available_cny: number };
   card_declined: NoDetails;

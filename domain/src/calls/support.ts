@@ -170,6 +170,7 @@ export const supportCalls = {
       name_en: requireText(nameSchema),
       points_cost: v.pipe(countSchema, v.minValue(1)),
       stock_change: v.pipe(v.number(), v.safeInteger()),
+      reason: reasonSchema,
     }),
     result: NO_RESULT,
     errors: ['out_of_stock'],

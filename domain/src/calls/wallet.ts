@@ -33,7 +33,7 @@ export const walletCalls = {
     access: SHIPPER,
     input: v.object({ order_id: idSchema, cargo_value_cny: v.nullable(cargoValueSchema) }),
     result: NO_RESULT,
-    errors: ['order_state_changed', 'payment_pending'],
+    errors: ['order_state_changed'],
   },
   /** `total_cny` is the total that the shipper saw. A repeat resumes the pending collection. */
   payOrder: {

@@ -48,8 +48,10 @@ export interface Load extends LoadDetails {
   status: LoadStatus;
   /** Starts at 1 and increases with each edit that ends the active offers. */
   revision: number;
-  /** Number of drivers with an active offer. It is all that rivals learn of each other. */
+  /** Number of drivers with an active offer. Rivals learn nothing of each other but counts. */
   quote_count: number;
+  /** Number of drivers who have not answered an invitation. */
+  invitation_count: number;
   /** Grid cells that contain the origin; see `getGeoCells`. */
   geo_cells: string[];
   /** The order while `status` is `booked`. */
@@ -64,8 +66,9 @@ export interface CargoValue {
   cargo_value_cny: number;
 }
 
+/** A lane is a directed pair of cities. */
 export interface PriceGuidance {
-  /** The freight of this shipper's latest completed order on the lane. */
+  /** The freight of this shipper's latest paid order on the lane. */
   last_price_cny: number | null;
   lane_median: { price_cny: number; order_count: number } | null;
 }
@@ -111,11 +114,6 @@ export function toLoadDetails(load: LoadDetails): LoadDetails {
     route_path: load.route_path,
     route_approximate: load.route_approximate,
   };
-}
-
-/** A lane is a directed pair of cities. */
-export function getLaneId(originCityCode: string, destCityCode: string): string {
-  return `${originCityCode}_${destCityCode}`;
 }
 
 /** Returns the status at `now`, which is `expired` from `load_to` even before the sweep runs. */

@@ -113,7 +113,9 @@ export interface Order extends PartyIds, OrderCharges {
   policy_status: PolicyStatus | null;
   /** Balance of this order's escrow account. */
   escrow_cny: number;
-  /** The gateway collection whose result is not known yet. */
+  /** Number of gateway collections started for this order. */
+  collection_count: number;
+  /** The latest collection, while its result is not known. */
   pending_collection_id: string | null;
   payment_due_at: number;
   arrived_at: number | null;

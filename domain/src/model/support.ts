@@ -96,6 +96,9 @@ export interface RedemptionCase {
   }[];
 }
 
+export type StaffActionOutcome =
+  'suspended' | 'reinstated' | 'decide_for_driver' | 'decide_for_shipper' | 'done' | 'failed';
+
 export interface StaffLogEntry {
   id: string;
   staff_id: string;
@@ -104,6 +107,9 @@ export interface StaffLogEntry {
   action: string;
   /** The id of the user, order, payout, gift or redemption acted on. */
   subject_id: string | null;
+  /** Null for a look-up, a chat reply or an approval, where the action is its own reason. */
   reason: string | null;
+  /** Which way an action with two directions went. */
+  outcome: StaffActionOutcome | null;
   created_at: number;
 }

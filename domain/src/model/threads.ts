@@ -15,6 +15,8 @@ export interface Offer extends PartyIds {
   /** The load's revision and the driver's vehicle at the time of the offer. */
   load_revision: number;
   vehicle_id: string;
+  /** What ended the offer, unless it is active or a newer offer superseded it. */
+  end_event: ThreadEvent | null;
   created_at: number;
 }
 
@@ -31,7 +33,8 @@ export type ThreadEvent =
   | 'load_booked_by_other'
   | 'load_reopened'
   | 'driver_booked_elsewhere'
-  | 'driver_unavailable';
+  | 'driver_unavailable'
+  | 'account_deleted';
 
 export type MessageContent =
   | { kind: 'text'; text: string }

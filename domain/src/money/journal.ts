@@ -26,8 +26,6 @@ export interface JournalEntry {
   amount_cny: number;
   purpose: JournalPurpose;
   order_id: string | null;
-  /** The reason that a staff member gave, if a decision caused the entry. */
-  memo: string | null;
   created_at: number;
 }
 

@@ -39,6 +39,7 @@ export function createOrder(booking: Booking): Order {
     status: 'awaiting_payment',
     ...getOrderPricing(booking.freightCny, booking.cargoValueCny),
     escrow_cny: 0,
+    collection_count: 0,
     pending_collection_id: null,
     payment_due_at: now + PAYMENT_TIMEOUT_MS,
     arrived_at: null,

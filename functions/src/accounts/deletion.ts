@@ -1,0 +1,117 @@
+import type { DeletionBlocker, Role, User } from '@camelbell/domain';
+import {
+  collections,
+  MIN_WITHDRAWAL_CNY,
+  OPEN_ORDER_STATUSES,
+  RefusalError,
+} from '@camelbell/domain';
+import { paymentCollections } from '../payments/collections';
+import { requireLiveUser } from '../platform/access';
+import { defineHandler } from '../platform/handler';
+import { staffMembers } from '../platform/staff';
+import type { Transaction } from '../platform/transaction';
+import { supportChats } from '../support/chat';
+import { cardTokens } from '../wallet/handlers';
+import { postEntry } from '../wallet/ledger';
+import { scheduleCleanup, startCleanup } from './cleanup';
+import { identities, phoneOwners, plateOwners } from './registries';
+
+async function findBlocker(
+  tx: Transaction,
+  userId: string,
+  role: Role,
+): Promise<DeletionBlocker | null> {
+  const [wallet, openOrders, pendingCollections] = await Promise.all([
+    tx.getRequired(tx.doc(collections.wallets, userId)),
+    tx.list(
+      tx
+        .collection(collections.orders)
+        .where(`${role}_id`, '==', userId)
+        .where('status', 'in', OPEN_ORDER_STATUSES)
+        .limit(1),
+    ),
+    tx.list(
+      tx
+        .collection(paymentCollections)
+        .where('payer_id', '==', userId)
+        .where('status', '==', 'pending')
+        .limit(1),
+    ),
+  ]);
+  if (openOrders.length > 0) return 'open_order';
+  if (pendingCollections.length > 0) return 'pending_payment';
+  if (wallet.pending_payout_cny > 0) return 'pending_payout';
+  return wallet.available_cny >= MIN_WITHDRAWAL_CNY ? 'balance' : null;
+}
+
+/** Moves a balance too small to withdraw to unclaimed funds, if the user agreed to that amount. */
+async function closeWallet(tx: Transaction, userId: string, forfeitCny: number, now: number) {
+  const ref = tx.doc(collections.wallets, userId);
+  const amount_cny = (await tx.getRequired(ref)).available_cny;
+  if (amount_cny !== forfeitCny)
+    throw new RefusalError({ code: 'forfeit_not_confirmed', amount_cny });
+  if (amount_cny > 0) {
+    await postEntry(tx, {
+      id: `unclaimed_${userId}`,
+      from: `available:${userId}`,
+      to: 'unclaimed',
+      amount_cny,
+      purpose: 'unclaimed',
+      order_id: null,
+      created_at: now,
+    });
+  }
+  tx.delete(ref);
+}
+
+/** Frees the user's ID number and plate for a new account. A suspension stays with the ID number. */
+async function releaseIdentity(tx: Transaction, user: User, role: Role): Promise<void> {
+  if (user.verify_status !== 'verified' || user.id_number_hash === null) return;
+  const identityRef = tx.doc(identities, user.id_number_hash);
+  const [vehicle] = await tx.getAll([tx.doc(collections.vehicles, user.id), identityRef]);
+  if (vehicle) tx.delete(tx.doc(plateOwners, vehicle.plate));
+
+  const identity = await tx.getRequired(identityRef);
+  const user_ids = { ...identity.user_ids, [role]: null };
+  const isInUse = identity.suspended || Object.values(user_ids).some((id) => id !== null);
+  if (isInUse) tx.set(identityRef, { ...identity, user_ids });
+  else tx.delete(identityRef);
+}
+
+const COLLECTIONS_KEYED_BY_USER = [
+  collections.profiles,
+  collections.preferences,
+  collections.vehicles,
+  collections.availableTrucks,
+  cardTokens,
+  supportChats,
+  staffMembers,
+];
+
+export const deleteAccount = defineHandler('deleteAccount', async ({ forfeit_cny }, context) => {
+  const { db, now } = context;
+  await db.transact(async (tx) => {
+    const userRef = tx.doc(collections.users, context.user.id);
+    const user = requireLiveUser(await tx.get(userRef));
+    if (user.role) {
+      const blocker = await findBlocker(tx, user.id, user.role);
+      if (blocker) throw new RefusalError({ code: 'deletion_blocked', blocker });
+      await closeWallet(tx, user.id, forfeit_cny, now);
+      await releaseIdentity(tx, user, user.role);
+    }
+
+    tx.delete(tx.doc(phoneOwners, user.phone));
+    for (const path of COLLECTIONS_KEYED_BY_USER) tx.delete(tx.doc<unknown>(path, user.id));
+    tx.set(userRef, {
+      ...user,
+      phone: '',
+      legal_name: null,
+      id_number_hash: null,
+      reject_reason: null,
+      deleted_at: now,
+    });
+    scheduleCleanup(tx, user.id, now);
+  });
+  await startCleanup(context, context.user);
+  return null;
+});

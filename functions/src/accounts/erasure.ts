@@ -1,0 +1,127 @@
+import type { LoadSummary, Order, Role, Thread, User } from '@camelbell/domain';
+import { collections } from '@camelbell/domain';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { recordThreadEvent } from '../offers/threadEvents';
+import type { AuthProvider, ServerContext } from '../platform/context';
+import type { Database } from '../platform/database';
+import { scanPages } from '../platform/paging';
+import { photos } from '../platform/photos';
+import { payouts } from '../wallet/payouts';
+import { reviews } from './reviews';
+
+/** Removes a deleted user's personal data. Ids, amounts and the journal stay. */
+
+async function visitAll<Document>(
+  query: Query<Document>,
+  visit: (snapshot: QueryDocumentSnapshot<Document>) => Promise<unknown>,
+): Promise<void> {
+  for await (const page of scanPages(query)) await Promise.all(page.map(visit));
+}
+
+function deleteAll<Document>(query: Query<Document>): Promise<void> {
+  return visitAll(query, ({ ref }) => ref.delete());
+}
+
+function redactAddresses<Summary extends LoadSummary>(load: Summary): Summary {
+  return { ...load, origin: { ...load.origin, address: '' }, dest: { ...load.dest, address: '' } };
+}
+
+/** Removes `role`'s name from a shared document, with her addresses or his plate. */
+function redactParty<Document extends Thread | Order>(document: Document, role: Role): Document {
+  const nameless = { ...document, [role]: { ...document[role], surname: '' } };
+  return role === 'shipper'
+    ? { ...nameless, load: redactAddresses(document.load) }
+    : { ...nameless, truck: { ...document.truck, plate: '' } };
+}
+
+function redactOrder(order: Order, role: Role): Order {
+  const { dispute } = order;
+  const redacted: Order = {
+    ...redactParty(order, role),
+    photos: order.photos.filter(({ by }) => by !== role),
+    timeline: order.timeline.map((entry) =>
+      entry.by === role ? { ...entry, position: null } : entry,
+    ),
+    dispute: dispute && {
+      ...dispute,
+      reason: dispute.opened_by === role ? '' : dispute.reason,
+      responses: { ...dispute.responses, [role]: null },
+    },
+  };
+  return role === 'shipper' ? { ...redacted, load: { ...redacted.load, notes: '' } } : redacted;
+}
+
+async function eraseFromOrder(db: Database, orderId: string, role: Role): Promise<void> {
+  await db.transact(async (tx) => {
+    const ref = tx.doc(collections.orders, orderId);
+    tx.set(ref, redactOrder(await tx.getRequired(ref), role));
+    if (role === 'driver') tx.delete(tx.doc(collections.tracking, orderId));
+  });
+  if (role === 'driver') await deleteAll(db.collection(collections.pings(orderId)));
+}
+
+async function eraseFromThread({ db, ports }: ServerContext, threadId: string, role: Role) {
+  const ownMessages = db.collection(collections.messages(threadId)).where('from_role', '==', role);
+  await visitAll(ownMessages, async (snapshot) => {
+    const { content } = snapshot.data();
+    if (content.kind === 'text') await snapshot.ref.delete();
+    if (content.kind === 'offer') await snapshot.ref.update({ 'content.text': null });
+  });
+  await db.transact(async (tx) => {
+    const thread = await tx.getRequired(tx.doc(collections.threads, threadId));
+    const isErased = thread[role].surname === '';
+    if (isErased) return;
+    const { offer } = thread;
+    await recordThreadEvent(
+      tx,
+      {
+        ...redactParty(thread, role),
+        offer: offer?.from_role === role ? { ...offer, message: null } : offer,
+      },
+      { event: 'account_deleted', by: role, status: 'closed', now: ports.clock.now() },
+    );
+  });
+}
+
+async function eraseFromSharedDocuments(context: ServerContext, userId: string, role: Role) {
+  const { db } = context;
+  const idField = `${role}_id`;
+  await visitAll(db.collection(collections.threads).where(idField, '==', userId), ({ id }) =>
+    eraseFromThread(context, id, role),
+  );
+  await visitAll(db.collection(collections.orders).where(idField, '==', userId), ({ id }) =>
+    eraseFromOrder(db, id, role),
+  );
+  await visitAll(
+    db.collection(collections.offers).where(idField, '==', userId).where('from_role', '==', role),
+    ({ ref }) => ref.update({ message: null }),
+  );
+}
+
+async function deleteAuthUser(auth: AuthProvider, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    const isAlreadyDeleted =
+      error instanceof Error && 'code' in error && error.code === 'auth/user-not-found';
+    if (!isAlreadyDeleted) throw error;
+  }
+}
+
+export async function erasePersonalData(context: ServerContext, user: User): Promise<void> {
+  const { db, auth } = context;
+  await deleteAuthUser(auth, user.id);
+  if (user.role) await eraseFromSharedDocuments(context, user.id, user.role);
+
+  await deleteAll(db.collection(collections.loads).where('shipper_id', '==', user.id));
+  await deleteAll(db.collection(collections.cargoValues).where('shipper_id', '==', user.id));
+  await deleteAll(db.collection(collections.redemptions).where('user_id', '==', user.id));
+  await deleteAll(db.collection(reviews).where('user_id', '==', user.id));
+  await deleteAll(db.collection(photos).where('owner_id', '==', user.id).select());
+  await visitAll(db.collection(payouts).where('user_id', '==', user.id), ({ ref }) =>
+    ref.update({ payee_name: '', card_token: '', card_last_four: '' }),
+  );
+  for (const subcollection of await db.doc(collections.users, user.id).listCollections()) {
+    await deleteAll(subcollection);
+  }
+}

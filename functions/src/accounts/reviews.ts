@@ -1,0 +1,93 @@
+import type { ReviewSummary, Truck } from '@camelbell/domain';
+import { collections, defineCollection, RefusalError } from '@camelbell/domain';
+import { requireLiveUser } from '../platform/access';
+import { defineHandler } from '../platform/handler';
+import { computeKeyedHash } from '../platform/hash';
+import { createInputRefusal } from '../platform/input';
+import { savePhoto } from '../platform/photos';
+import { requireFound } from '../platform/reader';
+import type { Transaction } from '../platform/transaction';
+
+/** The pending reviews. The decision deletes a review and its photo, which has the same id. */
+export const reviews = defineCollection<ReviewSummary>('reviews');
+
+function openReview(tx: Transaction, review: ReviewSummary, photo: string): void {
+  tx.create(tx.doc(reviews, review.id), review);
+  savePhoto(tx, review.id, photo, { owner_id: review.user_id, viewer_ids: [] });
+}
+
+/** The vehicle takes the id of the review that describes it. */
+export function saveVehicle(
+  tx: Transaction,
+  review: ReviewSummary,
+  truck: Truck,
+  verified: boolean,
+): void {
+  tx.set(tx.doc(collections.vehicles, review.user_id), {
+    ...truck,
+    id: review.id,
+    driver_id: review.user_id,
+    verified,
+    pending_change: null,
+    change_reject_reason: null,
+  });
+}
+
+export const submitVerification = defineHandler('submitVerification', (input, context) => {
+  const { transactOnce, settings, user: caller, now } = context;
+  const truck = caller.role === 'driver' ? input.truck : null;
+  if (caller.role === 'driver' && !truck) throw createInputRefusal('truck', 'required');
+
+  return transactOnce(async (tx) => {
+    const userRef = tx.doc(collections.users, caller.id);
+    const user = requireLiveUser(await tx.get(userRef));
+    if (user.verify_status === 'pending' || user.verify_status === 'verified') {
+      throw new RefusalError({ code: 'verification_already_submitted' });
+    }
+    tx.set(userRef, {
+      ...user,
+      legal_name: input.legal_name,
+      id_number_hash: computeKeyedHash(settings, 'id_number', input.id_number),
+      verify_status: 'pending',
+      reject_reason: null,
+    });
+    const review: ReviewSummary = {
+      id: input.request_id,
+      kind: 'identity',
+      user_id: user.id,
+      role: caller.role,
+      phone: user.phone,
+      legal_name: input.legal_name,
+      truck,
+      created_at: now,
+    };
+    openReview(tx, review, input.photo);
+    if (truck) saveVehicle(tx, review, truck, false);
+    return null;
+  });
+});
+
+export const submitVehicleChange = defineHandler(
+  'submitVehicleChange',
+  ({ request_id, truck, photo }, { transactOnce, user, now }) =>
+    transactOnce(async (tx) => {
+      const vehicleRef = tx.doc(collections.vehicles, user.id);
+      const vehicle = await tx.getRequired(vehicleRef);
+      if (vehicle.pending_change)
+        throw new RefusalError({ code: 'verification_already_submitted' });
+
+      tx.set(vehicleRef, { ...vehicle, pending_change: truck, change_reject_reason: null });
+      const review: ReviewSummary = {
+        id: request_id,
+        kind: 'vehicle',
+        user_id: user.id,
+        role: user.role,
+        phone: user.phone,
+        legal_name: requireFound(user.legal_name),
+        truck,
+        created_at: now,
+      };
+      openReview(tx, review, photo);
+      return null;
+    }),
+);

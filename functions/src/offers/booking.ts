@@ -1,0 +1,159 @@
+import type { Order, Role } from '@camelbell/domain';
+import {
+  assessFit,
+  collections,
+  createOrder,
+  hasScheduleConflict,
+  MAX_UNDELIVERED_FOR_INSTANT_BOOKING,
+  RefusalError,
+} from '@camelbell/domain';
+import { updateLoad } from '../loads/store';
+import { notifyBooking } from '../orders/notifications';
+import { saveOrder } from '../orders/store';
+import { isActiveUser } from '../platform/access';
+import { defineHandler } from '../platform/handler';
+import { assertBelowLimit } from '../platform/rateLimit';
+import { requireFound } from '../platform/reader';
+import type { Transaction } from '../platform/transaction';
+import { addOffer } from './addOffer';
+import type { Negotiation } from './negotiation';
+import {
+  assertLoadRevision,
+  conflictsWithTrips,
+  getNegotiation,
+  getOwnThread,
+  listNegotiationRefs,
+  requireActiveOffer,
+} from './negotiation';
+import {
+  closeThreads,
+  listThreadsOfLoad,
+  recordThreadEvent,
+  withdrawDriverOffers,
+} from './threadEvents';
+
+interface Acceptance {
+  orderId: string;
+  freightCny: number;
+  by: Role;
+  now: number;
+}
+
+/** Accepts the thread's active offer: creates the order and ends every offer that it rules out. */
+async function bookLoad(
+  tx: Transaction,
+  { load, thread, vehicle, activity }: Negotiation,
+  { orderId, freightCny, by, now }: Acceptance,
+): Promise<Order> {
+  const [threads, [shipperUser, shipper, cargoValue]] = await Promise.all([
+    listThreadsOfLoad(tx, load.id),
+    tx.getAll([
+      // Read in the transaction even if she is the caller, to serialize with her account's deletion.
+      tx.doc(collections.users, load.shipper_id),
+      tx.doc(collections.profiles, load.shipper_id),
+      tx.doc(collections.cargoValues, load.id),
+    ]),
+  ]);
+  if (!isActiveUser(shipperUser)) throw new RefusalError({ code: 'counterparty_unavailable' });
+
+  const order = createOrder({
+    orderId,
+    load,
+    shipper: requireFound(shipper),
+    driver: thread.driver,
+    vehicle,
+    freightCny,
+    cargoValueCny: cargoValue?.cargo_value_cny ?? null,
+    now,
+  });
+  await saveOrder(tx, null, order);
+  await updateLoad(tx, load.id, { status: 'booked', order_id: order.id }, now);
+  await recordThreadEvent(
+    tx,
+    { ...thread, order_id: order.id },
+    { event: 'booked', by, status: 'booked', offerStatus: 'accepted', now },
+  );
+
+  const rivalThreads = threads.filter(({ id }) => id !== thread.id);
+  await closeThreads(tx, rivalThreads, 'load_booked_by_other', now);
+
+  const unreachableLoadIds = activity.negotiations
+    .filter(
+      ({ load_id, schedule }) => load_id !== load.id && hasScheduleConflict(load, schedule, now),
+    )
+    .map(({ load_id }) => load_id);
+  await withdrawDriverOffers(tx, thread.driver_id, unreachableLoadIds, {
+    event: 'driver_booked_elsewhere',
+    now,
+  });
+
+  notifyBooking(tx, order, by);
+  return order;
+}
+
+export const acceptOffer = defineHandler('acceptOffer', (input, { transactOnce, user, now }) =>
+  transactOnce(async (tx) => {
+    await tx.prefetch(listNegotiationRefs(tx, input));
+    const thread = await getOwnThread(tx, user, input);
+    if (thread.offer?.id === input.offer_id) {
+      if (thread.offer.from_role === user.role) throw new RefusalError({ code: 'own_offer' });
+      if (thread.order_id !== null) return { order_id: thread.order_id };
+    }
+
+    const negotiation = await getNegotiation(tx, user, input, now);
+    const offer = requireActiveOffer(thread, input.offer_id);
+    if (offer.vehicle_id !== negotiation.vehicle.id) {
+      throw new RefusalError({ code: 'vehicle_changed' });
+    }
+    const order = await bookLoad(tx, negotiation, {
+      orderId: input.request_id,
+      freightCny: offer.price_cny,
+      by: user.role,
+      now,
+    });
+    return { order_id: order.id };
+  }),
+);
+
+function assertInstantBookingTerms({ load, vehicle, activity }: Negotiation, priceCny: number) {
+  if (!load.instant_booking || load.target_price_cny === null) {
+    throw new RefusalError({ code: 'instant_booking_unavailable' });
+  }
+  if (load.target_price_cny !== priceCny) {
+    throw new RefusalError({ code: 'target_price_changed', price_cny: load.target_price_cny });
+  }
+  const { fits, mismatches } = assessFit(load, vehicle);
+  if (!fits) throw new RefusalError({ code: 'truck_mismatch', mismatches });
+  assertBelowLimit(
+    'undelivered_orders',
+    activity.trips.length,
+    MAX_UNDELIVERED_FOR_INSTANT_BOOKING,
+  );
+}
+
+export const bookInstantly = defineHandler('bookInstantly', (input, { transactOnce, user, now }) =>
+  transactOnce(async (tx) => {
+    const key = { load_id: input.load_id, driver_id: user.id };
+    const negotiation = await getNegotiation(tx, user, key, now);
+    assertLoadRevision(negotiation.load, input.load_revision);
+    assertInstantBookingTerms(negotiation, input.price_cny);
+    if (!input.allow_schedule_conflict && conflictsWithTrips(negotiation, now)) {
+      throw new RefusalError({ code: 'schedule_conflict' });
+    }
+
+    // The binding target price is the shipper's offer, which the driver accepts.
+    const thread = await addOffer(tx, negotiation, {
+      id: input.request_id,
+      from: 'shipper',
+      priceCny: input.price_cny,
+      message: null,
+      now,
+    });
+    const order = await bookLoad(
+      tx,
+      { ...negotiation, thread },
+      { orderId: input.request_id, freightCny: input.price_cny, by: 'driver', now },
+    );
+    return { order_id: order.id };
+  }),
+);

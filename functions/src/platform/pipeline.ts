@@ -1,0 +1,90 @@
+import type { AppCallName, CallName, SignInCallName, SupportCallName } from '@camelbell/domain';
+import { allCalls, appCalls, collections, idSchema, RefusalError } from '@camelbell/domain';
+import * as v from 'valibot';
+import { assertAccess, requireLiveUser } from './access';
+import type { ServerContext } from './context';
+import type { BaseCallContext, Handler } from './handler';
+import { computeKeyedHash } from './hash';
+import { parseInput } from './input';
+import type { IdempotentRequest, Receipt } from './receipts';
+import { receipts, recoverFirstResult, replayReceipt, transactWithReceipt } from './receipts';
+import { createStaffCaller, staffMembers } from './staff';
+
+const requestIdSchema = v.object({ request_id: idSchema });
+
+function findRequestId(input: unknown): string | null {
+  const result = v.safeParse(requestIdSchema, input);
+  return result.success ? result.output.request_id : null;
+}
+
+interface AuthorizedCall {
+  name: CallName;
+  rawInput: unknown;
+  userId: string | null;
+  /** The properties that the handler's context gains: `user`, or those of `StaffCaller`. */
+  caller: object;
+  receipt?: Receipt | null;
+}
+
+/** Does the live-user check, access control, parsing and idempotency, once for all calls. */
+export function createPipeline(server: ServerContext, handlers: readonly Handler[]) {
+  const { db, ports, settings } = server;
+  const handlersByName = new Map(handlers.map((handler) => [handler.name, handler]));
+
+  /** Returns no reference or one, so that the receipt shares a round trip with the user. */
+  function listReceiptRefs(rawInput: unknown) {
+    const requestId = findRequestId(rawInput);
+    return requestId === null ? [] : [db.doc(receipts, requestId)];
+  }
+
+  async function runHandler({ name, rawInput, userId, caller, receipt }: AuthorizedCall) {
+    const handler = handlersByName.get(name);
+    if (!handler) throw new Error(`No handler is registered for call name=${name}`);
+    const input = parseInput<unknown>(allCalls[name].input, rawInput);
+    const now = ports.clock.now();
+    const runWith = (transactOnce: BaseCallContext<unknown>['transactOnce']) =>
+      handler.run(input, { ...server, ...caller, now, transactOnce });
+
+    const requestId = findRequestId(input);
+    if (requestId === null) return runWith((body) => db.transact(body));
+
+    const request: IdempotentRequest = {
+      id: requestId,
+      fingerprint: computeKeyedHash(settings, 'request', JSON.stringify([userId, name, input])),
+    };
+    if (receipt) return replayReceipt(receipt, request);
+    try {
+      return await runWith((body) => transactWithReceipt(db, request, now, body));
+    } catch (error) {
+      return recoverFirstResult(db, request, error);
+    }
+  }
+
+  return {
+    callSignIn(name: SignInCallName, rawInput: unknown): Promise<unknown> {
+      return runHandler({ name, rawInput, userId: null, caller: {} });
+    },
+
+    async callApp(userId: string, name: AppCallName, rawInput: unknown): Promise<unknown> {
+      const [userDocument, receipt] = await db.getAll([
+        db.doc(collections.users, userId),
+        ...listReceiptRefs(rawInput),
+      ]);
+      const user = requireLiveUser(userDocument);
+      assertAccess(user, appCalls[name].access);
+      return runHandler({ name, rawInput, userId, caller: { user }, receipt });
+    },
+
+    async callSupport(userId: string, name: SupportCallName, rawInput: unknown): Promise<unknown> {
+      const [userDocument, staff, receipt] = await db.getAll([
+        db.doc(collections.users, userId),
+        db.doc(staffMembers, userId),
+        ...listReceiptRefs(rawInput),
+      ]);
+      requireLiveUser(userDocument);
+      if (!staff) throw new RefusalError({ code: 'forbidden' });
+      const caller = createStaffCaller(staff, name, ports.clock.now());
+      return runHandler({ name, rawInput, userId, caller, receipt });
+    },
+  };
+}

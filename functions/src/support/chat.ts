@@ -1,0 +1,58 @@
+import type { RateWindow, SupportChat, SupportMessage } from '@camelbell/domain';
+import { collections, defineCollection, RefusalError } from '@camelbell/domain';
+import { MESSAGE_RATE_LIMIT } from '../offers/threadStore';
+import { defineHandler } from '../platform/handler';
+import { listPage } from '../platform/paging';
+import { consumeRateLimit } from '../platform/rateLimit';
+import type { Transaction } from '../platform/transaction';
+
+/** The staff's inbox: one document for each user who has a conversation. */
+export const supportChats = defineCollection<SupportChat & { rate_window: RateWindow | null }>(
+  'supportChats',
+);
+
+async function appendMessage(tx: Transaction, userId: string, message: SupportMessage) {
+  const chatRef = tx.doc(supportChats, userId);
+  const [user, chat] = await tx.getAll([tx.doc(collections.users, userId), chatRef]);
+  if (!user || user.deleted_at !== null) throw new RefusalError({ code: 'not_found' });
+
+  const window = chat?.rate_window ?? null;
+  tx.create(tx.doc(collections.supportMessages(userId), message.id), message);
+  tx.set(chatRef, {
+    user_id: userId,
+    phone: user.phone,
+    legal_name: user.legal_name,
+    last_message: message,
+    updated_at: message.created_at,
+    rate_window:
+      message.from === 'user'
+        ? consumeRateLimit(MESSAGE_RATE_LIMIT, window, message.created_at)
+        : window,
+  });
+}
+
+export const chatHandlers = [
+  defineHandler('sendSupportMessage', ({ request_id, text }, { transactOnce, user, now }) =>
+    transactOnce(async (tx) => {
+      await appendMessage(tx, user.id, { id: request_id, from: 'user', text, created_at: now });
+      return null;
+    }),
+  ),
+  defineHandler('replyToUser', ({ request_id, user_id, text }, { transactOnce, logAction, now }) =>
+    transactOnce(async (tx) => {
+      await appendMessage(tx, user_id, { id: request_id, from: 'support', text, created_at: now });
+      logAction(tx, user_id, null);
+      return null;
+    }),
+  ),
+  defineHandler('listSupportChats', ({ cursor }, { db }) =>
+    listPage(db.collection(supportChats), { orderBy: 'updated_at', direction: 'desc', cursor }),
+  ),
+  defineHandler('listSupportMessages', ({ user_id, cursor }, { db }) =>
+    listPage(db.collection(collections.supportMessages(user_id)), {
+      orderBy: 'created_at',
+      direction: 'desc',
+      cursor,
+    }),
+  ),
+];

@@ -1,0 +1,45 @@
+import type { Coordinates } from '@camelbell/domain';
+import { AVAILABILITY_TTL_MS, collections, getGeoCells, toPublicTruck } from '@camelbell/domain';
+import { resolvePlace, reverseGeocode } from '../places';
+import { defineHandler } from '../platform/handler';
+import { requireFound } from '../platform/reader';
+
+/** Rounds to 0.01°, about 1 km, so that the public position does not show where a driver sleeps. */
+function coarsenPosition({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
+}
+
+export const publishAvailability = defineHandler(
+  'publishAvailability',
+  (input, { db, user, now }) => {
+    const position =
+      'position' in input
+        ? reverseGeocode(coarsenPosition(input.position))
+        : resolvePlace({ code: input.code, address: '', pin: null });
+
+    return db.transact(async (tx) => {
+      const [profile, vehicle] = await tx.getAll([
+        tx.doc(collections.profiles, user.id),
+        tx.doc(collections.vehicles, user.id),
+      ]);
+      tx.set(tx.doc(collections.availableTrucks, user.id), {
+        driver_id: user.id,
+        driver: requireFound(profile),
+        truck: toPublicTruck(requireFound(vehicle)),
+        position,
+        geo_cells: getGeoCells(position),
+        updated_at: now,
+        expires_at: now + AVAILABILITY_TTL_MS,
+      });
+      return null;
+    });
+  },
+);
+
+export const clearAvailability = defineHandler(
+  'clearAvailability',
+  async (_input, { db, user }) => {
+    await db.doc(collections.availableTrucks, user.id).delete();
+    return null;
+  },
+);
