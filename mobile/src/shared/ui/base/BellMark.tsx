@@ -17,7 +17,7 @@ export function BellMark({ size = 72 }: { size?: number }) {
         strokeLinecap="round"
       >
         <Path d={BELL.loopPath} stroke={colors.onBrand} />
-        <Path d={BELL.bodyPath} fill={colors.onBrand} />
+        <Path d={BELL.bodyPath} fillRule="evenodd" fill={colors.onBrand} />
         <Path d={BELL.clapperPath} fill={colors.accent} />
         <Path d={BELL.chimePath} stroke={colors.accent} />
       </G>

@@ -1,14 +1,19 @@
+const SHELL_PATH = 'M48 23C60 23 65 29 65.6 39L67 61.5H29L30.4 39C31 29 36 23 48 23Z';
+const LIP_PATH = 'M28 64H68a3 3 0 0 1 0 6H28a3 3 0 0 1 0-6Z';
+const CAMEL_PATH =
+  'M35 40.5Q35 38.5 37.6 38.3Q40.4 38 40.7 41Q41 45 43 44.6C44.6 44.2 44.5 39.5 47 39.5' +
+  'S48.8 43.3 50.8 43.3S52.3 39.5 54.7 39.5S57.5 43 58.8 44.5Q60.2 46 60 49V57H57.7L56.6 51' +
+  'Q52 52.6 47.7 51.2L47.1 57H44.8L44 50Q38 49.5 37.5 42Q35 42.2 35 40.5Z';
+
 /** The camel bell in a 96 × 96 box. `BellMark` and `tools/icons` both draw from these values. */
 export const BELL = {
   size: 96,
   cornerRadius: 24,
   strokeWidth: 3.6,
-  swingTransform: 'rotate(-12 48 48)',
-  /** The crown and the skirt, parted by a band shaped like a camel's two humps. */
-  bodyPath:
-    'M48 25C37 25 32.6 31 32 40L31.5 50C35 50 35.5 42.5 40.5 42.5S45 48.5 48 48.5S50.5 42.5 55.5 42.5S61 50 64.5 50L64 40C63.4 31 59 25 48 25Z' +
-    'M31.2 53.5C37.5 53.5 38 46 40.5 46S43 52 48 52S53 46 55.5 46S58.5 53.5 64.8 53.5C65.2 58 66.3 60.6 68.4 63.4Q70.5 67 66.5 67H29.5Q25.5 67 27.6 63.4C29.7 60.6 30.8 58 31.2 53.5Z',
-  loopPath: 'M48 26.5a5.5 5.5 0 1 1 0.01 0Z',
-  clapperPath: 'M44.5 70a6.5 6.5 0 0 0 13 0Z',
-  chimePath: 'M22.5 36Q18.5 44 20.5 53M73.5 36Q77.5 44 75.5 53',
+  swingTransform: 'rotate(8 48 48)',
+  /** Requires the even-odd fill rule, which cuts the camel out of the shell. */
+  bodyPath: SHELL_PATH + LIP_PATH + CAMEL_PATH,
+  loopPath: 'M43 24V20a5 5 0 0 1 10 0V24',
+  clapperPath: 'M43 72.5a7 7 0 0 0 14 0Z',
+  chimePath: 'M21 37Q17 45 19 54M75 37Q79 45 77 54',
 } as const;

@@ -2,7 +2,7 @@ import { useTranslation } from '../../i18n';
 import type { Tone } from '../../theme';
 import { createStyles } from '../../theme';
 import type { Action, IconName } from '../base';
-import { Avatar, Card, joinLabels, Row, Text, UnreadDot } from '../base';
+import { Avatar, Card, joinLabels, Row, Stack, Text, UnreadDot } from '../base';
 
 export interface CountTile extends Action {
   icon: IconName;
@@ -21,24 +21,25 @@ export function CountTiles({ tiles }: { tiles: CountTile[] }) {
         <Card
           key={label}
           padding="xs"
-          gap="xs"
           onPress={onPress}
           aria-label={joinLabels(label, count?.toString(), dot && t('states.hasNews'))}
           style={styles.tile}
         >
-          <Avatar icon={icon} tone={tone} size="sm" />
-          <Text
-            variant="meta"
-            tone="secondary"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-          <Text variant="place" maxFontSizeMultiplier={1.5}>
-            {count ?? '–'}
-          </Text>
+          <Stack gap="xs" align="center" style={styles.content}>
+            <Avatar icon={icon} tone={tone} size="sm" />
+            <Text
+              variant="meta"
+              tone="secondary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            <Text variant="place" maxFontSizeMultiplier={1.5}>
+              {count ?? '–'}
+            </Text>
+          </Stack>
           {dot && <UnreadDot style={styles.dot} />}
         </Card>
       ))}
@@ -47,7 +48,8 @@ export function CountTiles({ tiles }: { tiles: CountTile[] }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  tile: { flex: 1, alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.md },
+  tile: { flex: 1 },
+  content: { flexGrow: 1, paddingVertical: spacing.sm },
   label: { flexGrow: 1, alignSelf: 'stretch' },
-  dot: { position: 'absolute', top: spacing.md, right: spacing.md },
+  dot: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -60,6 +60,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     width: '100%',
     maxWidth: 400,
     maxHeight: '85%',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },

@@ -17,7 +17,7 @@ export const formatMessages = defineMessages({
       metres: '{{value}} m',
       cubicMetres: '{{value}} m³',
       yuanPerKm: '¥{{value}}/km',
-      approximate: 'about {{value}}',
+      approximate: '≈ {{value}}',
       pair: '{{first}} {{second}}',
     },
     party: {
