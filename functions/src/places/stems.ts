@@ -18,3 +18,12 @@ export function getDivisionStem(name: string): string {
 export function getTownshipStem(name: string): string {
   return TOWNSHIP_NAME.exec(name)?.[1] ?? name;
 }
+
+/** Returns lower-case letters only, with `ü` and its keyboard spelling `v` folded to `u`. */
+export function toLatinKey(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
+    .replaceAll('v', 'u');
+}

@@ -18,7 +18,7 @@ import { buildRoadRows } from './roadRows';
 import { buildSyllableRows } from './syllables';
 import { ALIASES, ZONE_NAMES } from './tables/aliases';
 import { createTerrainLookup } from './terrain';
-import { locateTownships } from './townships';
+import { buildSettlementRows, locateTownships } from './townships';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../functions/src/places/data');
 
@@ -79,15 +79,7 @@ function buildPlaceData(): void {
   );
   writeDataFile('names', divisions.map(toNameRow));
   writeDataFile('syllables', buildSyllableRows(divisions.map(({ name }) => name)));
-  writeDataFile(
-    'settlements',
-    [...townships.keys()]
-      .sort()
-      .map((code) => [
-        code,
-        (townships.get(code) ?? []).flatMap(({ lat, lng }) => [roundTo(lat, 2), roundTo(lng, 2)]),
-      ]),
-  );
+  writeDataFile('settlements', buildSettlementRows(townships, centers));
   writeDataFile('territory', buildTerritoryRows(landMask));
   writeDataFile('roads', buildRoadRows(roadNetwork, createTerrainLookup(settlements)));
 }

@@ -1,7 +1,7 @@
+import { toLatinKey } from '../../../functions/src/places/stems';
 import { findMinimum, groupBy } from './collections';
 import type { Division } from './divisions';
 import type { Settlement } from './gazetteer';
-import { toLatinKey } from './gazetteer';
 import type { Coordinates } from './geometry';
 import { getDistanceKm } from './geometry';
 import { getEnglishName, getSyllables } from './naming';

@@ -1,13 +1,15 @@
 export { findMinimum, groupBy } from '../../../functions/src/places/collections';
 
+/** Splits at commas and line breaks. */
+export function splitList(list: string): string[] {
+  return list.trim().split(/\s*[,\n]\s*/);
+}
+
 /** Parses `key=value` entries separated by commas or line breaks. A key may repeat. */
 export function parseEntries(table: string): [key: string, value: string][] {
-  return table
-    .trim()
-    .split(/\s*[,\n]\s*/)
-    .map((entry) => {
-      const [key, value] = entry.split('=');
-      if (!key || !value) throw new SyntaxError(`Expected key=value, got entry="${entry}"`);
-      return [key, value];
-    });
+  return splitList(table).map((entry) => {
+    const [key, value] = entry.split('=');
+    if (!key || !value) throw new SyntaxError(`Expected key=value, got entry="${entry}"`);
+    return [key, value];
+  });
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { toLatinKey } from '../../../functions/src/places/stems';
 import type { Coordinates } from './geometry';
 import { readPackageJson } from './sources';
 
@@ -37,14 +38,6 @@ const COLUMNS = {
   elevation: 16,
 };
 const MISSING_ELEVATION = -9999;
-
-export function toLatinKey(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z]/g, '')
-    .replaceAll('v', 'u');
-}
 
 function getCodePrefix(admin1: string, admin2: string): string {
   return /^\d{4}$/.test(admin2) ? admin2 : (PROVINCE_PREFIXES[Number(admin1)] ?? '-');

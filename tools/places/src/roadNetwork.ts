@@ -1,13 +1,14 @@
 import type { Center } from './centers';
-import { findMinimum, groupBy } from './collections';
+import { findMinimum, groupBy, splitList } from './collections';
 import type { Division } from './divisions';
 import type { Coordinates } from './geometry';
 import { getDistanceKm, parseCoordinates, sampleSegment } from './geometry';
 import type { LandMask } from './landMask';
 import { getSurface, SURFACE } from './landMask';
 import { getDisplayName } from './naming';
-import type { SeaCrossing } from './tables/roads';
-import { ISLAND_STOPS, SEA_CROSSINGS, TRUNK_ROADS } from './tables/roads';
+import type { SeaCrossing } from './tables/seaCrossings';
+import { ISLAND_STOPS, SEA_CROSSINGS } from './tables/seaCrossings';
+import { TRUNK_ROADS } from './tables/trunkRoads';
 
 export type RoadLink = { from: Coordinates; to: Coordinates } & (
   { kind: 'trunk' | 'regional' } | { kind: 'crossing'; crossing: SeaCrossing }
@@ -96,17 +97,14 @@ export function buildRoadNetwork(
     if (!code.startsWith(SANSHA_PREFIX)) getOrAddNode(center);
   }
   const trunkLinks = Object.values(TRUNK_ROADS).flatMap((road) => {
-    const stops = road
-      .trim()
-      .split(/\s*>\s*/)
-      .map(getStopNode);
+    const stops = splitList(road).map(getStopNode);
     return stops.flatMap((from, index): RoadLink[] => {
       const to = stops[index + 1];
       return to && to !== from ? [{ from, to, kind: 'trunk' }] : [];
     });
   });
   const crossingLinks = SEA_CROSSINGS.map((crossing): RoadLink => {
-    const [from, to] = crossing.stops;
+    const [, from, to] = crossing;
     return { from: getStopNode(from), to: getStopNode(to), kind: 'crossing', crossing };
   });
   const islands = ISLAND_STOPS.map(getStopNode);

@@ -10,7 +10,8 @@ const TERRAIN_SAMPLE_STEP_KM = 20;
 
 function toLinkRow(link: RoadLink, nodeIndex: number, getTerrain: TerrainLookup): LinkRow {
   if (link.kind === 'crossing') {
-    return [nodeIndex, link.crossing.distanceKm, link.crossing.ferryMinutes];
+    const [, , , distanceKm, ferryMinutes = 0] = link.crossing;
+    return [nodeIndex, distanceKm, ferryMinutes];
   }
   const factors = sampleSegment(link.from, link.to, TERRAIN_SAMPLE_STEP_KM).map((point) =>
     getDetourFactor(link.kind, getTerrain(point)),

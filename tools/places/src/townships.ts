@@ -1,15 +1,16 @@
-import { getTownshipStem } from '../../../functions/src/places/stems';
-import { groupBy } from './collections';
+import type { SettlementRow } from '../../../functions/src/places/dataFormat';
+import { getTownshipStem, toLatinKey } from '../../../functions/src/places/stems';
+import { findMinimum, groupBy } from './collections';
 import type { Division } from './divisions';
 import type { Settlement } from './gazetteer';
-import { toLatinKey } from './gazetteer';
 import type { Coordinates } from './geometry';
-import { getDistanceKm, getMedian } from './geometry';
+import { getDistanceKm, getMedian, roundTo } from './geometry';
 import { getSyllables } from './naming';
 
 const MIN_COUNTY_RADIUS_KM = 25;
 const RADIUS_PER_MEDIAN_DISTANCE = 3.5;
 const MIN_POINTS_FOR_EXTENT = 3;
+const MAX_OWN_TO_NEAREST_SEAT_RATIO = 4;
 
 export function getMedianPoint(points: Coordinates[]): Coordinates {
   return {
@@ -68,4 +69,26 @@ export function locateTownships(
       points.filter((point) => !isOutlier(point, points)),
     ]),
   );
+}
+
+/** Drops the townships that are much nearer to another seat, since GeoNames misfiles a few. */
+export function buildSettlementRows(
+  townshipsByCode: Map<string, Settlement[]>,
+  centers: Map<string, Coordinates>,
+): SettlementRow[] {
+  function isNearOwnSeat(township: Coordinates, ownSeat: Coordinates): boolean {
+    const ownKm = getDistanceKm(township, ownSeat);
+    if (ownKm <= MIN_COUNTY_RADIUS_KM) return true;
+    const nearestSeat = findMinimum(centers.values(), (seat) => getDistanceKm(township, seat));
+    return ownKm <= MAX_OWN_TO_NEAREST_SEAT_RATIO * getDistanceKm(township, nearestSeat ?? ownSeat);
+  }
+
+  return [...centers]
+    .map(([code, center]): SettlementRow => [
+      code,
+      (townshipsByCode.get(code) ?? [])
+        .filter((township) => isNearOwnSeat(township, center))
+        .flatMap(({ lat, lng }) => [roundTo(lat, 2), roundTo(lng, 2)]),
+    ])
+    .filter(([, coordinates]) => coordinates.length > 0);
 }

@@ -1,7 +1,8 @@
 import { createLazyGetter, groupBy } from '../collections';
 import type { Division, DivisionLevel } from '../divisions';
 import { getProminence } from '../divisions';
-import { getLatinLexicon, listSearchableDivisions, toLatinKey } from './lexicon';
+import { toLatinKey } from '../stems';
+import { getLatinLexicon, listSearchableDivisions } from './lexicon';
 
 const LATIN_QUERY = /^[\p{Script=Latin}\s'’-]+$/u;
 const LEVEL_RANKS: Record<DivisionLevel, number> = { city: 2, province: 1.7, county: 0 };

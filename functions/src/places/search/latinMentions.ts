@@ -1,5 +1,6 @@
 import type { Division } from '../divisions';
-import { getLatinLexicon, toLatinKey } from './lexicon';
+import { toLatinKey } from '../stems';
+import { getLatinLexicon } from './lexicon';
 import type { Enclosure, Mention } from './mention';
 import { createOccurrenceLimiter } from './mention';
 

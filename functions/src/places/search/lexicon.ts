@@ -2,7 +2,7 @@ import { appendToGroup, createLazyGetter, groupBy } from '../collections';
 import { loadDataFile } from '../dataFiles';
 import type { Division } from '../divisions';
 import { getDivisionsByCode, isMunicipalityProvince, listDivisions } from '../divisions';
-import { getDivisionStem, getTownshipStem } from '../stems';
+import { getDivisionStem, getTownshipStem, toLatinKey } from '../stems';
 
 /** A name that resolves to `division`. An alias is a former, short or foreign name. */
 export interface LexiconEntry {
@@ -12,15 +12,6 @@ export interface LexiconEntry {
 }
 
 const LATIN_LETTER = /[a-z]/i;
-
-/** Returns lower-case letters only, with `ü` and its keyboard spelling `v` folded to `u`. */
-export function toLatinKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z]/g, '')
-    .replaceAll('v', 'u');
-}
 
 export const listSearchableDivisions = createLazyGetter(() =>
   listDivisions().filter((division) => !isMunicipalityProvince(division)),

@@ -1,5 +1,6 @@
 import { parseEntries } from '../collections';
 import { parseCoordinates } from '../geometry';
+import { COUNTY_CENTERS } from './countyCenters';
 
 /** Cities that GeoNames lacks, names otherwise, or confuses with a county of the same name. */
 const CITY_CENTERS = `
@@ -13,10 +14,14 @@ const CITY_CENTERS = `
   652700=44.90 82.07, 652800=41.76 86.15, 653000=39.71 76.17, 659002=40.55 81.28
   659004=44.17 87.54, 659005=47.35 87.82, 659006=41.86 85.67, 659007=44.84 82.35
   659008=43.94 81.00, 659009=37.21 79.29, 659010=44.69 84.83, 659011=42.80 93.74
-  659012=46.73 82.90, 330305=27.84 121.16, 330303=27.93 120.81, 350527=24.44 118.32, 350211=24.58 118.10
+  659012=46.73 82.90, 210500=41.29 123.77, 410600=35.75 114.29, 410700=35.30 113.90
+  420200=30.20 115.04, 430400=26.89 112.60, 430600=29.37 113.12, 450600=21.69 108.35
 `;
 
 /** Model-labelled positions of seats, which take precedence over GeoNames. */
 export const CENTER_CORRECTIONS = new Map(
-  parseEntries(CITY_CENTERS).map(([code, position]) => [code, parseCoordinates(position)]),
+  parseEntries(CITY_CENTERS + COUNTY_CENTERS).map(([code, position]) => [
+    code,
+    parseCoordinates(position),
+  ]),
 );
