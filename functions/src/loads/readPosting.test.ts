@@ -1,0 +1,94 @@
+import { findWindowIssue, MAX_PASTED_TEXT_LENGTH } from '@camelbell/domain';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { readPosting } from './readPosting';
+
+const NOW = Date.parse('2027-03-10T09:10+08:00');
+
+function listFilledFields(text) {
+  const entries = Object.entries(readPosting(text, NOW));
+  return entries.filter(([, value]) => value !== null && value.length !== 0).map(([name]) => name);
+}
+
+it('reads a one-line posting with emoji', () => {
+  const text =
+    '🚚急！明天下午 唐山丰润➡️郑州 钢材33吨 求13米平板 150一吨 带雨布 信息费200 ☎️139-1234-5678';
+  expect(readPosting(text, NOW)).toMatchObject({
+    origin: { code: '130208' },
+    dest: { code: '410100' },
+    cargo_name: '钢材',
+    weight_t: 33,
+    volume_m3: null,
+    truck_type: 'flatbed',
+    min_length_m: 13,
+    load_from: Date.parse('2027-03-11T14:00+08:00'),
+    load_to: Date.parse('2027-03-11T18:00+08:00'),
+    target_price_cny: 4950,
+    price_per_tonne_cny: 150,
+    handling_tags: ['tarpaulin'],
+  });
+});
+
+it.each([
+  [
+    'labelled lines',
+    '卸货地：厦门\n装货地：广州\n货物：灯具\n重量：8\n车型：9.6米厢式\n运费：3500',
+  ],
+  ['bracketed labels', '【起点】广州【终点】厦门【重量】8吨【车型】9.6米厢车【运费】3500'],
+  ['text without separators', '广州到厦门厢车9米68吨灯具3500'],
+  ['full-width text', '广州－＞厦门\u3000８吨\u3000９．６米厢车\u3000３５００元'],
+  ['traditional characters', '廣州到廈門 燈具 8噸 9米6廂車 運費3500'],
+  ['Chinese numerals', '广州发厦门，灯具八吨，九米六厢车，三千五'],
+  ['English', 'Lamps, 8 tons from Guangzhou to Xiamen, 9.6 m box truck, RMB 3,500'],
+])('reads %s', (_style, text) => {
+  expect(readPosting(text, NOW)).toMatchObject({
+    origin: { code: '440100' },
+    dest: { code: '350200' },
+    weight_t: 8,
+    truck_type: 'box',
+    min_length_m: 9.6,
+    target_price_cny: 3500,
+  });
+});
+
+it.each([
+  '',
+  '大家早上好，今天天气不错',
+  '明天去北京玩，有人一起吗',
+  '收到500元，谢谢王总 13912345678',
+  'See you tomorrow at 9am',
+])('reads nothing from the chat message %j', (text) => {
+  expect(listFilledFields(text)).toEqual([]);
+});
+
+it('does not mix the details of two loads', () => {
+  expect(listFilledFields('1.成都到重庆 百货10吨\n2.成都到贵阳 运费5000')).toEqual([]);
+});
+
+describe('any text', { timeout: 60_000 }, () => {
+  const fragments = [
+    ...'0138 .,-:/\n一十万到装卸吨方米点号月元路¥→a🚚\uD83D',
+    ...'佛山 长沙 朝阳 明天 下周 下午 高栏 运费 9米6 18吨 8点 3月 Jan pm'.split(' '),
+  ];
+  const anyText = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: fc.constantFrom(...fragments), maxLength: 30, size: 'max' }),
+  );
+
+  it('gives no window or one that a load may have', () => {
+    fc.assert(
+      fc.property(anyText, (text) => {
+        const posting = readPosting(`高栏 ${text}`, NOW);
+        expect(posting.load_from === null ? null : findWindowIssue(posting, NOW)).toBeNull();
+      }),
+      { seed: 20270310, numRuns: 1000 },
+    );
+  });
+
+  it('is read to its end at the maximum length', () => {
+    for (const fragment of fragments) {
+      const text = '，高栏'.padStart(MAX_PASTED_TEXT_LENGTH, fragment);
+      expect(readPosting(text, NOW).truck_type).toBe('stake');
+    }
+  });
+});
