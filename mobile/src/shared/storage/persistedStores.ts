@@ -66,9 +66,15 @@ export function createUserStore<State extends object>(options: PersistedStoreOpt
 
 /** Hydrates the stores. Idempotent; the app awaits it before its first screen. */
 export function openStorage(storage: KeyValueStorage): Promise<void> {
-  opening ??= loadStoredValues(storage).then(() => {
-    [...deviceStoreReloaders, ...userStoreReloaders].forEach((reload) => reload());
-  });
+  opening ??= loadStoredValues(storage).then(
+    () => {
+      [...deviceStoreReloaders, ...userStoreReloaders].forEach((reload) => reload());
+    },
+    (error: unknown) => {
+      opening = null;
+      throw error;
+    },
+  );
   return opening;
 }
 

@@ -1,0 +1,36 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { expoPhotoPicker } from '@/adapters/photoPicker';
+import { App, type AppProps } from '@/app/App';
+import { version } from '../../mobile/package.json';
+import { BrowserDateTimePicker } from './src/BrowserDateTimePicker';
+import { browserNetworkMonitor } from './src/browserNetworkMonitor';
+import { followDesk } from './src/desk';
+import { deviceStorage } from './src/deviceStorage';
+import { emulatorServices, signInFromUrl } from './src/emulators';
+import { fakeLocation } from './src/fakeLocation';
+import { LazyMap } from './src/map/LazyMap';
+import { addSampleCamera } from './src/sampleCamera';
+
+const appProps: AppProps = {
+  firebase: emulatorServices,
+  storage: deviceStorage,
+  settings: { hotline: '400-000-0000', appVersion: version },
+  device: {
+    Map: LazyMap,
+    DateTimePicker: BrowserDateTimePicker,
+    location: fakeLocation,
+    photoPicker: addSampleCamera(expoPhotoPicker),
+    networkMonitor: browserNetworkMonitor,
+    crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
+  },
+};
+
+async function startDevApp(): Promise<void> {
+  await followDesk();
+  await signInFromUrl();
+  registerRootComponent(() => createElement(App, appProps));
+}
+
+void startDevApp();

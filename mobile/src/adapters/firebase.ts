@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { initializeFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import type { FirebaseServices } from '@/shared/api';
+import { getBuildSettings } from './buildSettings';
+
+const { firebase, functionsRegion, forceLongPolling } = getBuildSettings();
+const app = initializeApp(firebase);
+
+/** Created once per process, and shared by the app and its background tasks. */
+export const firebaseServices: FirebaseServices = {
+  auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
+  firestore: initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
+  functions: getFunctions(app, functionsRegion),
+};

@@ -1,0 +1,24 @@
+import { commonScreens, commonTabs } from './commonScreens';
+import { EmptyScreen } from './EmptyScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+import { Tabs, useTabOptions } from './tabs';
+
+function DriverTabs() {
+  return (
+    <Tabs.Navigator screenOptions={useTabOptions()}>
+      <Tabs.Screen name="DriverHome" getComponent={() => EmptyScreen} />
+      <Tabs.Screen name="Board" getComponent={() => EmptyScreen} />
+      <Tabs.Screen name="Trips" getComponent={() => EmptyScreen} />
+      {commonTabs}
+    </Tabs.Navigator>
+  );
+}
+
+export function DriverNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={DriverTabs} />
+      {commonScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,74 @@
+import { SECOND_MS, signInCodeSchema } from '@camelbell/domain';
+import * as v from 'valibot';
+import { useAction, useNow } from '@/shared/api';
+import { useTranslation } from '@/shared/i18n';
+import { signInWithCode } from '@/shared/session';
+import { Button, Notice, Row, Stack, useAppForm } from '@/shared/ui';
+import type { CodeRequest, SentCode } from '../model/useCodeRequest';
+
+const formSchema = v.object({ code: signInCodeSchema });
+
+interface CodeFormProps {
+  sentCode: SentCode;
+  codeRequest: CodeRequest;
+}
+
+function ResendButton({ sentCode, codeRequest }: CodeFormProps) {
+  const { t } = useTranslation('signIn');
+  const secondsLeft = Math.ceil((sentCode.resendAt - useNow(SECOND_MS)) / SECOND_MS);
+  return (
+    <Button
+      variant="ghost"
+      size="small"
+      label={
+        secondsLeft > 0 ? t('code.resendIn', { seconds: String(secondsLeft) }) : t('code.resend')
+      }
+      disabled={secondsLeft > 0}
+      loading={codeRequest.isPending}
+      onPress={() => void codeRequest.requestCode(sentCode.phone)}
+    />
+  );
+}
+
+export function CodeForm({ sentCode, codeRequest }: CodeFormProps) {
+  const { t } = useTranslation('signIn');
+  const signIn = useAction((code: string) => signInWithCode(sentCode.phone, code));
+  const form = useAppForm({
+    defaultValues: { code: '' },
+    validators: { onChange: formSchema },
+    onSubmit: ({ value }) => signIn.send(v.parse(signInCodeSchema, value.code)),
+  });
+  const submitForm = () => void form.handleSubmit();
+
+  return (
+    <Stack gap="lg">
+      <form.AppField name="code" listeners={{ onChange: signIn.reset }}>
+        {(field) => (
+          <field.TextField
+            autoFocus
+            deferError
+            label={t('code.label')}
+            placeholder={t('code.placeholder')}
+            error={signIn.errorMessage}
+            keyboardType="number-pad"
+            autoComplete="one-time-code"
+            onSubmitEditing={submitForm}
+          />
+        )}
+      </form.AppField>
+      {codeRequest.errorMessage !== null && (
+        <Notice tone="danger" message={codeRequest.errorMessage} />
+      )}
+      <Button label={t('code.submit')} loading={signIn.isPending} onPress={submitForm} />
+      <Row wrap justify="space-between">
+        <Button
+          variant="ghost"
+          size="small"
+          label={t('code.changePhone')}
+          onPress={codeRequest.changePhone}
+        />
+        <ResendButton sentCode={sentCode} codeRequest={codeRequest} />
+      </Row>
+    </Stack>
+  );
+}

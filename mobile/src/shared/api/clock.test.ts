@@ -1,0 +1,14 @@
+import { beforeEach, expect, test } from 'vitest';
+import { recordServerTime, setClockOffset, toServerTime } from './clock';
+
+beforeEach(() => setClockOffset(0));
+
+test('a wrong device clock is corrected to the middle of the round trip', () => {
+  recordServerTime(900_000, 1000, 1200);
+  expect(toServerTime(1100)).toBe(900_000);
+});
+
+test('a slow response leaves a consistent offset unchanged', () => {
+  recordServerTime(1000, 1000, 21_000);
+  expect(toServerTime(5000)).toBe(5000);
+});

@@ -1,0 +1,52 @@
+import { hashKey, skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
+import { useIsScreenActive } from '../../hooks';
+import { useSessionUserId } from '../../session/sessionStore';
+import { ApiError } from '../apiError';
+import { useIsOffline } from '../network';
+import { toQueryState, type QueryState } from '../queryState';
+import { CONNECTING } from './listener';
+import { findListener, retainListener, useSyncStatuses } from './listenerRegistry';
+import type { LiveSource } from './source';
+
+/**
+ * Listens to `source` while the screen is active, and returns its cached data. `kind` and
+ * `identity` must determine the source. A null `source` disables the hook.
+ */
+export function useLiveSource<Data>(
+  kind: 'document' | 'query' | 'list',
+  identity: unknown[],
+  source: LiveSource<Data> | null,
+): { state: QueryState<Data>; keyHash: string } {
+  const userId = useSessionUserId();
+  const queryKey: QueryKey = [kind, userId, ...identity];
+  const keyHash = hashKey(queryKey);
+  const isEnabled = source !== null && userId !== null;
+  const shouldListen = useIsScreenActive() && isEnabled;
+
+  // `queryKey` and `source` are new objects on each render; only `keyHash` restarts the listener.
+  const latest = useRef({ queryKey, source });
+  useEffect(() => {
+    latest.current = { queryKey, source };
+  });
+  useEffect(() => {
+    if (!shouldListen || latest.current.source === null) return;
+    return retainListener(latest.current.queryKey, latest.current.source);
+  }, [keyHash, shouldListen]);
+
+  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
+  const syncStatus = useSyncStatuses((statuses) => statuses[keyHash] ?? CONNECTING);
+  const isOffline = useIsOffline() && isEnabled;
+
+  const state = useMemo(() => {
+    // Saved data that the user may no longer read, such as a load booked by a rival, is withheld.
+    const isDenied = syncStatus.error?.kind === 'refusal';
+    return toQueryState(isDenied ? undefined : data, {
+      error: isOffline ? new ApiError('offline') : syncStatus.error,
+      isConfirmed: syncStatus.isConfirmed,
+      retry: () => findListener(keyHash)?.restart(),
+    });
+  }, [data, isOffline, keyHash, syncStatus]);
+
+  return { state, keyHash };
+}

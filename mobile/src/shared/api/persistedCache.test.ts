@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { MAX_CACHE_LENGTH, serializeCache } from './persistedCache';
+
+/** Two of these exceed MAX_CACHE_LENGTH. */
+function createLargeQuery(queryKey, dataUpdatedAt) {
+  return { queryKey, state: { dataUpdatedAt, data: 'x'.repeat(MAX_CACHE_LENGTH / 2) } };
+}
+
+function listSavedKeys(queries) {
+  const saved = JSON.parse(serializeCache({ clientState: { queries } }));
+  return saved.clientState.queries.map((query) => query.queryKey);
+}
+
+test('the oldest query is dropped when the cache is too large', () => {
+  const older = createLargeQuery(['list', 'user-1', 'orders'], 1);
+  const newer = createLargeQuery(['list', 'user-1', 'loads'], 2);
+  expect(listSavedKeys([older, newer])).toEqual([newer.queryKey]);
+});
+
+test('the user document is kept in preference to a newer list', () => {
+  const user = createLargeQuery(['document', 'user-1', 'users', 'user-1'], 1);
+  const list = createLargeQuery(['list', 'user-1', 'loads'], 2);
+  expect(listSavedKeys([list, user])).toEqual([user.queryKey]);
+});

@@ -1,0 +1,42 @@
+import type { ApiError } from './apiError';
+
+interface QueryStateFields {
+  /** Why the state is `failed` or `stale`; otherwise null. */
+  error: ApiError | null;
+  /** False while `data` is a saved copy that the server has not confirmed yet. */
+  isConfirmed: boolean;
+  retry: () => void;
+}
+
+/**
+ * The result of every read.
+ * - `loading`: no data yet. Also the state of a disabled query.
+ * - `failed`: no data, and the server cannot be read.
+ * - `ready`: current data, or saved data while the server's answer is on its way.
+ * - `stale`: saved data, and the server cannot be read.
+ */
+export type QueryState<Data> = QueryStateFields &
+  (
+    | { status: 'loading'; data: undefined }
+    | { status: 'failed'; data: undefined }
+    | { status: 'ready'; data: Data }
+    | { status: 'stale'; data: Data }
+  );
+
+export function toQueryState<Data>(
+  data: Data | undefined,
+  { error, isConfirmed, retry }: QueryStateFields,
+): QueryState<Data> {
+  const fields = { error, isConfirmed: isConfirmed && error === null, retry };
+  return data === undefined
+    ? { ...fields, status: error === null ? 'loading' : 'failed', data: undefined }
+    : { ...fields, status: error === null ? 'ready' : 'stale', data };
+}
+
+/** Transforms the data of `state` and keeps its status. */
+export function mapQueryState<Data, Mapped>(
+  state: QueryState<Data>,
+  mapData: (data: Data) => Mapped,
+): QueryState<Mapped> {
+  return toQueryState(state.data === undefined ? undefined : mapData(state.data), state);
+}

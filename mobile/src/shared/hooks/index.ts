@@ -1,0 +1,2 @@
+export * from './useDebouncedValue';
+export * from './useIsScreenActive';
