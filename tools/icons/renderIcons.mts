@@ -24,7 +24,7 @@ function buildSvg(background: string, scale: number): string {
       <g transform="translate(${offset} ${offset}) scale(${scale}) ${BELL.swingTransform}"
         fill="none" stroke-width="${BELL.strokeWidth}" stroke-linecap="round">
         <path d="${BELL.loopPath}" stroke="${onBrand}" />
-        <path d="${BELL.bodyPath}" fill="${onBrand}" />
+        <path d="${BELL.bodyPath}" fill-rule="evenodd" fill="${onBrand}" />
         <path d="${BELL.clapperPath}" fill="${accent}" />
         <path d="${BELL.chimePath}" stroke="${accent}" />
       </g>
