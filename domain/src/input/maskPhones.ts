@@ -6,7 +6,8 @@ export const PHONE_MASK = '***********';
 /** Spaces, punctuation or emoji between digits. Shorter than PHONE_MASK, so it never spans one. */
 const GAP = String.raw`[^\dA-Za-z\u3400-\u9FFF〇:¥]{0,6}`;
 const COUNTRY_CODE = String.raw`(?:\(\+?86\)|(?:\+|00)?86)${GAP}`;
-const UNBROKEN_MOBILES = String.raw`(?:(?:${COUNTRY_CODE})?1[3-9]\d{9})+`;
+const UNBROKEN_MOBILE = String.raw`(?:(?:${COUNTRY_CODE})?1[3-9]\d{9})`;
+const GROUPED_MOBILE = String.raw`(?:(?:${COUNTRY_CODE})?1[3-9]\d(?!\d)${GAP}\d{4}(?!\d)${GAP}\d{4})`;
 /** A price, weight or time typed against a mobile number with no separator. */
 const ADJACENT_NUMBER = String.raw`(?:\d{0,4}|\d{3}00)`;
 const AREA_CODE = String.raw`(?:10|2\d|[3-9]\d\d)`;
@@ -36,12 +37,10 @@ function defineFormat(source: string, { isAmbiguous = false } = {}): PhoneFormat
 /** From the most to the least certain, so that a loose format cannot take part of a clear one. */
 const PHONE_FORMATS = [
   // 13800138000, at the start or the end of a run of digits
-  defineFormat(String.raw`(?<!\d)${UNBROKEN_MOBILES}(?=${ADJACENT_NUMBER}(?!\d))`),
-  defineFormat(String.raw`(?<=(?<!\d)${ADJACENT_NUMBER})${UNBROKEN_MOBILES}(?!\d)`),
-  // 138 0013 8000
-  defineFormat(
-    String.raw`(?<!\d)(?:(?:${COUNTRY_CODE})?1[3-9]\d(?!\d)${GAP}\d{4}(?!\d)${GAP}\d{4})+`,
-  ),
+  defineFormat(String.raw`(?<!\d)${UNBROKEN_MOBILE}+(?=${ADJACENT_NUMBER}(?!\d))`),
+  defineFormat(String.raw`(?<=(?<!\d)${ADJACENT_NUMBER})${UNBROKEN_MOBILE}+(?!\d)`),
+  // 138 0013 8000, and any mobile numbers typed against its end
+  defineFormat(String.raw`(?<!\d)${GROUPED_MOBILE}(?:${GROUPED_MOBILE}|${UNBROKEN_MOBILE})*`),
   // 0755-12345678, (010) 1234 5678, +86 21 1234 5678
   defineFormat(
     String.raw`(?<!\d)(?:\(0${AREA_CODE}\)|(?:(?:\+|00)86${GAP}0?|0)${AREA_CODE})${GAP}\d{3,4}${GAP}\d{4}(?!\d)`,

@@ -77,6 +77,7 @@ export const LOAD: Load = {
   status: 'open',
   revision: 1,
   quote_count: 0,
+  invitation_count: 0,
   geo_cells: [],
   order_id: null,
   created_at: NOW,
