@@ -7,7 +7,7 @@ const CARGO_LABEL =
 const WORD_PATTERN = /(?:[A-Z]{1,4}\d{0,3})?[\u4E00-\u9FFF]+|[a-z]{2,}(?:[ -][a-z]+)*/gi;
 const COUNT_PATTERN = createPattern(
   `[一两二三多1-3]装[一两二三多1-3]卸`,
-  `${NUMERAL} ?(?:托盘|[件箱包袋托桶卷台辆个捆根只头套车批票]|(?:pallets?|cartons?|boxes|bags?|trucks?)\\b)`,
+  `${NUMERAL} ?(?:托盘|公里|千米|[件箱包袋托桶卷台辆个捆根只头套车批票度]|(?:km|pallets?|cartons?|boxes|bags?|trucks?)\\b)`,
 );
 
 const LEADING_WORDS =
@@ -22,14 +22,14 @@ const NON_CARGO_WORDS = new RegExp(
     '师傅|司机|老板|经理|先生|女士|小姐|[总生哥姐]$|电话|手机|联系|电联|来电|微信|私聊|同号|谢|大家|各位',
     '[价费付急求找谁吗了请勿你我]|现金|现结|月结|油卡|[含开发]票|含税|[面电可]议|[定订押]金|车[型长辆主队]',
     '[有空包派回]车|回程|回头|顺路|长期|大量|每天|天天|随时|时间|日期|地[址点]|目的|[起终]点|信息|高速|禁区',
-    '[装卸][货车卸好]|[好就能可][装卸走]|[都均]可|可以|都行|优先|不[限要用超压等]|以[上下]|附近|左右|或者|需要|零担|拼车|配货',
+    '[装卸][货车卸好]|[好就能可][装卸走]|[都均]可|可以|都行|优先|不[限要用超压等]|以[上下]|附近|左右|或者|需要|零担|拼车|配货|绿通|全程|零下',
     String.raw`\b(?:call|contact|trucks?|need\w*|wanted|looking|urgent|price|negotiable|load\w*|pick ?up|deliver\w*|from|to|or|at|by|on|for|please|thanks|mr|ms|weight|volume|ready|required)\b`,
   ].join('|'),
   'i',
 );
 /** A Chinese compound ends in its head noun, so these endings cover most names of goods. */
 const CARGO_ENDING =
-  /(?:[货材料品件机器具柜箱桶瓶罐袋盒砖瓦管板纸布纱棉线缆绳丝网膜胶漆粉米面麦豆粮谷糖盐茶油水酒奶蛋肉鱼虾蟹鸡鸭猪牛羊果瓜菜椒葱姜蒜薯菇橙橘桔柑柚梨桃枣蕉莓苗草木竹煤炭沙砂石灰泥土渣矿肥钢铁铜铝筋卷锭块粒片条架门窗床椅鞋衣胎池剂]|设备|家电|玻璃|陶瓷|卫浴|五金|服装|海鲜|水产|快递|尿素|葡萄|荔枝|萝卜|番茄|西红柿|[种瓜石橙橘桔柚鞋袜]子|空调|电视|电脑|沙发|轴承|托盘|钢结构|日化|化工|[动行托]车)$/;
+  /(?:[货材料品件机器具柜箱桶瓶罐袋盒砖瓦管板纸布纱棉线缆绳丝网膜胶漆粉米面麦豆粮谷糖盐茶油水酒奶蛋肉鱼虾蟹鸡鸭猪牛羊果瓜菜椒葱姜蒜薯菇橙橘桔柑柚梨桃枣蕉莓萝苗草花卉木竹煤炭沙砂石灰泥土渣矿肥钢铁铜铝筋卷锭块粒片条架门窗床椅鞋衣胎池剂械浆革纺]|设备|家电|玻璃|陶瓷|卫浴|五金|服装|海鲜|水产|快递|尿素|葡萄|荔枝|萝卜|番茄|西红柿|[种瓜石橙橘桔柚鞋袜]子|空调|电视|电脑|沙发|轴承|托盘|钢结构|日化|化工|[动行托]车)$/;
 /** Goods whose names NON_CARGO_WORDS or TRAILING_WORDS would reject. */
 const EXCEPTIONAL_CARGO = /花生$|车厘子$|沙发$/;
 const MAX_NAME_LENGTH = { chinese: 10, english: 30 };

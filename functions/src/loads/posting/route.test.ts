@@ -21,6 +21,7 @@ it.each([
   '装成都卸西安',
   '西安卸，成都装',
   '成都装货，送到西安',
+  '明天到成都装货，送西安',
   '有没有去西安的车？成都装',
   '成都明天装，西安后天卸',
   '成都→汉中→西安',
@@ -61,3 +62,10 @@ it.each([
 ])('keeps the street lines of %j', (text, ...expected) => {
   expect(readRoute(text).map((place) => place.address)).toEqual(expected);
 });
+
+it.each(['矿上->沈阳有货', '矿上到沈阳装', '河北发沈阳'])(
+  'leaves the unknown origin of %j empty',
+  (text) => {
+    expect(readRoute(text)).toMatchObject([null, { code: '210100' }]);
+  },
+);

@@ -40,6 +40,12 @@ function isWholeWord({ before, after }: StopInContext): boolean {
   return !/[\u4E00-\u9FFF]$/.test(before) && !/^[\u4E00-\u9FFF]/.test(after);
 }
 
+/** After a connector a stop is the destination, except in 到佛山装货, "go to Foshan to load". */
+function hasLoadingVerb({ before, after }: StopInContext): boolean {
+  if (!DEST_PREFIX.test(before)) return ORIGIN_PREFIX.test(before) || ORIGIN_SUFFIX.test(after);
+  return /(?<![\u4E00-\u9FFF])[先要需]?[到去]$/.test(before) && /^(?:装|提货)/.test(after);
+}
+
 /** Returns the first and last stop of each run that connectors join: `A→B→C` gives A and C. */
 function listLinkedRoutes(stops: StopInContext[]): RouteStops[] {
   const routes: RouteStops[] = [];
@@ -59,9 +65,7 @@ function findRouteStops(stops: StopInContext[], linkedRoute: RouteStops): RouteS
   const origin =
     originCandidates.find(({ before }) => ORIGIN_LABEL.test(before)) ??
     linkedRoute.origin ??
-    originCandidates.find(
-      ({ before, after }) => ORIGIN_PREFIX.test(before) || ORIGIN_SUFFIX.test(after),
-    ) ??
+    originCandidates.find(hasLoadingVerb) ??
     originCandidates.find(
       ({ before, after }) => ORIGIN_CONNECTOR.test(after) && !DEST_PREFIX.test(before),
     );
