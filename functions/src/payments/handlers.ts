@@ -1,4 +1,4 @@
-import type { Order } from '@camelbell/domain';
+import type { Order, PaymentOutcome } from '@camelbell/domain';
 import {
   collections,
   findTimelineEntry,
