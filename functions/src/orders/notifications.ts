@@ -60,7 +60,13 @@ function enqueueSms(tx: Transaction, order: Order, recipient: Role): void {
     zh: `【驼铃】${origin.city}→${dest.city}：${news.zh}`,
     en: `[Camelbell] ${origin.city_en} to ${dest.city_en}: ${news.en}`,
   };
-  const message = { kind: 'sms', user_id: getPartyId(order, recipient), texts } as const;
+  const message = {
+    kind: 'sms',
+    user_id: getPartyId(order, recipient),
+    order_id: order.id,
+    order_status: order.status,
+    texts,
+  } as const;
   const id = `${order.id}_${order.timeline.length}_${recipient}`;
   enqueueMessage(tx, id, message, order.updated_at);
 }

@@ -10,6 +10,7 @@ import * as logger from 'firebase-functions/logger';
 import { getLaneNames } from '../orders/orderMoney';
 import { applyStep, getCurrentOrder } from '../orders/steps';
 import { updateOrder } from '../orders/store';
+import { isActiveUser } from '../platform/access';
 import type { ServerContext } from '../platform/context';
 import { defineSweepTask } from '../platform/sweep';
 import type { Transaction } from '../platform/transaction';
@@ -57,12 +58,20 @@ async function creditWallet(
   saveWalletTxn(tx, { ...entry, user_id: payer_id, type: 'top_up', lane: getLaneNames(order) });
 }
 
-/** Pays the order if it is still payable, at the agreed total, and covered by the wallet. */
+/**
+ * Pays the order if it is still payable, at the agreed total, and covered by the wallet. A party
+ * who was suspended while the collection was pending makes it unpayable.
+ */
 async function payIfPossible(tx: Transaction, order: Order, agreedTotalCny: number, now: number) {
   const plan = planOrderCommand(order, { event: 'pay', by: 'shipper', now });
   const wallet = await tx.getRequired(tx.doc(collections.wallets, order.shipper_id));
+  const parties = await tx.getAll([
+    tx.doc(collections.users, order.shipper_id),
+    tx.doc(collections.users, order.driver_id),
+  ]);
   const canPay =
     plan.kind === 'step' &&
+    parties.every(isActiveUser) &&
     getShipperTotal(order) === agreedTotalCny &&
     wallet.available_cny >= agreedTotalCny;
   if (canPay) await applyStep(tx, plan);
@@ -83,6 +92,8 @@ function settleCollection(
       tx.doc(collections.orders, order_id),
       tx.doc(collections.wallets, payer_id),
       tx.doc(collections.wallets, driver_id),
+      tx.doc(collections.users, payer_id),
+      tx.doc(collections.users, driver_id),
     ]);
     const collection = await tx.getRequired(ref);
     if (collection.status !== 'pending') return collection;

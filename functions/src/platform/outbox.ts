@@ -1,4 +1,4 @@
-import type { Language } from '@camelbell/domain';
+import type { Language, OrderStatus } from '@camelbell/domain';
 import {
   collections,
   DAY_MS,
@@ -9,6 +9,7 @@ import {
 } from '@camelbell/domain';
 import type { Mail } from '../ports/types';
 import type { ServerContext } from './context';
+import type { Database } from './database';
 import { defineSweepTask } from './sweep';
 import type { Transaction } from './transaction';
 
@@ -17,8 +18,16 @@ const SMS_MAX_AGE_MS = DAY_MS;
 const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 
-type OutboxMessage =
-  { kind: 'sms'; user_id: string; texts: Record<Language, string> } | { kind: 'mail'; mail: Mail };
+interface OrderSms {
+  kind: 'sms';
+  user_id: string;
+  order_id: string;
+  /** The status that the text reports. */
+  order_status: OrderStatus;
+  texts: Record<Language, string>;
+}
+
+type OutboxMessage = OrderSms | { kind: 'mail'; mail: Mail };
 
 interface OutboxItem {
   id: string;
@@ -52,10 +61,17 @@ function claimItem({ db, ports }: ServerContext, id: string): Promise<OutboxItem
   });
 }
 
+async function isSuperseded(db: Database, { order_id, order_status }: OrderSms): Promise<boolean> {
+  const order = await db.get(db.doc(collections.orders, order_id));
+  return order?.status !== order_status;
+}
+
 async function sendItem({ db, ports }: ServerContext, item: OutboxItem): Promise<void> {
   const { message } = item;
   if (message.kind === 'mail') return ports.mailer.sendToSupport(message.mail);
   if (ports.clock.now() > item.created_at + SMS_MAX_AGE_MS) return;
+  // A retry has lost its position in the queue: "you can set off" could follow "cancelled".
+  if (item.attempt_count > 0 && (await isSuperseded(db, message))) return;
 
   const [user, storedPreferences] = await db.getAll([
     db.doc(collections.users, message.user_id),

@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { ServerContext } from './context';
@@ -24,37 +24,44 @@ interface SweepTaskDefinition<Document> {
   processItem: (context: ServerContext, id: string) => Promise<unknown>;
 }
 
-/** Returns a task that pages through the due items. An item that fails stops no other. */
+/** Returns a task that pages through the due items. It never rejects, so it stops no other task. */
 export function defineSweepTask<Document>(definition: SweepTaskDefinition<Document>): SweepTask {
   const { name, selectDue, getLockKeys = () => [], processItem } = definition;
 
   return async (context) => {
     const result: SweepResult = { task: name, processedCount: 0, failedCount: 0 };
 
-    async function processAfter(predecessors: Promise<void>[], id: string): Promise<void> {
-      await Promise.all(predecessors);
-      try {
-        await processItem(context, id);
-        result.processedCount += 1;
-      } catch (error) {
-        result.failedCount += 1;
-        logger.error(`Sweep task ${name} failed on id=${id}`, error);
-      }
+    function recordFailure(subject: string, error: unknown): void {
+      result.failedCount += 1;
+      logger.error(`Sweep task ${name} failed on ${subject}`, error);
     }
 
-    for await (const page of scanPages(selectDue(context.db, context.ports.clock.now()))) {
-      const lastRunByKey = new Map<string, Promise<void>>();
-      await pMap(
-        page,
-        (snapshot) => {
+    /** An item that fails stops no other. */
+    async function processPage(page: QueryDocumentSnapshot<Document>[]): Promise<void> {
+      const lastRunByKey = new Map<string, Promise<unknown>>();
+
+      async function processSnapshot(snapshot: QueryDocumentSnapshot<Document>): Promise<void> {
+        try {
           const keys = getLockKeys(snapshot.data());
           const predecessors = keys.flatMap((key) => lastRunByKey.get(key) ?? []);
-          const run = processAfter(predecessors, snapshot.id);
+          const run = Promise.allSettled(predecessors).then(() =>
+            processItem(context, snapshot.id),
+          );
           for (const key of keys) lastRunByKey.set(key, run);
-          return run;
-        },
-        { concurrency: CONCURRENCY },
-      );
+          await run;
+          result.processedCount += 1;
+        } catch (error) {
+          recordFailure(`id=${snapshot.id}`, error);
+        }
+      }
+      await pMap(page, processSnapshot, { concurrency: CONCURRENCY });
+    }
+
+    try {
+      const dueItems = selectDue(context.db, context.ports.clock.now());
+      for await (const page of scanPages(dueItems)) await processPage(page);
+    } catch (error) {
+      recordFailure('its query', error);
     }
     return result;
   };

@@ -17,6 +17,8 @@ import type { Mail } from '../ports/types';
 import { journal } from './ledger';
 
 const MAX_REPORTED_DIFFERENCES = 100;
+/** These are sums over the journal, with no stored balance to compare. */
+const JOURNAL_ONLY_ACCOUNTS = ['gateway', 'insurer', 'unclaimed'];
 
 export const reconciliations = defineCollection<ReconciliationReport>('reconciliations');
 
@@ -54,6 +56,7 @@ async function scanSnapshot<Document>(
 
 function listDifferences(expected: Balances, actual: Balances): BalanceDifference[] {
   return [...new Set([...expected.keys(), ...actual.keys()])]
+    .filter((account) => !JOURNAL_ONLY_ACCOUNTS.includes(account))
     .map((account) => ({
       account,
       expected_cny: expected.get(account) ?? 0,
