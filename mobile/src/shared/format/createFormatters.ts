@@ -1,9 +1,9 @@
 import type { Language } from '@camelbell/domain';
+import { createPlaceFormatters } from '@camelbell/domain';
 import { i18n } from '../i18n/i18n';
 import { createDateFormatters } from './dates';
 import { createDurationFormatters } from './durations';
 import { createPartyFormatters } from './parties';
-import { createPlaceFormatters } from './places';
 import { createQuantityFormatters } from './quantities';
 
 export function createFormatters(language: Language) {

@@ -1,6 +1,4 @@
-import { defineMessages } from '../defineMessages';
-import { enumMessages } from './common/enums';
-import { formatMessages } from './common/formats';
+import { defineMessages, enumMessages, formatMessages } from '@camelbell/domain';
 
 export const common = defineMessages({
   en: {

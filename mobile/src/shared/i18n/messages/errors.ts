@@ -1,4 +1,4 @@
-import { defineMessages } from '../defineMessages';
+import { defineMessages } from '@camelbell/domain';
 
 export const errors = defineMessages({
   en: {

@@ -1,6 +1,6 @@
-import { defineMessages } from '../../defineMessages';
+import { defineMessages } from './defineMessages';
 
-/** The part of the `common` namespace that names the values of the domain's enums. */
+/** The names of the values of the domain's enums. */
 export const enumMessages = defineMessages({
   en: {
     role: { shipper: 'Shipper', driver: 'Driver', support: 'Support', clock: 'Automatic' },

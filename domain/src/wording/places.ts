@@ -1,4 +1,4 @@
-import type { LaneNames, Language, Place } from '@camelbell/domain';
+import type { LaneNames, Language, Place } from '../model';
 
 export function createPlaceFormatters(language: Language) {
   const isChinese = language === 'zh';

@@ -1,8 +1,5 @@
-import type { InputIssue, Language } from '@camelbell/domain';
+import type { InputIssue } from '../input';
 import {
-  DAY_MS,
-  formatInteger,
-  formatYuan,
   MAX_ADDRESS_LENGTH,
   MAX_CARGO_VALUE_CNY,
   MAX_INVITATIONS_PER_CALL,
@@ -20,13 +17,16 @@ import {
   MIN_TRUCK_LENGTH_M,
   MIN_WITHDRAWAL_CNY,
   SIGN_IN_CODE_LENGTH,
-} from '@camelbell/domain';
-import { defineMessages } from '../defineMessages';
+} from '../limits';
+import type { Language } from '../model';
+import { formatInteger, formatYuan } from '../money';
+import { DAY_MS } from '../time';
+import { defineMessages } from './defineMessages';
 
 const HORIZON_DAYS = MAX_LOADING_HORIZON_MS / DAY_MS;
 const MAX_PHOTO_KB = MAX_PHOTO_BYTES / 1000;
 
-export const issues: Record<Language, Record<InputIssue, string>> = defineMessages({
+export const issueMessages: Record<Language, Record<InputIssue, string>> = defineMessages({
   en: {
     invalid: 'Check this value and enter it again.',
     required: 'This is required.',
@@ -56,9 +56,8 @@ export const issues: Record<Language, Record<InputIssue, string>> = defineMessag
     phone_not_mobile: 'Enter a mainland China mobile number.',
     code_malformed: `Enter the ${SIGN_IN_CODE_LENGTH} digits from the text message.`,
     id_number_length: 'An ID number has 18 characters: 17 digits, then a digit or X.',
-    id_number_birth_date:
-      'Digits 7 to 14 are not a valid birth date. Check them against your card.',
-    id_number_check_digit: 'This ID number has a typo. Check it against your card.',
+    id_number_birth_date: 'Digits 7 to 14 are not a valid birth date. Check them against the card.',
+    id_number_check_digit: 'This ID number has a typo. Check it against the card.',
     legal_name_malformed: 'Enter your full name as it is on your ID card.',
     plate_no_province: 'Start with the province character, as in 粤B12345.',
     plate_has_i_or_o: 'Plate numbers do not use the letters I and O. Try 1 or 0.',

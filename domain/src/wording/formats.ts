@@ -1,6 +1,6 @@
-import { defineMessages } from '../../defineMessages';
+import { defineMessages } from './defineMessages';
 
-/** The part of the `common` namespace that `shared/format` uses. `datePattern` is date-fns syntax. */
+/** Templates for dates, quantities and parties. `datePattern` is date-fns syntax. */
 export const formatMessages = defineMessages({
   en: {
     datePattern: { day: 'MMM d', dayWithYear: 'MMM d, yyyy', month: 'MMMM yyyy' },

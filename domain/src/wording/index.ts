@@ -1,0 +1,5 @@
+export * from './defineMessages';
+export * from './enums';
+export * from './formats';
+export * from './issues';
+export * from './places';
