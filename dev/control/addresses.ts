@@ -51,3 +51,8 @@ export function getConsoleUrl(ports: StackPorts, token?: string): string {
   const query = token ? `?${new URLSearchParams({ token }).toString()}` : '';
   return `${getLoopbackUrl(ports.console)}/${query}`;
 }
+
+/** Chromium allows six connections per host, and the desk's two phones hold those of 127.0.0.1. */
+export function getStandaloneAppUrl(ports: StackPorts): string {
+  return `http://localhost:${ports.app}/`;
+}

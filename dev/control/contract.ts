@@ -24,6 +24,8 @@ export interface SampleAccount {
   name: string;
   role: Role | 'staff';
   description: string;
+  /** Set for an account under review: the reviewer must type it. */
+  id_number?: string;
 }
 
 /** Retained JSON state of one phone. Each fake device adapter owns and parses its own keys. */

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { readSignInCode } from '@camelbell/domain';
-import type { CallBridge, Clock, Mailer, SmsGateway } from '../../functions/src/ports/types';
+import type { CallBridge, Clock, Mailer, Sms, SmsGateway } from '../../functions/src/ports/types';
 import type { CallRecord, InboxEntry, MailRecord, SmsRecord } from './records';
 import type { Store } from './store';
 
@@ -15,9 +15,9 @@ function sortNewestFirst<Entry extends InboxEntry>(entries: Entry[]): Entry[] {
   return entries.sort((first, second) => second.sequence - first.sequence);
 }
 
-function findCodeInText(text: string): string | null {
+function findSignInCode({ reference, text }: Sms): string | null {
   const code = readSignInCode(text);
-  return code.ok && /验证码|\bcode\b/i.test(text) ? code.value : null;
+  return reference.startsWith('code_') && code.ok ? code.value : null;
 }
 
 export interface SmsInbox extends SmsGateway {
@@ -29,7 +29,7 @@ export function createSmsInbox(store: Store, clock: Clock): SmsInbox {
   const table = store.openTable<SmsRecord>(INBOX_TABLES.sms);
   return {
     async sendSms(sms) {
-      const record = { ...sms, ...createInboxEntry(clock), code: findCodeInText(sms.text) };
+      const record = { ...sms, ...createInboxEntry(clock), code: findSignInCode(sms) };
       table.setIfAbsent(`${sms.phone}_${sms.reference}`, record);
     },
     listSms: (phone) => sortNewestFirst(table.list(phone)),

@@ -5,6 +5,7 @@ import { build, context } from 'esbuild';
 import { getBundleOptions } from '../../functions/scripts/bundle';
 import { getLoopbackUrl } from '../control/addresses';
 import type { DevFunctionsConfig } from '../functions/contract';
+import { SAMPLE_PHOTO_PATH } from '../scenario/samplePhoto';
 import { ROOT_DIRECTORY } from './paths';
 import type { Supervisor } from './supervisor';
 
@@ -37,11 +38,17 @@ export function bundleFunctions(supervisor: Supervisor, watch: boolean): Promise
 export function bundleDesk(supervisor: Supervisor, watch: boolean): Promise<void> {
   const options: BuildOptions = {
     absWorkingDir: path.join(ROOT_DIRECTORY, 'dev/desk'),
-    entryPoints: ['index.html', 'index.tsx', 'checkout.html', 'checkout.tsx'],
+    entryPoints: [
+      'index.html',
+      'index.tsx',
+      'checkout.html',
+      'checkout.tsx',
+      { in: SAMPLE_PHOTO_PATH, out: 'sample-photo' },
+    ],
     outdir: supervisor.paths.desk,
     bundle: true,
     format: 'esm',
-    loader: { '.html': 'copy' },
+    loader: { '.html': 'copy', '.jpg': 'copy' },
   };
   return runBundler(supervisor, options, watch);
 }

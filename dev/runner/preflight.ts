@@ -1,15 +1,15 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { execa } from 'execa';
 import which from 'which';
 import { LOOPBACK_HOST } from '../control/addresses';
+import { spawnCommand } from './spawnCommand';
 
 /** A failure whose message tells the developer what to do. It is printed without a stack trace. */
 export class StackError extends Error {}
 
 export async function assertEmulatorToolsInstalled(): Promise<void> {
   // macOS has a `java` on PATH even without a JDK, so the command must be run.
-  if ((await execa('java', ['-version'], { reject: false })).failed) {
+  if (!(await spawnCommand('java', ['-version'], { stdio: 'ignore' }).succeeded)) {
     throw new StackError(
       'Java was not found: install a JDK (21 or later), which the Firestore emulator needs.',
     );

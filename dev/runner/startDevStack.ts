@@ -1,4 +1,9 @@
-import { DEFAULT_PORTS, getConsoleUrl, getLoopbackUrl } from '../control/addresses';
+import {
+  DEFAULT_PORTS,
+  getConsoleUrl,
+  getLoopbackUrl,
+  getStandaloneAppUrl,
+} from '../control/addresses';
 import { INBOX_TABLES } from '../fakes/inboxes';
 import type { SmsRecord } from '../fakes/records';
 import { runSupervised, waitUntilStopped } from './runSupervised';
@@ -17,7 +22,7 @@ void runSupervised(DEFAULT_PORTS.devStack, async (supervisor) => {
 Camelbell is ready.
 
   Dev desk         ${getLoopbackUrl(ports.desk)}/
-  App              ${getLoopbackUrl(ports.app)}/
+  App              ${getStandaloneAppUrl(ports)}
   Support console  ${getConsoleUrl(ports)}
 
 Logs are in ${paths.logs}. Ctrl-C stops everything and keeps the data.

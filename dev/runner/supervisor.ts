@@ -1,25 +1,26 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Options } from 'execa';
-import { execa } from 'execa';
 import type { StackPorts } from '../control/addresses';
 import { getStackPorts } from '../control/addresses';
 import { applyLoopbackEnvironment } from './loopback';
 import type { StackPaths } from './paths';
 import { getStackPaths, ROOT_DIRECTORY } from './paths';
 import { assertPortsFree, StackError } from './preflight';
+import { spawnCommand } from './spawnCommand';
 
 const POLL_INTERVAL_MS = 200;
 const STARTUP_TIMEOUT_MS = 300_000;
 const SHUTDOWN_TIMEOUT_MS = 60_000;
 const LOG_TAIL_LINE_COUNT = 20;
 
-interface ProcessSpec extends Pick<Options, 'cwd' | 'env'> {
+interface ProcessSpec {
   /** Names the log file. */
   name: string;
   command: string;
   args: string[];
+  cwd?: string;
+  env?: Record<string, string>;
 }
 
 /** Owns the ports, the child processes and the servers of one stack. */
@@ -65,9 +66,9 @@ export class Supervisor {
 
   /** Runs a process to its end, and rejects if it fails. */
   async runTask(spec: ProcessSpec): Promise<void> {
-    const { failed } = await this.spawnProcess(spec);
+    const succeeded = await this.spawnProcess(spec);
     this.signal.throwIfAborted();
-    if (failed) throw this.createExitError(spec);
+    if (!succeeded) throw this.createExitError(spec);
   }
 
   async waitUntil(description: string, isMet: () => boolean | Promise<boolean>): Promise<void> {
@@ -93,25 +94,27 @@ export class Supervisor {
 
   private spawnProcess({ name, command, args, cwd = ROOT_DIRECTORY, env }: ProcessSpec) {
     this.signal.throwIfAborted();
-    const log = { file: this.getLogPath(name), append: true };
-    const subprocess = execa(command, args, {
+    const logDescriptor = fs.openSync(this.getLogPath(name), 'a');
+    const { child, succeeded } = spawnCommand(command, args, {
       cwd,
       env,
-      preferLocal: true,
-      stdio: ['ignore', log, log],
-      buffer: false,
-      reject: false,
+      stdio: ['ignore', logDescriptor, logDescriptor],
       // In its own process group it gets only our SIGINT, not also the terminal's. A second signal
       // makes the Firebase CLI exit before it has exported its data.
       detached: true,
-      killSignal: 'SIGINT',
-      forceKillAfterDelay: SHUTDOWN_TIMEOUT_MS,
     });
-    this.addCleanup(() => {
-      subprocess.kill();
-      return subprocess;
+    fs.closeSync(logDescriptor);
+    const interruptChild = () => child.killed || child.kill('SIGINT');
+    // Covers an exit that skips `stop`, such as a crash of this process.
+    process.once('exit', interruptChild);
+    child.once('exit', () => process.off('exit', interruptChild));
+    this.addCleanup(async () => {
+      const killTimer = setTimeout(() => child.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
+      interruptChild();
+      await succeeded;
+      clearTimeout(killTimer);
     });
-    return subprocess;
+    return succeeded;
   }
 
   private createExitError({ name }: ProcessSpec): StackError {

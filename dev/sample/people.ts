@@ -31,21 +31,21 @@ function createAvailableDriver(
 }
 
 export const SAMPLE_STAFF = {
-  phone: '+8613800000009',
+  phone: '+8613800000003',
   name: '客服小林',
-  description: 'Reviews, a dispute and a chat wait',
+  description: 'Reviews, a dispute, a chat',
 };
 
 // prettier-ignore
 export const SAMPLE_PEOPLE = {
-  chen: { ...createPerson(1, '陈丽华'), description: 'Quotes, orders at each stage, points' },
+  chen: { ...createPerson(1, '陈丽华'), description: 'Quotes, orders and points' },
   wang: {
     ...createAvailableDriver(2, '王建国', createTruck('粤E6K218', 'box', 9.6, 18), 23.03, 113.13),
-    description: '9.6 m box truck, a paid trip ahead',
+    description: '9.6 m box, a paid trip ahead',
   },
   li: {
-    ...createAvailableDriver(3, '李志强', createTruck('湘A9C573', 'stake', 13, 32), 23.1, 113.05),
-    description: '13 m stake truck, bargaining',
+    ...createAvailableDriver(8, '李志强', createTruck('湘A9C573', 'stake', 13, 32), 23.1, 113.05),
+    description: '13 m stake, bargaining',
   },
   zhou: { ...createPerson(4, '周文杰'), verify_status: 'unverified', description: 'Not verified' },
   huang: { ...createPerson(5, '黄晓敏'), verify_status: 'pending', description: 'Under review' },

@@ -27,9 +27,12 @@ async function addAccounts(context: SampleContext): Promise<void> {
   for (const [, person] of listSamplePeople()) {
     const { phone, legal_name, description, truck, verify_status } = person;
     context.rewindClock(verify_status ? 2 * HOUR_MS : 60 * DAY_MS);
-    await (truck ? context.createDriver(person) : context.createShipper(person));
+    const account = await (truck ? context.createDriver(person) : context.createShipper(person));
+    if (!description) continue;
+
     const role = truck ? 'driver' : 'shipper';
-    if (description) listedAccounts.set(phone, { phone, name: legal_name, role, description });
+    const id_number = verify_status === 'pending' ? account.id_number : undefined;
+    listedAccounts.set(phone, { phone, name: legal_name, role, description, id_number });
   }
 }
 
@@ -47,7 +50,12 @@ async function addGifts(context: SampleContext): Promise<void> {
   const shipper = await context.getAccount('chen');
   for (const [index, gift] of GIFTS.entries()) {
     const gift_id = randomUUID();
-    await staff.call('saveGift', { request_id: randomUUID(), gift_id, ...gift });
+    await staff.call('saveGift', {
+      request_id: randomUUID(),
+      gift_id,
+      ...gift,
+      reason: '上架新礼品',
+    });
     if (index > 0) continue;
     await shipper.call('redeemGift', {
       request_id: randomUUID(),

@@ -14,14 +14,18 @@ export function createDocumentReaders(firestore: Firestore) {
     return document;
   }
 
-  /** Returns the documents whose fields equal those of `filter`, in no particular order. */
+  /** Returns the documents whose scalar fields equal those of `filter`, in no particular order. */
   async function listDocuments<Document>(
     collection: CollectionPath<Document>,
     filter: NoInfer<Partial<Document>> = {},
   ) {
+    const conditions = Object.entries(filter);
     let query: Query = firestore.collection(collection.path);
-    for (const [field, value] of Object.entries(filter)) query = query.where(field, '==', value);
-    return (await query.get()).docs.map((snapshot) => snapshot.data() as Document);
+    // A second `where` would count as a composite index in the check of firestore.indexes.json.
+    if (conditions[0]) query = query.where(conditions[0][0], '==', conditions[0][1]);
+    return (await query.get()).docs
+      .filter((snapshot) => conditions.every(([field, value]) => snapshot.get(field) === value))
+      .map((snapshot) => snapshot.data() as Document);
   }
 
   return { findDocument, getDocument, listDocuments };
