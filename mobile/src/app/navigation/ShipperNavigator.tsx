@@ -1,3 +1,4 @@
+import { ShipperHomeScreen } from '@/features/shipper/home/ui/ShipperHomeScreen';
 import { commonScreens, commonTabs } from './commonScreens';
 import { EmptyScreen } from './EmptyScreen';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -6,7 +7,7 @@ import { Tabs, useTabOptions } from './tabs';
 function ShipperTabs() {
   return (
     <Tabs.Navigator screenOptions={useTabOptions()}>
-      <Tabs.Screen name="ShipperHome" getComponent={() => EmptyScreen} />
+      <Tabs.Screen name="ShipperHome" getComponent={() => ShipperHomeScreen} />
       <Tabs.Screen name="Shipments" getComponent={() => EmptyScreen} />
       {commonTabs}
     </Tabs.Navigator>

@@ -4,3 +4,8 @@ export { errors } from './errors';
 export { navigation } from './navigation';
 export { signIn } from './signIn';
 export { placeSearch } from './placeSearch';
+export { loadFacts } from './loadFacts';
+export { offers } from './offers';
+export { threads } from './threads';
+export { threadEvents } from './threadEvents';
+export { shipperHome } from './shipperHome';

@@ -1,0 +1,95 @@
+import {
+  getThreadId,
+  messageSchema,
+  parseField,
+  typedPriceSchema,
+  type Load,
+  type Thread,
+} from '@camelbell/domain';
+import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { useCall } from '@/shared/api';
+import { useRole, useUserId } from '@/shared/session';
+import { useAppForm } from '@/shared/ui';
+import { getInitialPrice, getMidpointPrice, getNamedPrices } from '../lib/prices';
+import { readDraft, saveDraft } from './draftStore';
+import { useConfirmPartLoad } from './useConfirmPartLoad';
+
+const formSchema = v.object({ price: typedPriceSchema, message: messageSchema });
+
+export interface OfferFormOptions {
+  load: Load;
+  /** Null for a driver's first quote. */
+  thread: Thread | null;
+  /** Defaults to the user's last price, or else the other party's. */
+  initialPriceCny?: number | null;
+  onClose: () => void;
+  /** Called after `onClose` once the server has stored the offer. */
+  onSent?: () => void;
+}
+
+export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }: OfferFormOptions) {
+  const role = useRole();
+  const userId = useUserId();
+  const confirmPartLoad = useConfirmPartLoad();
+  const makeOffer = useCall('makeOffer');
+
+  const driverId = thread?.driver_id ?? userId;
+  const draftKey = `offer/${getThreadId(load.id, driverId)}`;
+  const namedPrices = getNamedPrices(thread, load.target_price_cny);
+
+  // `load` and `thread` are live. Neither may change the input or the terms without the user.
+  const [reviewedRevision, setReviewedRevision] = useState(load.revision);
+  const [defaultValues] = useState(() => ({
+    price: String(initialPriceCny ?? getInitialPrice(namedPrices, role) ?? ''),
+    message: readDraft(draftKey),
+  }));
+
+  async function sendOffer({ price, message }: v.InferOutput<typeof formSchema>): Promise<void> {
+    const input = {
+      load_id: load.id,
+      driver_id: driverId,
+      load_revision: reviewedRevision,
+      price_cny: price,
+      message,
+    };
+    let outcome = await makeOffer.send(input);
+    if (!outcome.ok && outcome.error.refusal?.code === 'schedule_conflict') {
+      makeOffer.reset();
+      if (!(await confirmPartLoad())) return;
+      outcome = await makeOffer.send({ ...input, allow_schedule_conflict: true });
+    }
+    if (!outcome.ok) return;
+    saveDraft(draftKey, '');
+    onClose();
+    onSent?.();
+  }
+
+  const form = useAppForm({
+    defaultValues,
+    validators: { onMount: formSchema, onChange: formSchema },
+    listeners: { onChange: ({ formApi }) => saveDraft(draftKey, formApi.state.values.message) },
+    onSubmit: ({ value }) => sendOffer(v.parse(formSchema, value)),
+  });
+  const priceText = useStore(form.store, (state) => state.values.price);
+  const parsedPrice = parseField(typedPriceSchema, priceText);
+
+  function acknowledgeLoadChange(): void {
+    setReviewedRevision(load.revision);
+    makeOffer.reset();
+  }
+
+  const hasLoadChanged = load.revision !== reviewedRevision;
+  return {
+    form,
+    priceCny: parsedPrice.ok ? parsedPrice.value : null,
+    setPrice: (priceCny: number) => form.setFieldValue('price', String(priceCny)),
+    midpointCny: getMidpointPrice(namedPrices),
+    hasLoadChanged,
+    acknowledgeLoadChange,
+    errorMessage: hasLoadChanged ? null : makeOffer.errorMessage,
+    isPending: makeOffer.isPending,
+    isOffline: makeOffer.isOffline,
+  };
+}

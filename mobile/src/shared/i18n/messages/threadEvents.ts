@@ -1,0 +1,81 @@
+import { defineMessages } from '@camelbell/domain';
+
+/** `own` and `other` say who caused an event. `shipper` and `driver` say who reads it. */
+export const threadEvents = defineMessages({
+  en: {
+    own: {
+      offer_withdrawn: 'You withdrew your offer.',
+      offer_declined: 'You declined the offer.',
+      booked: 'You accepted. The load is booked.',
+    },
+    other: {
+      offer_withdrawn: '{{name}} withdrew the offer.',
+      offer_declined: '{{name}} declined your offer.',
+      booked: '{{name}} accepted. The load is booked.',
+    },
+    shipper: {
+      invited: 'You invited {{name}} to quote.',
+      invitation_declined: '{{name}} declined your invitation.',
+      order_cancelled: 'The order was cancelled.',
+      load_edited: 'You changed the load. Earlier prices no longer apply.',
+      load_cancelled: 'Your load was cancelled.',
+      load_expired: 'The loading time passed without a booking.',
+      load_booked_by_other: 'Not accepted: you booked another driver.',
+      load_reopened: 'Your load is open again. {{name}} can quote again.',
+      driver_booked_elsewhere: '{{name}} took another load for the same hours.',
+      driver_unavailable: '{{name}} cannot take this load now.',
+      account_deleted: 'The driver’s account was deleted.',
+    },
+    driver: {
+      invited: '{{name}} invites you to quote on this load.',
+      invitation_declined: 'You declined the invitation.',
+      order_cancelled: 'The order was cancelled.',
+      load_edited: '{{name}} changed the load. Check it before you quote.',
+      load_cancelled: 'The load was cancelled.',
+      load_expired: 'The loading time passed without a booking.',
+      load_booked_by_other: 'The load went to another driver.',
+      load_reopened: 'The load is open again. You can quote again.',
+      driver_booked_elsewhere: 'This offer ended: you are booked for the same hours.',
+      driver_unavailable: 'This offer ended after a change to your account or truck.',
+      account_deleted: 'The shipper’s account was deleted.',
+    },
+  },
+  zh: {
+    own: {
+      offer_withdrawn: '您撤回了出价',
+      offer_declined: '您拒绝了对方的价格',
+      booked: '您已接受，本单成交',
+    },
+    other: {
+      offer_withdrawn: '{{name}}撤回了出价',
+      offer_declined: '{{name}}拒绝了您的价格',
+      booked: '{{name}}已接受，本单成交',
+    },
+    shipper: {
+      invited: '您已邀请{{name}}报价',
+      invitation_declined: '{{name}}婉拒了您的邀请',
+      order_cancelled: '订单已取消',
+      load_edited: '您修改了货源，之前的价格已失效',
+      load_cancelled: '货源已取消',
+      load_expired: '装货时间已过，未成交',
+      load_booked_by_other: '未成交：您已选定其他司机',
+      load_reopened: '货源已重新找车，{{name}}可以再次报价',
+      driver_booked_elsewhere: '{{name}}同一时段已接其他货',
+      driver_unavailable: '{{name}}暂时无法承运',
+      account_deleted: '司机已注销账号',
+    },
+    driver: {
+      invited: '{{name}}邀请您为这票货报价',
+      invitation_declined: '您已婉拒邀请',
+      order_cancelled: '订单已取消',
+      load_edited: '{{name}}修改了货源，请核对后再报价',
+      load_cancelled: '货源已取消',
+      load_expired: '装货时间已过，未成交',
+      load_booked_by_other: '这票货已由其他司机承运',
+      load_reopened: '货源重新找车，您可以再次报价',
+      driver_booked_elsewhere: '您同一时段已接其他货，本次报价已失效',
+      driver_unavailable: '您的账号或车辆有变动，本次报价已失效',
+      account_deleted: '货主已注销账号',
+    },
+  },
+});
