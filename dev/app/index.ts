@@ -10,6 +10,7 @@ import { followDesk } from './src/desk';
 import { deviceStorage } from './src/deviceStorage';
 import { emulatorServices, signInFromUrl } from './src/emulators';
 import { fakeLocation } from './src/fakeLocation';
+import { restrictPageToLoopback } from './src/loopbackPolicy';
 import { LazyMap } from './src/map/LazyMap';
 import { addSampleCamera } from './src/sampleCamera';
 
@@ -28,6 +29,7 @@ const appProps: AppProps = {
 };
 
 async function startDevApp(): Promise<void> {
+  restrictPageToLoopback();
   await followDesk();
   await signInFromUrl();
   registerRootComponent(() => createElement(App, appProps));

@@ -7,6 +7,7 @@ import {
 } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { keepSessionDuringAuthOutage } from '@/adapters/authOutage';
 import type { FirebaseServices } from '@/shared/api';
 import { FUNCTIONS_REGION, PROJECT_ID } from '../../control/addresses';
 import { deviceName, stackPorts } from './page';
@@ -14,6 +15,8 @@ import { deviceName, stackPorts } from './page';
 // Chromium allows six connections per host. Following the page's host name lets the desk spread
 // its phones over `localhost` and `127.0.0.1`.
 const host = location.hostname;
+
+keepSessionDuringAuthOutage();
 
 const app = initializeApp({ apiKey: 'demo-api-key', projectId: PROJECT_ID }, deviceName);
 const auth = initializeAuth(app, { persistence: browserLocalPersistence });

@@ -4,7 +4,10 @@ import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseServices } from '@/shared/api';
+import { keepSessionDuringAuthOutage } from './authOutage';
 import { getBuildSettings } from './buildSettings';
+
+keepSessionDuringAuthOutage();
 
 const { firebase, functionsRegion, forceLongPolling } = getBuildSettings();
 const app = initializeApp(firebase);

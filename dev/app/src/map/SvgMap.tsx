@@ -54,7 +54,7 @@ function MapCanvas({ size, ...props }: MapProps & { size: Size }) {
       <svg
         {...size}
         data-testid="map"
-        fontFamily="system-ui, sans-serif"
+        fontFamily="Helvetica, Arial, sans-serif"
         style={{ userSelect: 'none', touchAction: props.interactive ? 'none' : 'auto' }}
         onPointerDown={handlePointerDown}
         onPointerMove={handlePointerMove}

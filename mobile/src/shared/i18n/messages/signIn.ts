@@ -2,7 +2,7 @@ import { defineMessages } from '@camelbell/domain';
 
 export const signIn = defineMessages({
   en: {
-    tagline: 'Find a truck. Find a load.\nThe freight is held until delivery.',
+    tagline: 'Find a truck. Find a load.\nPayment held safe until delivery.',
     phone: {
       label: 'Phone number',
       placeholder: 'Mainland mobile number',
@@ -28,7 +28,7 @@ export const signIn = defineMessages({
       },
       driver: {
         name: 'Driver',
-        description: 'Find loads, quote, and set off with the freight already secured.',
+        description: 'Find loads, quote, and set off with your pay already secured.',
         submit: 'Continue as a driver',
       },
       choose: 'Choose a role',

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { useAction, useNow } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { signInWithCode } from '@/shared/session';
-import { Button, Notice, Row, Stack, useAppForm } from '@/shared/ui';
+import { Button, Notice, Row, Stack, Text, useAppForm } from '@/shared/ui';
 import type { CodeRequest, SentCode } from '../model/useCodeRequest';
 
 const formSchema = v.object({ code: signInCodeSchema });
@@ -16,14 +16,14 @@ interface CodeFormProps {
 function ResendButton({ sentCode, codeRequest }: CodeFormProps) {
   const { t } = useTranslation('signIn');
   const secondsLeft = Math.ceil((sentCode.resendAt - useNow(SECOND_MS)) / SECOND_MS);
+  if (secondsLeft > 0) {
+    return <Text tone="secondary">{t('code.resendIn', { seconds: String(secondsLeft) })}</Text>;
+  }
   return (
     <Button
       variant="ghost"
       size="small"
-      label={
-        secondsLeft > 0 ? t('code.resendIn', { seconds: String(secondsLeft) }) : t('code.resend')
-      }
-      disabled={secondsLeft > 0}
+      label={t('code.resend')}
       loading={codeRequest.isPending}
       onPress={() => void codeRequest.requestCode(sentCode.phone)}
     />
