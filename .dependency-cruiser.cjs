@@ -58,7 +58,7 @@ module.exports = {
   options: {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^(dev/state|functions/lib|(mobile|console|dev/app)/(dist|\\.expo))/' },
-    tsConfig: { fileName: require.resolve('./mobile/tsconfig.json') },
+    tsConfig: { fileName: 'tsconfig.json' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type { Clock, CollectionResponse, PaymentGateway } from '../../functions/src/ports/types';
 import type { BankLedger, TransferRequest } from './bankLedger';
 import { createBankLedger } from './bankLedger';
@@ -68,10 +68,11 @@ export function createFakeBank(store: Store, clock: Clock, checkoutOrigin: strin
       assertReplyArrives(transfer?.party ?? unansweredParties.get(reference));
       return transfer ? toCollectionResponse(transfer) : null;
     },
-    async tokenizeCard({ holder_name }) {
+    async tokenizeCard({ card_number, holder_name }) {
       assertReplyArrives(holder_name);
       if (getBehaviour(holder_name) === 'decline') return { status: 'declined' };
-      return { status: 'accepted', token: `card_${randomUUID()}` };
+      const digest = createHash('sha256').update(`${card_number}:${holder_name}`).digest('hex');
+      return { status: 'accepted', token: `card_${digest}` };
     },
     async requestPayout({ reference, payee_name, amount_cny }) {
       const terms = { reference, party: payee_name, amount_cny, expires_at: null };
