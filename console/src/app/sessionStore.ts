@@ -1,0 +1,5 @@
+import { create } from 'zustand';
+
+export const useSessionStore = create<{ status: 'restoring' | 'signed_out' | 'signed_in' }>(() => ({
+  status: 'restoring',
+}));

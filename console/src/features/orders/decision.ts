@@ -1,0 +1,39 @@
+import type { DisputeDecision, Order, OrderCase } from '@camelbell/domain';
+import {
+  allowBlank,
+  listRefundFindings,
+  planOrderCommand,
+  typedAmountSchema,
+} from '@camelbell/domain';
+import * as v from 'valibot';
+
+/** `outcome` is `release`, for the driver, or the finding of a decision for the shipper. */
+export function createDecisionSchema(order: Order) {
+  const deductionSchema = v.pipe(
+    typedAmountSchema,
+    v.minValue(0, 'deduction_out_of_range'),
+    v.maxValue(order.freight_cny, 'deduction_out_of_range'),
+  );
+  return v.pipe(
+    v.variant('outcome', [
+      v.object({ outcome: v.literal('release'), deduction: allowBlank(deductionSchema) }),
+      v.object({ outcome: v.picklist(listRefundFindings(order)), deduction: v.string() }),
+    ]),
+    v.transform((values): { decision: DisputeDecision } => ({
+      decision:
+        values.outcome === 'release'
+          ? { event: 'decide_for_driver', deduction_cny: values.deduction ?? 0 }
+          : { event: 'decide_for_shipper', finding: values.outcome },
+    })),
+  );
+}
+
+/** Returns the order as `decision` would leave it, or null if the order table refuses it. */
+export function previewDecision(
+  { order, driver_available_cny }: Pick<OrderCase, 'order' | 'driver_available_cny'>,
+  decision: DisputeDecision,
+  now: number,
+): Order | null {
+  const plan = planOrderCommand(order, { ...decision, by: 'support', driver_available_cny, now });
+  return plan.kind === 'step' ? plan.after : null;
+}

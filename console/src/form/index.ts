@@ -1,0 +1,3 @@
+export { Form } from './Form';
+export { ReasonForm, reasonSchema } from './ReasonForm';
+export { useActionForm } from './useActionForm';

@@ -1,0 +1,3 @@
+export function joinFacts(...facts: (string | false | null)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
