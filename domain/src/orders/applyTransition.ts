@@ -44,6 +44,11 @@ function getOverdueAt(order: Order): number | null {
   return null;
 }
 
+/** The clock ends an order at its deadline, however late the step is applied. */
+function getEndTime(order: Order, { by, now }: OrderCommand): number {
+  return by === 'clock' ? (order.auto_release_at ?? order.payment_due_at) : now;
+}
+
 /** Returns the order after `transition`, and the timeline entry that records it. */
 export function applyTransition(
   order: Order,
@@ -77,7 +82,7 @@ export function applyTransition(
       delivered_at: findTimelineEntry(advanced, 'deliver')?.at ?? null,
       auto_release_at: status === 'delivered' ? now + AUTO_RELEASE_DELAY_MS : null,
       overdue_at: getOverdueAt(advanced),
-      ended_at: isOrderEnded(advanced) ? now : null,
+      ended_at: isOrderEnded(advanced) ? getEndTime(order, command) : null,
       dispute: getDispute(order, command),
       points: calculatePoints(releasedFreight?.amount_cny ?? 0),
       updated_at: now,

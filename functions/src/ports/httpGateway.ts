@@ -58,8 +58,15 @@ export function createHttpGateway({
       redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (!response.ok) throw new Error(`Gateway POST ${path} returned HTTP ${response.status}`);
-    return v.parse(responseSchema, await response.json());
+    const responseText = await response.text();
+    if (response.status !== 200) {
+      throw new Error(`Gateway POST ${path} returned HTTP ${response.status}`);
+    }
+    const result = v.safeParse(v.pipe(v.string(), v.parseJson(), responseSchema), responseText);
+    if (result.success) return result.output;
+    // The error is logged, and the body may echo a card number or a sign-in code.
+    const field = v.getDotPath(result.issues[0]) ?? '(root)';
+    throw new Error(`Gateway POST ${path} returned a malformed body at field=${field}`);
   }
 
   return {
