@@ -110,3 +110,8 @@ export function readLength(text: string): ReadResult<number> {
 export function readVolume(text: string): ReadResult<number> {
   return readMeasure(text, VOLUME);
 }
+
+/** Returns whole yuan. */
+export function calculateTotalFromUnitPrice(pricePerTonneCny: number, weightT: number): number {
+  return Math.round(roundNoise(pricePerTonneCny * weightT));
+}

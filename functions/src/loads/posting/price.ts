@@ -1,5 +1,10 @@
 import type { ParsedPosting } from '@camelbell/domain';
-import { priceSchema, readNumber, roundNoise, typedPriceSchema } from '@camelbell/domain';
+import {
+  priceSchema,
+  readNumber,
+  calculateTotalFromUnitPrice,
+  typedPriceSchema,
+} from '@camelbell/domain';
 import { LABEL_SEPARATOR, NUMERAL, parseOrNull, RANGE_SEPARATOR } from './numerals';
 import type { PostingScanner } from './scanner';
 import { createPattern, getMatchRange, getUniqueValue } from './scanner';
@@ -97,7 +102,10 @@ export function extractPrice(
     extractFreightAmounts(scanner).map((amount) => parseOrNull(typedPriceSchema, amount)),
   );
   if (pricePerTonneCny !== null && weightT !== null) {
-    const totalCny = parseOrNull(priceSchema, Math.round(roundNoise(pricePerTonneCny * weightT)));
+    const totalCny = parseOrNull(
+      priceSchema,
+      calculateTotalFromUnitPrice(pricePerTonneCny, weightT),
+    );
     return totalCny !== null && (statedCny ?? totalCny) === totalCny
       ? { target_price_cny: totalCny, price_per_tonne_cny: pricePerTonneCny }
       : { target_price_cny: null, price_per_tonne_cny: null };

@@ -1,4 +1,7 @@
 import { ShipperHomeScreen } from '@/features/shipper/home/ui/ShipperHomeScreen';
+import { LoadDetailScreen } from '@/features/shipper/load-detail/ui/LoadDetailScreen';
+import { PostLoadScreen } from '@/features/shipper/post-load/ui/PostLoadScreen';
+import { SavedPlacesScreen } from '@/features/shipper/saved-places/ui/SavedPlacesScreen';
 import { commonScreens, commonTabs } from './commonScreens';
 import { EmptyScreen } from './EmptyScreen';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -18,6 +21,9 @@ export function ShipperNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={ShipperTabs} />
+      <Stack.Screen name="LoadDetail" getComponent={() => LoadDetailScreen} />
+      <Stack.Screen name="PostLoad" getComponent={() => PostLoadScreen} />
+      <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

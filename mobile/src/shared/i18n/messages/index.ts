@@ -9,3 +9,8 @@ export { offers } from './offers';
 export { threads } from './threads';
 export { threadEvents } from './threadEvents';
 export { shipperHome } from './shipperHome';
+export { postLoad } from './postLoad';
+export { savedPlaces } from './savedPlaces';
+export { familiarTrucks } from './familiarTrucks';
+export { loadDetail } from './loadDetail';
+export { shipments } from './shipments';

@@ -1,0 +1,72 @@
+import {
+  areValuesEqual,
+  isBlankForm,
+  listChangedFields,
+  type FieldName,
+  type LoadFormValues,
+} from './formValues';
+
+/** One action that sets every field. */
+export type Replacement =
+  | { source: 'recent_route' | 'reset'; values: LoadFormValues }
+  | {
+      source: 'paste';
+      values: LoadFormValues;
+      parsedFields: FieldName[];
+      pricePerTonneCny: number | null;
+    };
+
+/** Every send of a draft carries the same `requestId`, so the server creates at most one load. */
+interface Attempt {
+  requestId: string;
+  /** True if the values changed after the first send. */
+  isEdited: boolean;
+}
+
+export interface Draft {
+  values: LoadFormValues;
+  replacement: (Replacement & { previousValues: LoadFormValues }) | null;
+  attempt: Attempt | null;
+}
+
+/** A blank saved draft is not restored, so that its outdated window shows no error. */
+export function restoreDraft(savedDraft: Draft | undefined, initialValues: LoadFormValues): Draft {
+  if (savedDraft && !isBlankForm(savedDraft.values)) return savedDraft;
+  return { values: initialValues, replacement: null, attempt: savedDraft?.attempt ?? null };
+}
+
+export function setDraftValues(draft: Draft, values: LoadFormValues): Draft {
+  if (areValuesEqual(draft.values, values)) return draft;
+  return {
+    values,
+    // Undoing a reset after she has typed again would discard the new text.
+    replacement: draft.replacement?.source === 'reset' ? null : draft.replacement,
+    attempt: draft.attempt && { ...draft.attempt, isEdited: true },
+  };
+}
+
+/** After consecutive replacements with no edit between them, undo restores her own values. */
+export function applyReplacement(draft: Draft, replacement: Replacement): Draft {
+  const last = draft.replacement;
+  const keepsEarlierValues =
+    last !== null && replacement.source !== 'reset' && areValuesEqual(last.values, draft.values);
+  const previousValues = keepsEarlierValues ? last.previousValues : draft.values;
+  return {
+    ...setDraftValues(draft, replacement.values),
+    replacement: { ...replacement, previousValues },
+  };
+}
+
+export function undoReplacement(draft: Draft): Draft {
+  if (draft.replacement === null) return draft;
+  return { ...setDraftValues(draft, draft.replacement.previousValues), replacement: null };
+}
+
+/** Returns the fields whose value the app chose and she has not changed. */
+export function listAutoFilledFields({ replacement, values }: Draft): FieldName[] {
+  if (replacement === null || replacement.source === 'reset') return [];
+  const filledFields: FieldName[] =
+    replacement.source === 'paste' ? replacement.parsedFields : ['window'];
+  const editedFields = listChangedFields(replacement.values, values);
+  return filledFields.filter((name) => !editedFields.includes(name));
+}

@@ -1,0 +1,63 @@
+import { parseField, pastedTextSchema } from '@camelbell/domain';
+import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { getNow, useCall, useErrorMessage } from '@/shared/api';
+import { useIssueText, useTranslation } from '@/shared/i18n';
+import type { Replacement } from '../lib/draft';
+import { toPastedValues } from '../lib/formValues';
+import type { LoadForm } from './useLoadForm';
+
+export function usePasteToFill(
+  { form, values }: LoadForm,
+  onFill: (replacement: Replacement) => void,
+) {
+  const { t } = useTranslation('postLoad');
+  const getIssueText = useIssueText();
+  const getErrorMessage = useErrorMessage();
+  const { send, isPending } = useCall('readPosting');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  /** Leaves the other fields unchanged, and keeps the text for a correction or a retry. */
+  function reportFailure(text: string, message: string): void {
+    form.setFieldValue('pasted_text', text);
+    setErrorMessage(message);
+  }
+
+  async function fillFromText(text: string): Promise<void> {
+    setErrorMessage(null);
+    const parsedText = parseField(pastedTextSchema, text);
+    if (!parsedText.ok) return setErrorMessage(getIssueText(parsedText.issue));
+    if (parsedText.value === '') return setErrorMessage(t('paste.emptyClipboard'));
+
+    const outcome = await send({ text });
+    if (!outcome.ok) {
+      const { error } = outcome;
+      return reportFailure(
+        text,
+        error.kind === 'offline' ? t('paste.offline') : getErrorMessage(error),
+      );
+    }
+    const { values: pastedValues, parsedFields } = toPastedValues(outcome.result, getNow());
+    if (parsedFields.length === 0) return reportFailure(text, t('paste.unrecognized'));
+    Keyboard.dismiss();
+    onFill({
+      source: 'paste',
+      values: { ...pastedValues, pasted_text: text },
+      parsedFields,
+      pricePerTonneCny: outcome.result.price_per_tonne_cny,
+    });
+  }
+
+  async function fillFromClipboard(): Promise<void> {
+    // A denied clipboard permission is handled like an empty clipboard, as iOS reports it.
+    await fillFromText(await getStringAsync().catch(() => ''));
+  }
+
+  return {
+    isPending,
+    errorMessage,
+    fillFromClipboard,
+    fillFromField: () => fillFromText(values.pasted_text),
+  };
+}
