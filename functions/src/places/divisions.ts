@@ -83,7 +83,7 @@ export function isMunicipalityProvince(division: Division): boolean {
 export function getProminence(division: Division): number {
   const city = getCity(division);
   const populationThousands = city.populationThousands + division.populationThousands;
-  return Math.log10(1 + populationThousands) / 6 + (isProvincialCapital(city) ? 0.1 : 0);
+  return Math.log10(1 + populationThousands) / 6 + (isProvincialCapital(city) ? 0.03 : 0);
 }
 
 export function toPlace(division: Division, address = '', pin: Coordinates | null = null): Place {

@@ -55,10 +55,13 @@ function isInTerritory({ lat, lng }: Coordinates): boolean {
   return ranges.some(([first, last]) => column >= first && column <= last);
 }
 
-/** Refuses a position outside mainland China and its coastal waters with `place_unknown`. */
-export function findNearestSettlement(position: Coordinates): Settlement {
+/** Refuses a position that is neither in the territory nor within `radiusKm` of a settlement. */
+export function findNearestSettlement(
+  position: Coordinates,
+  radiusKm = SETTLEMENT_RADIUS_KM,
+): Settlement {
   const settlement = findNearest(listSettlements(), position);
-  if (!isInTerritory(position) && getDistanceKm(position, settlement) > SETTLEMENT_RADIUS_KM) {
+  if (!isInTerritory(position) && getDistanceKm(position, settlement) > radiusKm) {
     throw new RefusalError({ code: 'place_unknown' });
   }
   return settlement;

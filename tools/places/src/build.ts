@@ -5,6 +5,7 @@ import type {
   NameRow,
   PlaceDataFiles,
 } from '../../../functions/src/places/dataFormat';
+import { getTownshipStem } from '../../../functions/src/places/stems';
 import type { Center } from './centers';
 import { locateCenters } from './centers';
 import type { Division } from './divisions';
@@ -17,6 +18,7 @@ import { buildRoadNetwork } from './roadNetwork';
 import { buildRoadRows } from './roadRows';
 import { buildSyllableRows } from './syllables';
 import { ALIASES, ZONE_NAMES } from './tables/aliases';
+import { NOTABLE_TOWNS } from './tables/notableTowns';
 import { createTerrainLookup } from './terrain';
 import { buildSettlementRows, locateTownships } from './townships';
 
@@ -49,14 +51,23 @@ function toDivisionRow(division: Division, centers: Map<string, Center>): Divisi
 }
 
 function listTableNames(table: [code: string, names: string][], divisionCode: string): string[] {
-  return table.filter(([code]) => code === divisionCode).map(([, names]) => names);
+  return table.filter(([code]) => code === divisionCode).flatMap(([, names]) => names.split(' '));
 }
 
 function toNameRow({ code, zones, townships }: Division): NameRow {
+  const notableTowns = listTableNames(NOTABLE_TOWNS, code);
+  const unknownTown = notableTowns.find((town) => !townships.includes(town));
+  if (unknownTown) throw new RangeError(`code=${code} has no township named ${unknownTown}`);
+  const zoneNames = [
+    ...zones,
+    ...listTableNames(ZONE_NAMES, code),
+    ...notableTowns,
+    ...notableTowns.map(getTownshipStem),
+  ];
   return [
     code,
     listTableNames(ALIASES, code).join(' '),
-    [...zones, ...listTableNames(ZONE_NAMES, code)].join(' '),
+    [...new Set(zoneNames)].join(' '),
     townships.join(' '),
   ];
 }
@@ -78,7 +89,10 @@ function buildPlaceData(): void {
     divisions.map((division) => toDivisionRow(division, centers)),
   );
   writeDataFile('names', divisions.map(toNameRow));
-  writeDataFile('syllables', buildSyllableRows(divisions.map(({ name }) => name)));
+  writeDataFile(
+    'syllables',
+    buildSyllableRows(divisions.flatMap((division) => [division.name, ...division.townships])),
+  );
   writeDataFile('settlements', buildSettlementRows(townships, centers));
   writeDataFile('territory', buildTerritoryRows(landMask));
   writeDataFile('roads', buildRoadRows(roadNetwork, createTerrainLookup(settlements)));

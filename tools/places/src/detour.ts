@@ -4,16 +4,17 @@ import type { Terrain } from './terrain';
 interface DetourFactors {
   plain: number;
   mountain: number;
-  plateau: number;
+  altitude: number;
 }
 
-export const DETOUR_FACTORS = {
-  trunk: { plain: 1.1, mountain: 0.1, plateau: 0 },
-  regional: { plain: 1.12, mountain: 0.2, plateau: 0.4 },
-  local: { plain: 1.3, mountain: 0.3, plateau: 0.1 },
+const DETOUR_FACTORS = {
+  trunk: { plain: 1.07, mountain: 0.18, altitude: 0 },
+  plateau: { plain: 1.5, mountain: 0, altitude: 0 },
+  regional: { plain: 1.17, mountain: 0.5, altitude: 0.5 },
+  local: { plain: 1.25, mountain: 0.3, altitude: 0.1 },
 } satisfies Record<string, DetourFactors>;
 
-export type RoadClass = keyof typeof DETOUR_FACTORS;
+type RoadClass = keyof typeof DETOUR_FACTORS;
 
 const FULL_RELIEF_M = 400;
 const PLATEAU_START_M = 2200;
@@ -24,10 +25,10 @@ function clampToUnit(value: number): number {
 }
 
 export function getDetourFactor(roadClass: RoadClass, { elevationM, reliefM }: Terrain): number {
-  const { plain, mountain, plateau } = DETOUR_FACTORS[roadClass];
+  const { plain, mountain, altitude } = DETOUR_FACTORS[roadClass];
   const reliefShare = clampToUnit(reliefM / FULL_RELIEF_M);
   const altitudeShare = clampToUnit(
     (elevationM - PLATEAU_START_M) / (PLATEAU_FULL_M - PLATEAU_START_M),
   );
-  return plain + mountain * reliefShare + plateau * altitudeShare;
+  return plain + mountain * reliefShare + altitude * altitudeShare;
 }

@@ -48,6 +48,12 @@ export function getDivision(divisions: Map<string, Division>, code: string): Div
   return division;
 }
 
+/** A few source rows repeat their county or end in the name of the office. */
+function normalizeTownshipName(name: string, host: Division): string {
+  const prefix = new RegExp(`^(?:..省)?(?:${host.parent?.name ?? ''})?(?:${host.name})?(?=...)`);
+  return name.replace(/(?:街道)?办事处$/, '街道').replace(prefix, '');
+}
+
 /** Returns the ways in which an address names a zone after its city, such as 高新区. */
 function listZoneNames(officialName: string, city: Division): string[] {
   const prefix = new RegExp(`^(?:${city.parent?.stem ?? ''})?(?:${city.stem}市?)?`);
@@ -97,8 +103,10 @@ export function readDivisions(): Map<string, Division> {
     getHost(code).zones.push(...listZoneNames(name, getDivision(divisions, getCityCode(code))));
   }
   for (const { code, name } of readSourceRows('streets')) {
-    const township = name.replace(/(?:街道)?办事处$/, '街道');
-    if (TOWNSHIP_PATTERN.test(township)) getHost(code.slice(0, 6)).townships.push(township);
+    const host = getHost(code.slice(0, 6));
+    const township = normalizeTownshipName(name, host);
+    if (TOWNSHIP_PATTERN.test(township) && !township.includes('特殊'))
+      host.townships.push(township);
   }
   return divisions;
 }

@@ -60,22 +60,30 @@ export function getSurface(mask: LandMask, { lat, lng }: Coordinates): number | 
   return mask[row * COLUMN_COUNT + Math.floor(lng / TERRITORY_CELL_DEG)];
 }
 
-/** Sets every cell within the margin of a set cell, along the axis with the given `stride`. */
-function dilate(cells: Uint8Array, stride: number): Uint8Array {
+/** Sets every cell within `marginCells` of a set cell, along the axis with the given `stride`. */
+function dilate(cells: Uint8Array, stride: number, marginCells: number): Uint8Array {
   const dilated = new Uint8Array(cells.length);
   cells.forEach((isSet, index) => {
     if (!isSet) return;
-    for (let step = -COASTAL_MARGIN_CELLS; step <= COASTAL_MARGIN_CELLS; step++) {
+    for (let step = -marginCells; step <= marginCells; step++) {
       dilated[index + step * stride] = 1;
     }
   });
   return dilated;
 }
 
-export function buildTerritoryRows(mask: LandMask): TerritoryRow[] {
+/** Returns a mask in which the water within `marginCells` of the mainland is mainland too. */
+export function extendCoast(mask: LandMask, marginCells: number): LandMask {
   const mainland = mask.map((surface) => Number(surface === SURFACE.mainland));
-  const territory = dilate(dilate(mainland, 1), COLUMN_COUNT).map((isSet, index) =>
-    mask[index] === SURFACE.otherLand ? 0 : isSet,
+  const isNearMainland = dilate(dilate(mainland, 1, marginCells), COLUMN_COUNT, marginCells);
+  return mask.map((surface, index) =>
+    surface === SURFACE.water && isNearMainland[index] ? SURFACE.mainland : surface,
+  );
+}
+
+export function buildTerritoryRows(mask: LandMask): TerritoryRow[] {
+  const territory = extendCoast(mask, COASTAL_MARGIN_CELLS).map((surface) =>
+    Number(surface === SURFACE.mainland),
   );
   return Array.from({ length: ROW_COUNT }, (_, row): TerritoryRow => {
     const cells = territory.subarray(row * COLUMN_COUNT, (row + 1) * COLUMN_COUNT).join('');

@@ -1,17 +1,16 @@
 import type { Center } from './centers';
-import { findMinimum, groupBy, splitList } from './collections';
+import { findMinimum, splitList } from './collections';
 import type { Division } from './divisions';
 import type { Coordinates } from './geometry';
-import { getDistanceKm, parseCoordinates, sampleSegment } from './geometry';
+import { getDistanceKm, parseCoordinates } from './geometry';
 import type { LandMask } from './landMask';
-import { getSurface, SURFACE } from './landMask';
-import { getDisplayName } from './naming';
+import { pairNeighbors } from './neighbors';
 import type { SeaCrossing } from './tables/seaCrossings';
-import { ISLAND_STOPS, SEA_CROSSINGS } from './tables/seaCrossings';
-import { TRUNK_ROADS } from './tables/trunkRoads';
+import { ISLANDS, SEA_CROSSINGS } from './tables/seaCrossings';
+import { PLATEAU_ROADS, TRUNK_ROADS } from './tables/trunkRoads';
 
 export type RoadLink = { from: Coordinates; to: Coordinates } & (
-  { kind: 'trunk' | 'regional' } | { kind: 'crossing'; crossing: SeaCrossing }
+  { kind: 'trunk' | 'plateau' | 'regional' } | { kind: 'crossing'; crossing: SeaCrossing }
 );
 
 export interface RoadNetwork {
@@ -22,58 +21,26 @@ export interface RoadNetwork {
 
 const SANSHA_PREFIX = '4603';
 const MIN_NODE_SPACING_KM = 8;
-const SECTOR_COUNT = 8;
-const MAX_LINK_KM = 230;
-/** An ordinary road bridges this much water. Wider water needs an entry in `SEA_CROSSINGS`. */
-const MAX_BRIDGED_WATER_KM = 3;
-const LAND_SAMPLE_STEP_KM = 1;
-/** A coastal or border town can itself lie this far outside the mask. */
-const END_TOLERANCE_SAMPLES = 5;
+const MAX_STOP_SPACING_KM = 330;
 
-function staysOnLand(mask: LandMask, from: Coordinates, to: Coordinates): boolean {
-  const surfaces = sampleSegment(from, to, LAND_SAMPLE_STEP_KM).map((point) =>
-    getSurface(mask, point),
-  );
-  const firstIndex = Math.min(surfaces.indexOf(SURFACE.mainland), END_TOLERANCE_SAMPLES);
-  const lastIndex = Math.max(
-    surfaces.lastIndexOf(SURFACE.mainland),
-    surfaces.length - END_TOLERANCE_SAMPLES,
-  );
-  const gaps = surfaces
-    .slice(firstIndex, lastIndex)
-    .filter((surface) => surface !== SURFACE.mainland);
-  return firstIndex >= 0 && gaps.length * LAND_SAMPLE_STEP_KM <= MAX_BRIDGED_WATER_KM;
-}
-
-function getSectorIndex(from: Coordinates, to: Coordinates): number {
-  const eastDeg = (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
-  const turns = Math.atan2(to.lat - from.lat, eastDeg) / (2 * Math.PI);
-  return Math.floor((turns + 1) * SECTOR_COUNT) % SECTOR_COUNT;
-}
-
-/** Links each node to its nearest neighbour over land in each compass sector (a Yao graph). */
-function linkNeighbors(nodes: Coordinates[], mask: LandMask): RoadLink[] {
-  return nodes.flatMap((from) => {
-    const neighbors = nodes
-      .map((to) => ({ to, distanceKm: getDistanceKm(from, to) }))
-      .filter(({ to, distanceKm }) => to !== from && distanceKm <= MAX_LINK_KM)
-      .sort((first, second) => first.distanceKm - second.distanceKm)
-      .map(({ to }) => to);
-    const sectors = groupBy(neighbors, (to) => String(getSectorIndex(from, to)));
-    return [...sectors.values()].flatMap((sector): RoadLink[] => {
-      const to = sector.find((neighbor) => staysOnLand(mask, from, neighbor));
-      return to ? [{ from, to, kind: 'regional' }] : [];
-    });
-  });
-}
-
-function locateStop(stop: string, divisions: Division[], centers: Map<string, Center>) {
+/** Of several divisions named `stop`, takes the nearest to `previousStop`, or else the city. */
+function locateStop(
+  stop: string,
+  divisions: Division[],
+  centers: Map<string, Center>,
+  previousStop?: Coordinates,
+): Coordinates {
   if (stop.includes(' ')) return parseCoordinates(stop);
-  const [center, ...homonyms] = divisions
-    .filter((division) => [division.code, division.name, getDisplayName(division)].includes(stop))
+  const homonyms = divisions
+    .filter(({ code, name, stem }) => [code, name, stem].includes(stop))
+    .filter(({ level, parent }) => level === 'city' || parent?.stem !== stop)
+    .toSorted((first, second) => Number(second.level === 'city') - Number(first.level === 'city'))
     .flatMap(({ code }) => centers.get(code) ?? []);
-  if (!center || homonyms.length > 0) {
-    throw new RangeError(`stop="${stop}" must name exactly one division`);
+  const center = previousStop
+    ? findMinimum(homonyms, (homonym) => getDistanceKm(previousStop, homonym))
+    : homonyms[0];
+  if (!center || getDistanceKm(previousStop ?? center, center) > MAX_STOP_SPACING_KM) {
+    throw new RangeError(`No division is named stop="${stop}" near the previous stop`);
   }
   return center;
 }
@@ -91,26 +58,40 @@ export function buildRoadNetwork(
     nodes.push(point);
     return point;
   }
-  const getStopNode = (stop: string) => getOrAddNode(locateStop(stop, divisions, centers));
+
+  function getStopNode(stop: string, previousStop?: Coordinates): Coordinates {
+    return getOrAddNode(locateStop(stop, divisions, centers, previousStop));
+  }
+
+  function linkStops(road: string, kind: 'trunk' | 'plateau'): RoadLink[] {
+    const links: RoadLink[] = [];
+    let from: Coordinates | undefined;
+    for (const stop of splitList(road)) {
+      const to = getStopNode(stop, from);
+      if (from && from !== to) links.push({ from, to, kind });
+      from = to;
+    }
+    return links;
+  }
 
   for (const [code, center] of centers) {
     if (!code.startsWith(SANSHA_PREFIX)) getOrAddNode(center);
   }
-  const trunkLinks = Object.values(TRUNK_ROADS).flatMap((road) => {
-    const stops = splitList(road).map(getStopNode);
-    return stops.flatMap((from, index): RoadLink[] => {
-      const to = stops[index + 1];
-      return to && to !== from ? [{ from, to, kind: 'trunk' }] : [];
-    });
-  });
+  const trunkLinks = [
+    ...Object.values(PLATEAU_ROADS).flatMap((road) => linkStops(road, 'plateau')),
+    ...Object.values(TRUNK_ROADS).flatMap((road) => linkStops(road, 'trunk')),
+  ];
   const crossingLinks = SEA_CROSSINGS.map((crossing): RoadLink => {
     const [, from, to] = crossing;
     return { from: getStopNode(from), to: getStopNode(to), kind: 'crossing', crossing };
   });
-  const islands = ISLAND_STOPS.map(getStopNode);
-  const regionalLinks = linkNeighbors(
-    nodes.filter((node) => !islands.includes(node)),
-    mask,
-  );
+  const islands = ISLANDS.map((stops) => [...new Set(stops.map((stop) => getStopNode(stop)))]);
+  const islandNodes = new Set(islands.flat());
+  const landmasses = [nodes.filter((node) => !islandNodes.has(node)), ...islands];
+  const regionalLinks = pairNeighbors(landmasses, mask).map(([from, to]): RoadLink => ({
+    from,
+    to,
+    kind: 'regional',
+  }));
   return { nodes, links: [...regionalLinks, ...trunkLinks, ...crossingLinks] };
 }

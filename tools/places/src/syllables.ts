@@ -2,10 +2,10 @@ import type { SyllableRow } from '../../../functions/src/places/dataFormat';
 import { groupBy } from './collections';
 import { getSyllables } from './naming';
 
-/** Returns the Han characters of GB 2312, which are the ones that an input method offers first. */
+/** Returns level 1 of GB 2312, the characters that an input method offers first. */
 function listCommonCharacters(): string[] {
   const bytes: number[] = [];
-  for (let leadByte = 0xb0; leadByte <= 0xf7; leadByte++) {
+  for (let leadByte = 0xb0; leadByte <= 0xd7; leadByte++) {
     for (let trailByte = 0xa1; trailByte <= 0xfe; trailByte++) bytes.push(leadByte, trailByte);
   }
   return new TextDecoder('gbk').decode(Uint8Array.from(bytes)).match(/\p{Script=Han}/gu) ?? [];

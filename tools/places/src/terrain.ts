@@ -13,6 +13,8 @@ export type TerrainLookup = (point: Coordinates) => Terrain;
 
 const NEIGHBOR_COUNT = 8;
 const SEARCH_RADII_DEG = [1, 2, 6];
+/** Relief is scaled to this radius, so that a desert's distant settlements do not make it rugged. */
+const RELIEF_RADIUS_KM = 35;
 const CELLS_PER_DEGREE = 5;
 
 function getBucketKey(lat: number, lng: number): string {
@@ -42,14 +44,17 @@ export function createTerrainLookup(settlements: Settlement[]): TerrainLookup {
   }
 
   function measureTerrain(center: Coordinates): Terrain {
-    const elevations = listNeighbors(center)
-      .map((neighbor) => ({ neighbor, distanceKm: getDistanceKm(center, neighbor) }))
+    const samples = listNeighbors(center)
+      .map((neighbor) => ({
+        elevationM: neighbor.elevationM ?? 0,
+        distanceKm: getDistanceKm(center, neighbor),
+      }))
       .sort((first, second) => first.distanceKm - second.distanceKm)
-      .slice(0, NEIGHBOR_COUNT)
-      .map(({ neighbor }) => neighbor.elevationM ?? 0);
-    const elevationM = getMean(elevations);
-    const variance = getMean(elevations.map((elevation) => (elevation - elevationM) ** 2));
-    return { elevationM, reliefM: Math.sqrt(variance) };
+      .slice(0, NEIGHBOR_COUNT);
+    const elevationM = getMean(samples.map((sample) => sample.elevationM));
+    const variance = getMean(samples.map((sample) => (sample.elevationM - elevationM) ** 2));
+    const spreadKm = getMean(samples.map((sample) => sample.distanceKm));
+    return { elevationM, reliefM: Math.sqrt(variance) * Math.min(1, RELIEF_RADIUS_KM / spreadKm) };
   }
 
   return (point) => {

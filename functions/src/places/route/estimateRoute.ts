@@ -15,12 +15,17 @@ interface Leg extends RoadLink {
 }
 
 const SANSHA_CODE = '460300';
+/** A position just outside the territory, such as a truck's on a ferry, still gets a route. */
+const MAX_ACCESS_DISTANCE_KM = 50;
 const SAME_CENTER_DISTANCE_KM = 10;
 const SAME_CENTER_TOLERANCE_KM = 0.1;
+/** The streets between an endpoint and the main roads, which weigh most on a short trip. */
+const ACCESS_DETOUR_SHARE = 0.1;
+const MAX_ACCESS_DETOUR_KM = 4;
 
 /** Starts from the endpoint's own county, so that a coastal pin never snaps across a strait. */
 function findAccessNode(endpoint: Coordinates): RoadNode {
-  const { division } = findNearestSettlement(endpoint);
+  const { division } = findNearestSettlement(endpoint, MAX_ACCESS_DISTANCE_KM);
   const city = getCity(division);
   if (city.code === SANSHA_CODE) {
     throw new RefusalError({
@@ -72,7 +77,8 @@ export function estimateRoute(from: Endpoint, to: Endpoint): Route {
   const legs = listLegs(from, to);
   const isSameCenter = getDistanceKm(from, to) < SAME_CENTER_TOLERANCE_KM;
   const legsKm = legs.reduce((sum, leg) => sum + leg.distanceKm, 0);
-  const distanceKm = isSameCenter ? SAME_CENTER_DISTANCE_KM : Math.max(1, Math.round(legsKm));
+  const accessKm = Math.min(MAX_ACCESS_DETOUR_KM, legsKm * ACCESS_DETOUR_SHARE);
+  const distanceKm = isSameCenter ? SAME_CENTER_DISTANCE_KM : Math.ceil(legsKm + accessKm);
   const ferryMinutes = legs.reduce((sum, leg) => sum + leg.ferryMinutes, 0);
   return {
     distance_km: distanceKm,

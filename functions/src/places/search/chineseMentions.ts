@@ -1,8 +1,8 @@
-import { listLineage } from '../divisions';
+import { getCity, listLineage } from '../divisions';
 import { ETHNIC_GROUP } from '../stems';
 import { readChineseContext } from './chineseContext';
 import type { LexiconEntry } from './lexicon';
-import { getChineseLexicon, getHomophoneLexicon, getSyllablesByCharacter } from './lexicon';
+import { getChineseLexicon, getHomophoneLexicon, toSoundKey } from './lexicon';
 import type { Mention } from './mention';
 import { createOccurrenceLimiter } from './mention';
 
@@ -13,12 +13,14 @@ const MAX_SUFFIX_LENGTH = 18;
 
 const DIVISION_SUFFIX = new RegExp(
   `^(?:${ETHNIC_GROUP}*族?自治[区州县旗]|${ETHNIC_GROUP}+[区县]|群岛(?:的岛礁及其海域)?|行政委员会|` +
-    '[地新林矿特]区|省(?!道)|市(?!场)|县(?!道)|[区盟旗州])',
+    '[地新林矿特]区|市(?!场)|[省县区盟旗州])',
 );
 const TOWNSHIP_SUFFIX = new RegExp(
   `^${ETHNIC_GROUP}*(?:街道(?:办事处|办)?|民族乡|镇|乡|苏木|地区)`,
 );
 const GENERIC_NAME = /^(?:[城郊矿东西新园]区$|高新|经开|经济|开发区|工业园|保税)/;
+/** Many subdistricts are named after a road that other cities have too. */
+const ROAD_NAME = /..(?:路|街|大道)$/;
 /** A name that is complete without a further suffix, such as 唐县 or 达茂旗. */
 const SELF_SUFFIXED_NAME = /[县旗盟州镇乡]$/;
 
@@ -33,8 +35,8 @@ interface StemMatch {
 function findHomophoneEntries(stem: string): LexiconEntry[] {
   if (stem.length > MAX_HOMOPHONE_LENGTH) return [];
   const characters = [...stem];
-  const syllables = characters.map((character) => getSyllablesByCharacter().get(character));
-  return (getHomophoneLexicon().get(syllables.join(' ')) ?? [])
+
+  return (getHomophoneLexicon().get(toSoundKey(stem)) ?? [])
     .filter((division) => division.stem !== stem)
     .filter((division) => characters.some((character, index) => division.stem[index] === character))
     .map((division) => ({ kind: 'official', name: division.officialName, division }));
@@ -60,11 +62,22 @@ function findStemMatches(text: string): StemMatch[] {
   return matches.filter(({ entries }) => entries.length > 0);
 }
 
-/** True for 长沙县 in 长沙市, whose stem alone means the ancestor. */
-function isNamedAsAncestor({ kind, division }: LexiconEntry, stem: string): boolean {
+/** True if the stem alone means an ancestor: that of 长沙县, or of 连云区 in the text 连云港. */
+function isNamedAsAncestor(
+  { kind, division }: LexiconEntry,
+  stem: string,
+  textFromStem: string,
+): boolean {
   if (kind === 'township') return listLineage(division).some((ancestor) => ancestor.stem === stem);
-  const ownStem = kind === 'official' ? division.stem : stem;
-  return division.level === 'county' && division.parent?.stem === ownStem;
+  if (division.level !== 'county') return false;
+  const cityStem = getCity(division).stem;
+  if (kind === 'official' && division.stem === cityStem) return true;
+  return cityStem.startsWith(stem) && textFromStem.startsWith(cityStem);
+}
+
+function getZoneSuffix(name: string): Mention['suffix'] {
+  if (GENERIC_NAME.test(name)) return 'changed';
+  return /(?:区|镇|街道)$/.test(name) ? 'exact' : 'none';
 }
 
 function getSpelling({ kind }: LexiconEntry, isHomophone: boolean): Mention['spelling'] {
@@ -79,7 +92,6 @@ function toMentions(text: string, { start, stem, entries, isHomophone }: StemMat
   const divisionSuffix = DIVISION_SUFFIX.exec(followingText)?.[0];
   const townshipSuffix = TOWNSHIP_SUFFIX.exec(followingText)?.[0];
   const stemContext = readChineseContext(text, start, stemEnd, false);
-  const isGeneric = GENERIC_NAME.test(stem);
 
   return entries.flatMap((entry) => {
     const { kind, name, division } = entry;
@@ -88,11 +100,13 @@ function toMentions(text: string, { start, stem, entries, isHomophone }: StemMat
 
     function createMention(end: number, suffix: Mention['suffix']): Mention {
       const context = suffix === 'none' ? stemContext : readChineseContext(text, start, end, true);
+      const isRoadName = kind === 'township' && suffix === 'none' && ROAD_NAME.test(stem);
+      const isGeneric = isRoadName || GENERIC_NAME.test(stem);
       return { start, end, division, level, suffix, spelling, isGeneric, ...context };
     }
 
-    if (kind === 'zone') return [createMention(stemEnd, isGeneric ? 'changed' : 'none')];
-    const needsExactSuffix = isNamedAsAncestor(entry, stem);
+    if (kind === 'zone') return [createMention(stemEnd, getZoneSuffix(name))];
+    const needsExactSuffix = isNamedAsAncestor(entry, stem, stem + followingText);
     const isSelfSuffixed = name === stem && SELF_SUFFIXED_NAME.test(name);
     const mentions = needsExactSuffix
       ? []

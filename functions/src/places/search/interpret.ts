@@ -1,11 +1,11 @@
 import { getDistanceKm } from '@camelbell/domain';
-import { findMinimum, groupBy } from '../collections';
+import { createLazyGetter, findMinimum, groupBy } from '../collections';
 import type { Division } from '../divisions';
-import { getProvince, listLineage } from '../divisions';
+import { getDivisionsByCode, getProvince, listLineage } from '../divisions';
 import { findChineseMentions } from './chineseMentions';
 import { findLatinMentions } from './latinMentions';
 import type { Mention } from './mention';
-import { areAdjacent, isBelowCounty } from './mention';
+import { areAdjacent, areOverlapping, isBelowCounty } from './mention';
 import { getChainScore } from './scoring';
 
 /** One way to read a text as an address. */
@@ -22,13 +22,14 @@ export type MentionsByDivision = Map<Division, Mention[]>;
 /** A county that changed city, such as 简阳, is still written under the neighbour that had it. */
 const MAX_FORMER_CITY_DISTANCE_KM = 130;
 
+/** 巢湖 and 莱芜 are counties now. */
+const listFormerPrefectures = createLazyGetter(() =>
+  ['340181', '370116'].flatMap((code) => getDivisionsByCode().get(code) ?? []),
+);
+
 export function findMentions(text: string): MentionsByDivision {
   const mentions = [...findChineseMentions(text), ...findLatinMentions(text)];
   return groupBy(mentions, ({ division }) => division);
-}
-
-function isOverlapping(first: Mention, second: Mention): boolean {
-  return first.start < second.end && second.start < first.end;
 }
 
 function listFormerCityMentions(
@@ -36,16 +37,15 @@ function listFormerCityMentions(
   county: Mention,
   mentions: MentionsByDivision,
 ): Mention[] {
-  if (county.level !== 'county' || county.spelling === 'homophone' || county.suffix === 'none')
-    return [];
-  return (
-    getProvince(county.division)
-      .children.flatMap((city) => mentions.get(city) ?? [])
-      .filter((city) => areAdjacent(text, city, county))
-      .filter((city) => getDistanceKm(city.division, county.division) < MAX_FORMER_CITY_DISTANCE_KM)
-      // Scored as low as a misspelling, so that any reading within the named city wins.
-      .map((city) => ({ ...city, spelling: 'homophone' }))
-  );
+  const { level, spelling, suffix, isGeneric, endsAtBoundary, division } = county;
+  const isComplete = suffix !== 'none' || endsAtBoundary;
+  if (level !== 'county' || spelling === 'homophone' || isGeneric || !isComplete) return [];
+  const formerCities = [...getProvince(division).children, ...listFormerPrefectures()]
+    .flatMap((city) => mentions.get(city) ?? [])
+    .filter((city) => areAdjacent(text, city, county))
+    .filter((city) => getDistanceKm(city.division, division) < MAX_FORMER_CITY_DISTANCE_KM);
+  // Scored as low as a misspelling, so that any reading within the named city wins.
+  return formerCities.map((city) => ({ ...city, spelling: 'homophone' }));
 }
 
 /** Adds to `leaf` the best mention of each of its ancestors. */
@@ -59,7 +59,8 @@ function buildChain(text: string, leaf: Mention, mentions: MentionsByDivision): 
       (ancestor.level === 'city' ? listFormerCityMentions(text, child, mentions) : []);
     const usableCandidates = candidates.filter(
       (candidate) =>
-        !chain.some((mention) => isOverlapping(mention, candidate)) &&
+        !isBelowCounty(candidate) &&
+        !chain.some((mention) => areOverlapping(mention, candidate)) &&
         (isStandalone(candidate) || areAdjacent(text, candidate, child)),
     );
     const best = findMinimum(
@@ -76,19 +77,30 @@ function isStandalone(mention: Mention): boolean {
   const { level, suffix, spelling, isGeneric, enclosure, startsAtBoundary, endsAtBoundary } =
     mention;
   if (enclosure === 'road') return false;
-  if (isGeneric) return startsAtBoundary && endsAtBoundary;
+  if (isGeneric) return level === 'county' && startsAtBoundary && endsAtBoundary;
   if (spelling === 'homophone') return startsAtBoundary && (suffix === 'exact' || endsAtBoundary);
   return level !== 'township' || suffix !== 'none' || startsAtBoundary;
 }
 
+/** True if `leaf` may narrow down the place that `parent` names. */
+function isRefinement(text: string, parent: Mention, leaf: Mention): boolean {
+  const { level, suffix, spelling, isGeneric, enclosure, startsAtBoundary, endsAtBoundary } = leaf;
+  const isAdjacent = areAdjacent(text, parent, leaf);
+  // The 天兴 of 长沙天兴物流 is not a misspelt 天心区.
+  if (spelling === 'homophone' && suffix !== 'exact' && !endsAtBoundary) return false;
+  if (parent.level === 'province') {
+    return isStandalone(leaf) || (isAdjacent && !(isGeneric && isBelowCounty(leaf)));
+  }
+  // 上海徐汇苑 need not be in 徐汇区.
+  if (enclosure === 'estate') return false;
+  if (isAdjacent) return true;
+  if (!isStandalone(leaf)) return false;
+  return suffix !== 'none' || (startsAtBoundary && (level === 'county' || endsAtBoundary));
+}
+
 function isPlausible(text: string, leaf: Mention, chain: Mention[]): boolean {
   const parent = chain.at(-2);
-  if (!parent) return isStandalone(leaf);
-  const hasLocalParent = parent.level !== 'province';
-  // 福州市台江公寓 need not be in 台江区.
-  if (leaf.enclosure === 'estate' && hasLocalParent) return false;
-  if (leaf.isGeneric) return hasLocalParent && areAdjacent(text, parent, leaf);
-  return isStandalone(leaf) || areAdjacent(text, parent, leaf);
+  return parent ? isRefinement(text, parent, leaf) : isStandalone(leaf);
 }
 
 /** Returns the plausible readings of `text`, best first. */

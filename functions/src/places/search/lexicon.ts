@@ -62,11 +62,6 @@ export const getLatinLexicon = createLazyGetter(() => {
   return lexicon;
 });
 
-/** Divisions by the syllables of their stem, joined with spaces. */
-export const getHomophoneLexicon = createLazyGetter(() =>
-  groupBy(listSearchableDivisions(), ({ syllables }) => syllables.join(' ')),
-);
-
 export const getSyllablesByCharacter = createLazyGetter(() => {
   const syllables = new Map<string, string>();
   for (const [syllable, characters] of loadDataFile('syllables')) {
@@ -74,3 +69,13 @@ export const getSyllablesByCharacter = createLazyGetter(() => {
   }
   return syllables;
 });
+
+/** Reads each character on its own, so that a misspelling and its name get the same key. */
+export function toSoundKey(characters: string): string {
+  return [...characters].map((character) => getSyllablesByCharacter().get(character)).join(' ');
+}
+
+/** Divisions by the sound key of their stem. */
+export const getHomophoneLexicon = createLazyGetter(() =>
+  groupBy(listSearchableDivisions(), ({ stem }) => toSoundKey(stem)),
+);

@@ -10,7 +10,7 @@ export interface Mention {
   /** For a township or zone, the division that contains it. */
   division: Division;
   level: DivisionLevel | 'township' | 'zone';
-  /** `changed` is a suffix of the right level that the name does not have, as in 辽中县. */
+  /** `changed` is a suffix of the right level that the name does not have, as in 崇明县. */
   suffix: 'exact' | 'changed' | 'none';
   spelling: 'official' | 'alias' | 'homophone';
   /** True if the name means nothing without its city, as 高新区 and 城区 do. */
@@ -35,6 +35,10 @@ export function createOccurrenceLimiter(): (name: string) => boolean {
 
 export function isBelowCounty({ level }: Mention): boolean {
   return level === 'township' || level === 'zone';
+}
+
+export function areOverlapping(first: Mention, second: Mention): boolean {
+  return first.start < second.end && second.start < first.end;
 }
 
 /** Placeholder levels that address forms insert between real ones. */

@@ -7,7 +7,7 @@ const BASE_SCORES: Record<Mention['level'], Record<Mention['suffix'], number>> =
   city: { exact: 11.5, changed: 8.5, none: 8 },
   county: { exact: 10, changed: 9, none: 6 },
   township: { exact: 7, changed: 6, none: 2 },
-  zone: { exact: 7, changed: 2.5, none: 4 },
+  zone: { exact: 8, changed: 2.5, none: 4 },
 };
 const SPELLING_FACTORS: Record<Mention['spelling'], number> = {
   official: 1,
@@ -28,6 +28,7 @@ const MID_PHRASE_FACTORS: Record<Mention['suffix'], number> = {
 };
 const SCORE_PER_CHARACTER = 0.7;
 const ADJACENCY_SCORE = 3;
+const END_BOUNDARY_SCORE = 0.8;
 const PENALTY_PER_LEADING_CHARACTER = 0.02;
 const MAX_POSITION_PENALTY = 0.5;
 
@@ -66,7 +67,9 @@ function getRunScore(text: string, run: Mention[]): number {
   const enclosure = first.enclosure === 'company' ? 'company' : last.enclosure;
   const isEnclosed = enclosure !== null && (run.length === 1 || first.enclosure === 'company');
   const endFactor = isEnclosed ? ENCLOSURE_FACTORS[enclosure] : 1;
-  return (mentionsScore + ADJACENCY_SCORE * (run.length - 1)) * startFactor * endFactor;
+  const contextScore =
+    ADJACENCY_SCORE * (run.length - 1) + (last.endsAtBoundary ? END_BOUNDARY_SCORE : 0);
+  return (mentionsScore + contextScore) * startFactor * endFactor;
 }
 
 /** Scores mentions of one lineage, ordered from the province down. */

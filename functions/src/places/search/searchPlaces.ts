@@ -14,6 +14,9 @@ export const MAX_RESULT_COUNT = 10;
 /** Readings that score less than this share of the best one are noise. */
 const MIN_RELATIVE_SCORE = 0.55;
 
+/** Their districts share names with mainland counties, as 九龙 and 中山区 do. */
+const UNCOVERED_REGION = /^(?:中国)?\s*(?:香港|澳门|台湾|台北|hong ?kong|maca[ou]|taiwan|taipei)/i;
+
 interface Candidate {
   division: Division;
   /** Absent for a completion, which has no street line. */
@@ -70,6 +73,9 @@ export function searchPlaces(text: string): Place[] {
   const searchable = blankContacts(toSimplified(original));
   const mentions = findMentions(searchable);
   const interpretations = interpretMentions(searchable, mentions);
+  const topLevel = interpretations[0]?.chain[0]?.level;
+  if (UNCOVERED_REGION.test(searchable) && topLevel !== 'province' && topLevel !== 'city')
+    return [];
 
   function getStreetLine(interpretation: Interpretation | undefined): string {
     return interpretation

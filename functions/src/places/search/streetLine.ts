@@ -4,7 +4,7 @@ import { PLACE_CUE } from './chineseContext';
 import { BLANK, isPersonName } from './contacts';
 import type { Interpretation, MentionsByDivision } from './interpret';
 import type { Mention } from './mention';
-import { areAdjacent, isBelowCounty, PLACEHOLDER_LEVEL } from './mention';
+import { areAdjacent, areOverlapping, isBelowCounty, PLACEHOLDER_LEVEL } from './mention';
 
 /** A query in two forms of equal length. */
 export interface QueryText {
@@ -17,10 +17,9 @@ const FILLER = new RegExp(
   `${PLACEHOLDER_LEVEL}|中国(?=[\\s,]|$)|\\b(?:P\\.?R\\.? ?)?China\\b(?! \\w)`,
   'gi',
 );
-const WORD = /[^\s,;、。!?|]+/g;
-/** Punctuation, or what remains of 市区 and 县城 once the name is removed. */
-const RESIDUE = /^(?:[^\p{L}\p{N}]+|[省市区县城的])$/u;
-const MAX_NAME_WORD_LENGTH = 8;
+const WORD = /[\p{L}\p{N}(#][^\s,;、。!?|]*/gu;
+/** Punctuation, a misspelt province, or what remains of 市区 and 县城 once the name is removed. */
+const RESIDUE = /^(?:[^\p{L}\p{N}]+|[省市区县城的]|..省)$/u;
 
 /** True for the 北京 of 北京大学, without which the street line would lose its meaning. */
 function isPartOfLongerName(mention: Mention): boolean {
@@ -37,8 +36,9 @@ function listDivisionMentions(
 ): Mention[] {
   const lineageMentions = listLineage(leaf.division)
     .flatMap((division) => mentions.get(division) ?? [])
-    .filter((mention) => !isBelowCounty(mention) && mention.spelling !== 'homophone');
-  const related = [...new Set([...chain, ...lineageMentions])];
+    .filter((mention) => !isBelowCounty(mention) && mention.spelling !== 'homophone')
+    .filter((mention) => !chain.some((chained) => areOverlapping(chained, mention)));
+  const related = [...chain, ...lineageMentions];
 
   return related.filter((mention) => {
     if (isBelowCounty(mention)) return false;
@@ -76,18 +76,21 @@ export function extractStreetLine(
   );
   const addressStart = Math.min(...[...chain, ...divisionMentions].map(({ start }) => start));
 
+  // Without a phone or house number, a word such as 万家丽 is more likely a place than a person.
+  const hasNumber = /\d/.test(query.original);
+
   function isStreetWord(word: string, start: number): boolean {
     if (start === leaf.start) return true;
-    const isIntroduction =
-      start + word.length <= addressStart && PLACE_CUE.test(word.replace(/:$/, ''));
-    const isName = word.length <= MAX_NAME_WORD_LENGTH && isPersonName(word);
-    return !isIntroduction && !isName && !RESIDUE.test(word);
+    if (RESIDUE.test(word)) return false;
+    if (start + word.length <= addressStart)
+      return !isPersonName(word) && !PLACE_CUE.test(word.replace(/:$/, ''));
+    const followsDivision = divisionMentions.some(({ end }) => end === start);
+    return followsDivision || !hasNumber || !isPersonName(word);
   }
 
   const streetLine = [...remainder.matchAll(WORD)]
     .filter((match) => isStreetWord(match[0], match.index))
     .map((match) => query.original.slice(match.index, match.index + match[0].length))
-    .join(' ')
-    .replace(/^[-/·.>:)]+/, '');
+    .join(' ');
   return [...streetLine].slice(0, MAX_ADDRESS_LENGTH).join('').trim();
 }

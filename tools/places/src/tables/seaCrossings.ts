@@ -19,12 +19,12 @@ export const SEA_CROSSINGS: SeaCrossing[] = [
   ['Shanghai Yangtze Bridge', '浦东新区', '崇明区', 90],
   ['Chongqi Bridge', '崇明区', '启东市', 62],
   ['Shanghai Yangtze and Chongqi bridges', '浦东新区', '启东市', 100],
-  ['Sutong Bridge', '常熟市', '南通市', 62],
+  ['Sutong Bridge', '31.70 120.98', '31.87 121.02', 20],
   ['Dongtou causeway', '龙湾区', '洞头区', 45],
   ['Pingtan Strait Bridge', '福清市', '平潭县', 60],
-  ['Xiamen Bridge', '厦门市', '集美区', 16],
-  ['Haicang Bridge', '厦门市', '龙海区', 40],
   ["Xiang'an Tunnel", '厦门市', '翔安区', 28],
+  ['Yueqing Bay Bridge', '乐清市', '玉环市', 58],
+  ['Xiangshan Harbor Bridge', '鄞州区', '象山县', 62],
   ['Jiaozhou Bay Bridge', '青岛市', '黄岛区', 60],
   ['Kinmen ferry', '厦门市', '金门县', 30, 120],
   ["Nan'ao Bridge", '澄海区', '南澳县', 35],
@@ -34,13 +34,14 @@ export const SEA_CROSSINGS: SeaCrossing[] = [
 ];
 
 /** Islands so close to the shore that the land mask alone would link them to it. */
-export const ISLAND_STOPS = [
-  '崇明区',
-  '岱山县',
-  '嵊泗县',
-  '洞头区',
-  '平潭县',
-  '金门县',
-  '南澳县',
-  '长海县',
+export const ISLANDS: string[][] = [
+  ['舟山市', '定海区', '330903'],
+  ['崇明区'],
+  ['岱山县'],
+  ['嵊泗县'],
+  ['洞头区'],
+  ['平潭县'],
+  ['金门县'],
+  ['南澳县'],
+  ['长海县'],
 ];
