@@ -15,7 +15,7 @@ export const savedPlaces = defineMessages({
     remove: { label: 'Remove {{name}}', title: 'Remove this place?' },
     search: {
       placeholder: 'City, county or full address',
-      hint: 'Search in Chinese, pinyin or initials, or paste a whole address.',
+      hint: 'Type Chinese or pinyin, or paste an address.',
       keepText: 'Keep “{{text}}”',
       keepTextHint: 'It will be looked up when the connection is back.',
     },

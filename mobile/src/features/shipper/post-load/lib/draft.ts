@@ -6,15 +6,16 @@ import {
   type LoadFormValues,
 } from './formValues';
 
+export interface PasteReplacement {
+  source: 'paste';
+  values: LoadFormValues;
+  parsedFields: FieldName[];
+  pricePerTonneCny: number | null;
+}
+
 /** One action that sets every field. */
 export type Replacement =
-  | { source: 'recent_route' | 'reset'; values: LoadFormValues }
-  | {
-      source: 'paste';
-      values: LoadFormValues;
-      parsedFields: FieldName[];
-      pricePerTonneCny: number | null;
-    };
+  PasteReplacement | { source: 'recent_route' | 'reset'; values: LoadFormValues };
 
 /** Every send of a draft carries the same `requestId`, so the server creates at most one load. */
 interface Attempt {
@@ -29,10 +30,14 @@ export interface Draft {
   attempt: Attempt | null;
 }
 
+export function createDraft(values: LoadFormValues): Draft {
+  return { values, replacement: null, attempt: null };
+}
+
 /** A blank saved draft is not restored, so that its outdated window shows no error. */
 export function restoreDraft(savedDraft: Draft | undefined, initialValues: LoadFormValues): Draft {
   if (savedDraft && !isBlankForm(savedDraft.values)) return savedDraft;
-  return { values: initialValues, replacement: null, attempt: savedDraft?.attempt ?? null };
+  return { ...createDraft(initialValues), attempt: savedDraft?.attempt ?? null };
 }
 
 export function setDraftValues(draft: Draft, values: LoadFormValues): Draft {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { flushStorage } from '@/shared/storage';
-import { restoreDraft, setDraftValues, type Draft } from '../lib/draft';
+import { createDraft, restoreDraft, setDraftValues, type Draft } from '../lib/draft';
 import { areValuesEqual, type LoadFormValues } from '../lib/formValues';
 import { deleteDraft, findDraft, saveDraft } from './draftStore';
 import { useLoadForm } from './useLoadForm';
@@ -41,6 +41,10 @@ export function useDraftForm(draftKey: string, createInitialValues: () => LoadFo
     commitDraft(nextDraft);
   }
 
+  function startNewDraft(): void {
+    updateDraft(() => createDraft(createInitialValues()));
+  }
+
   /** The id is on the device before it is sent, so that it survives the app being killed. */
   async function reserveRequestId(): Promise<string> {
     const attempt = latestDraft.current.attempt ?? { requestId: randomUUID(), isEdited: false };
@@ -56,7 +60,15 @@ export function useDraftForm(draftKey: string, createInitialValues: () => LoadFo
     if (savedDraft && areValuesEqual(savedDraft.values, postedValues)) deleteDraft(draftKey);
   }
 
-  return { loadForm, draft, isRestored, updateDraft, reserveRequestId, discardPostedDraft };
+  return {
+    loadForm,
+    draft,
+    isRestored,
+    updateDraft,
+    startNewDraft,
+    reserveRequestId,
+    discardPostedDraft,
+  };
 }
 
 export type DraftForm = ReturnType<typeof useDraftForm>;

@@ -16,19 +16,20 @@ export function usePasteToFill(
   const getIssueText = useIssueText();
   const getErrorMessage = useErrorMessage();
   const { send, isPending } = useCall('readPosting');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ text: string; message: string } | null>(null);
 
   /** Leaves the other fields unchanged, and keeps the text for a correction or a retry. */
   function reportFailure(text: string, message: string): void {
     form.setFieldValue('pasted_text', text);
-    setErrorMessage(message);
+    setFailure({ text, message });
   }
 
   async function fillFromText(text: string): Promise<void> {
-    setErrorMessage(null);
+    setFailure(null);
     const parsedText = parseField(pastedTextSchema, text);
-    if (!parsedText.ok) return setErrorMessage(getIssueText(parsedText.issue));
-    if (parsedText.value === '') return setErrorMessage(t('paste.emptyClipboard'));
+    if (!parsedText.ok) return reportFailure(values.pasted_text, getIssueText(parsedText.issue));
+    if (parsedText.value === '')
+      return reportFailure(values.pasted_text, t('paste.emptyClipboard'));
 
     const outcome = await send({ text });
     if (!outcome.ok) {
@@ -56,7 +57,7 @@ export function usePasteToFill(
 
   return {
     isPending,
-    errorMessage,
+    errorMessage: failure?.text === values.pasted_text ? failure.message : null,
     fillFromClipboard,
     fillFromField: () => fillFromText(values.pasted_text),
   };

@@ -51,18 +51,14 @@ export function usePostLoad(draftForm: DraftForm) {
     openPostedLoad(outcome.result);
   }
 
-  function forgetAttempt(): void {
-    updateDraft((current) => ({ ...current, attempt: null }));
-  }
-
   function postSeparateLoad(): Promise<void> {
-    forgetAttempt();
+    updateDraft((current) => ({ ...current, attempt: null }));
     return submitDraft('postLoad');
   }
 
   /** Once she has been told that the draft was posted, replacing its values starts a new load. */
   function replaceDraft(replacement: Replacement): void {
-    if (postedLoad) forgetAttempt();
+    if (postedLoad) draftForm.startNewDraft();
     if (!isPending) action.reset();
     updateDraft((current) => applyReplacement(current, replacement));
   }

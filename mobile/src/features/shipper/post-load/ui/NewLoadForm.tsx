@@ -90,10 +90,10 @@ export function NewLoadForm({ title, source }: { title: string; source?: SourceL
               parsedText={paste?.values.pasted_text ?? ''}
               onFill={replaceDraft}
             />
-            <RecentRoutes onFill={replaceDraft} />
+            {!paste && <RecentRoutes onFill={replaceDraft} />}
           </>
         )}
-        <DraftNotice draftForm={draftForm} />
+        {!postedLoad && <DraftNotice draftForm={draftForm} />}
       </LoadFormScreen>
       <PostedLoadDialog posting={posting} />
     </>

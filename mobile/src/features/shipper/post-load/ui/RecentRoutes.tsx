@@ -16,7 +16,7 @@ interface RecentRoutesProps {
 }
 
 function RecentRouteCard({ load, onFill }: RecentRoutesProps & { load: Load }) {
-  const { formatLane, formatDistrict, formatCity, formatTonnes } = useFormat();
+  const { formatLane, formatDistrict, formatCity, formatTonnes, formatTruckBody } = useFormat();
   const styles = useStyles();
   const { cargoValueCny, isCargoValueSettled } = useCargoValue(load);
   const stops = [load.origin, load.dest];
@@ -46,11 +46,12 @@ function RecentRouteCard({ load, onFill }: RecentRoutesProps & { load: Load }) {
           load.target_price_cny !== null && formatYuan(load.target_price_cny),
         )}
       </Text>
-      {hasStopDetails && (
-        <Text variant="meta" tone="secondary" numberOfLines={1}>
-          {stopDetails.join(' → ')}
-        </Text>
-      )}
+      <Text variant="meta" tone="secondary" numberOfLines={1}>
+        {joinFacts(
+          formatTruckBody(load.truck_type, load.min_length_m),
+          hasStopDetails && stopDetails.join(' → '),
+        )}
+      </Text>
     </Card>
   );
 }
@@ -85,5 +86,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   // The cards scroll under the screen's gutter.
   scroll: { marginHorizontal: -spacing.lg },
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  card: { minWidth: 140, maxWidth: 260, borderRadius: radii.control },
+  card: { minWidth: 140, maxWidth: 220, borderRadius: radii.control },
 }));
