@@ -23,7 +23,7 @@ export function mountConsole(services: FirebaseServices): void {
     useSessionStore.setState({ status: user ? 'signed_in' : 'signed_out' });
   });
   window.addEventListener('beforeunload', (event) => {
-    if (drafts.size > 0) event.preventDefault();
+    if (services.auth.currentUser && drafts.size > 0) event.preventDefault();
   });
 
   createRoot(container).render(

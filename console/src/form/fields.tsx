@@ -20,10 +20,10 @@ interface TextFieldProps extends Pick<
 /** Returns the field's first issue code, once it was edited and left, or its form was submitted. */
 function useVisibleIssue(): string | undefined {
   const field = useFieldContext<string>();
-  const { errors, isBlurred, isDefaultValue } = useStore(field.store, (state) => state.meta);
+  const { errors, isBlurred, isDirty } = useStore(field.store, (state) => state.meta);
   const attemptCount = useStore(field.form.store, (state) => state.submissionAttempts);
   const issues = errors as { message: string }[];
-  return attemptCount > 0 || (isBlurred && !isDefaultValue) ? issues[0]?.message : undefined;
+  return attemptCount > 0 || (isBlurred && isDirty) ? issues[0]?.message : undefined;
 }
 
 export function TextField({ label, hint, multiline, issueTexts, ...inputProps }: TextFieldProps) {

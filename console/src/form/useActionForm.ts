@@ -31,7 +31,7 @@ export interface ActionFormOptions<Values extends FormValues, Output> {
   /** `requestId` stays the same across retries until the server has answered. */
   onSubmit: (output: Output, requestId: string) => Promise<unknown>;
   successText?: string;
-  /** For a search or a download: the form keeps its values, and no data is refreshed. */
+  /** For a search or a download: no draft is kept, and nothing is reset or refreshed. */
   isReadOnly?: boolean;
 }
 
@@ -48,22 +48,27 @@ export function useActionForm<Values extends FormValues, Output>({
   const getErrorText = useErrorText('outcomeUnknown');
 
   const mutation = useMutation({
-    mutationFn(output: Output) {
+    mutationFn({ output }: { values: Values; output: Output }) {
       const requestId = pendingRequestIds.get(draftKey) ?? crypto.randomUUID();
       pendingRequestIds.set(draftKey, requestId);
       return onSubmit(output, requestId);
     },
-    onSuccess(): void {
+    onSuccess(_result, { values }): void {
       pendingRequestIds.delete(draftKey);
-      drafts.delete(draftKey);
-      if (!isReadOnly) form.reset(defaultValues);
       if (successText) showToast(successText);
+      const wasEditedDuringCall = !shallow(values, form.state.values);
+      if (isReadOnly || wasEditedDuringCall) return;
+      drafts.delete(draftKey);
+      form.reset(defaultValues);
     },
     onError(error) {
       const refusal = findRefusal(error);
       if (!refusal) return;
       pendingRequestIds.delete(draftKey);
-      if (CONFLICT_CODES.includes(refusal.code)) showToast(getErrorText(error), 'warning');
+      if (CONFLICT_CODES.includes(refusal.code)) {
+        drafts.delete(draftKey);
+        showToast(getErrorText(error), 'warning');
+      }
     },
     async onSettled() {
       if (!isReadOnly) await queryClient.invalidateQueries();
@@ -77,14 +82,14 @@ export function useActionForm<Values extends FormValues, Output>({
     listeners: {
       onChange({ formApi }) {
         const { values } = formApi.state;
-        if (shallow(values, defaultValues)) drafts.delete(draftKey);
+        if (isReadOnly || shallow(values, defaultValues)) drafts.delete(draftKey);
         else drafts.set(draftKey, values);
       },
     },
     async onSubmit({ value }) {
       const output = v.parse(schema, value);
       if (getConfirmation && !(await requestConfirmation(getConfirmation(output)))) return;
-      mutation.mutate(output);
+      mutation.mutate({ values: value, output });
     },
   });
 

@@ -32,7 +32,7 @@ export function useFormat() {
   }
 
   function formatCoordinates({ lat, lng }: Coordinates): string {
-    return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+    return `${lat.toFixed(5)},\u00A0${lng.toFixed(5)}`;
   }
 
   return {

@@ -3,6 +3,7 @@ import { allowBlank, idNumberSchema } from '@camelbell/domain';
 import * as v from 'valibot';
 import { useApi } from '../../api/client';
 import { Form, ReasonForm, useActionForm } from '../../form';
+import { drafts } from '../../form/drafts';
 import { useTranslation } from '../../i18n';
 import { useFormat } from '../../i18n/useFormat';
 import { Badge, Card, Fact, Facts, Photo, Timestamp } from '../../ui';
@@ -16,7 +17,10 @@ function ApprovalForm({ review }: { review: ReviewSummary }) {
     draftKey: `approveReview:${review.id}`,
     defaultValues: { id_number: '' },
     schema: v.object({ id_number: needsIdNumber ? idNumberSchema : allowBlank(idNumberSchema) }),
-    onSubmit: ({ id_number }) => api.call('approveReview', { review_id: review.id, id_number }),
+    async onSubmit({ id_number }) {
+      await api.call('approveReview', { review_id: review.id, id_number });
+      drafts.delete(`rejectReview:${review.id}`);
+    },
     successText: t('reviews.approved', { name: review.legal_name }),
   });
   return (
@@ -61,7 +65,10 @@ export function ReviewDetail({ review }: { review: ReviewSummary }) {
         submitLabel={t('reviews.reject')}
         variant="danger"
         successText={t('reviews.rejected', { name: review.legal_name })}
-        onSubmit={(reason) => api.call('rejectReview', { review_id: review.id, reason })}
+        onSubmit={async (reason) => {
+          await api.call('rejectReview', { review_id: review.id, reason });
+          drafts.delete(`approveReview:${review.id}`);
+        }}
       />
     </Card>
   );

@@ -5,7 +5,7 @@ export const evidence = defineMessages({
     timeline: 'Timeline',
     noPosition: 'The phone gave no position.',
     fromStop: '{{distance}} from the stop',
-    fromDivisionCenter: '{{distance}} from the district centre (the stop has no pin)',
+    fromDivisionCenter: '{{distance}} from the area’s centre (the stop has no pin)',
     farFromStop: 'Far from the stop',
     orderEvent: {
       pay: 'Paid into escrow',
@@ -58,7 +58,7 @@ export const evidence = defineMessages({
     timeline: '订单进程',
     noPosition: '手机未提供位置',
     fromStop: '距装卸点{{distance}}',
-    fromDivisionCenter: '距区县中心{{distance}}（装卸点未标注位置）',
+    fromDivisionCenter: '距所在地区中心{{distance}}（装卸点未标注位置）',
     farFromStop: '远离装卸点',
     orderEvent: {
       pay: '运费已托管',

@@ -14,7 +14,7 @@ export const gifts = defineMessages({
     cost: 'Cost in points',
     initialStock: 'Stock',
     stockChange: 'Change of stock (optional)',
-    stockChangeHint: 'Now {{stock}}. 10 adds ten; -3 removes three.',
+    stockChangeHint: '{{stock}} in stock. Use +10 to add, -3 to remove.',
     notAnInteger: 'Enter a whole number, such as 200.',
     costTooLow: 'A gift costs at least 1 point.',
     save: 'Save gift',
