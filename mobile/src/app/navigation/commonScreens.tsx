@@ -1,3 +1,5 @@
+import { ThreadScreen } from '@/features/common/threads/ui/ThreadScreen';
+import { ThreadsScreen } from '@/features/common/threads/ui/ThreadsScreen';
 import { EmptyScreen } from './EmptyScreen';
 import { Stack } from './stack';
 import { Tabs } from './tabs';
@@ -14,5 +16,7 @@ export const commonTabs = (
 export const commonScreens = (
   <Stack.Group>
     <Stack.Screen name="Verification" getComponent={() => EmptyScreen} />
+    <Stack.Screen name="Threads" getComponent={() => ThreadsScreen} />
+    <Stack.Screen name="Thread" getComponent={() => ThreadScreen} />
   </Stack.Group>
 );

@@ -1,5 +1,16 @@
+export { getPriceSteps } from './lib/prices';
+export { useCargoValue, type CargoValueState } from './model/useCargoValue';
 export { useConfirmPartLoad } from './model/useConfirmPartLoad';
 export { useDealRows } from './model/useDealRows';
+export { useInbox } from './model/useInbox';
+export { useInviteDrivers } from './model/useInviteDrivers';
 export { useThread } from './model/useThread';
+export { useThreadActions, type ThreadActions } from './model/useThreadActions';
+export { BookingFailureNotice } from './ui/BookingFailureNotice';
+export { DealAmounts } from './ui/DealAmounts';
 export { MessagesButton } from './ui/MessagesButton';
 export { OfferSheet } from './ui/OfferSheet';
+export { PriceSteps } from './ui/PriceSteps';
+export { ThreadActionBar } from './ui/ThreadActionBar';
+export { ThreadCard } from './ui/ThreadCard';
+export { ThreadOfferSheet } from './ui/ThreadOfferSheet';

@@ -17,7 +17,7 @@ export const offers = defineMessages({
     sheet: {
       title: {
         quote: 'Quote to {{name}}',
-        counter: 'Counter {{name}}',
+        counter: 'Counter-offer to {{name}}',
         revise: 'Change your price',
         propose: 'Offer to {{name}}',
       },
@@ -60,7 +60,12 @@ export const offers = defineMessages({
       mismatch: '{{mismatches}}. The truck is {{truck}}; the load needs {{required}}.',
       confirm: 'Book at {{amount}}',
       failed: 'Not booked',
-      bookedByOther: 'Another driver took this load first, at the price that you offered.',
+      bookedByOther: 'This load was booked with another driver first.',
+    },
+    invite: {
+      sent_one: 'Invitation sent',
+      sent_other: '{{count}} invitations sent',
+      partial: 'Invited {{invited}} of {{total}}. {{reason}}',
     },
     decline: {
       title: 'Decline {{amount}}?',
@@ -125,7 +130,11 @@ export const offers = defineMessages({
       mismatch: '{{mismatches}}：车辆为{{truck}}，货源要求{{required}}。',
       confirm: '以{{amount}}成交',
       failed: '未能成交',
-      bookedByOther: '另一位司机已先一步按您的出价接单。',
+      bookedByOther: '这票货已先一步与另一位司机成交。',
+    },
+    invite: {
+      sent_other: '已邀请{{count}}位司机',
+      partial: '{{total}}位司机中已邀请{{invited}}位。{{reason}}',
     },
     decline: { title: '拒绝{{amount}}？', body: '{{name}}仍可以重新出价。', confirm: '确定拒绝' },
     withdraw: {

@@ -16,12 +16,12 @@ export const threads = defineMessages({
     },
     title: 'Conversation',
     turn: { own: 'Your turn', shipper: 'Shipper’s turn', driver: 'Driver’s turn' },
-    total: { shipper: '{{amount}} in all', driver: 'You get {{amount}}' },
+    total: { shipper: 'You pay {{amount}} in all', driver: 'You receive {{amount}}' },
     offer: {
       own: 'Your offer',
       from: { shipper: 'Shipper’s offer', driver: 'Driver’s quote' },
-      change: '{{change}} on the last price',
-      unchanged: 'Same as the last price',
+      higher: '{{amount}} above the previous offer',
+      lower: '{{amount}} below the previous offer',
       inactive: 'No longer valid',
     },
     history: {
@@ -80,12 +80,12 @@ export const threads = defineMessages({
     },
     title: '议价',
     turn: { own: '待您回复', shipper: '等货主回复', driver: '等司机回复' },
-    total: { shipper: '共付{{amount}}', driver: '到手{{amount}}' },
+    total: { shipper: '共需支付{{amount}}', driver: '含信息费到手{{amount}}' },
     offer: {
       own: '我的出价',
       from: { shipper: '货主出价', driver: '司机报价' },
-      change: '比上次 {{change}}',
-      unchanged: '与上次相同',
+      higher: '比上一个价高{{amount}}',
+      lower: '比上一个价低{{amount}}',
       inactive: '已失效',
     },
     history: {

@@ -15,6 +15,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLen
   icon?: IconName;
   prefix?: string;
   unit?: string;
+  /** Uses the price type, for the amount that a form is about. */
+  emphasized?: boolean;
   /** A control at the right edge, such as a clear button. */
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
@@ -30,6 +32,7 @@ export function TextField({
   icon,
   prefix,
   unit,
+  emphasized,
   accessory,
   onFocus,
   onBlur,
@@ -73,7 +76,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            emphasized && styles.emphasized,
+            inputProps.multiline && styles.multiline,
+          ]}
         />
         {unit ? <Text tone="secondary">{unit}</Text> : null}
         {accessory}
@@ -95,6 +102,7 @@ const useStyles = createStyles(({ colors, spacing, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  emphasized: { fontSize: typography.price.fontSize, fontWeight: typography.price.fontWeight },
   multiline: { minHeight: 88, maxHeight: 176, textAlignVertical: 'top' },
   withAccessory: { paddingRight: spacing.xs },
 }));

@@ -1,7 +1,10 @@
 import {
+  getDriverTotal,
   getOtherRole,
+  getShipperTotal,
   MAX_PRICE_CNY,
   MIN_PRICE_CNY,
+  type OrderCharges,
   type Role,
   type Thread,
 } from '@camelbell/domain';
@@ -67,4 +70,9 @@ export function listCounterPrices(prices: NamedPrices, role: Role): number[] {
 /** True if accepting `offerPriceCny` is at least as good for `role` as offering `priceCny`. */
 export function isOfferAtLeastAsGood(role: Role, offerPriceCny: number, priceCny: number): boolean {
   return role === 'shipper' ? offerPriceCny <= priceCny : offerPriceCny >= priceCny;
+}
+
+/** Returns what the shipper pays or what the driver receives. */
+export function getRoleTotal(charges: OrderCharges, role: Role): number {
+  return role === 'shipper' ? getShipperTotal(charges) : getDriverTotal(charges);
 }

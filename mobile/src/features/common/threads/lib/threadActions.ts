@@ -50,3 +50,10 @@ export function listThreadActions(thread: Thread, role: Role, now: number): Thre
       return [];
   }
 }
+
+/** Returns the price that is on offer or was booked, or null if there is neither. */
+export function getCurrentPrice(thread: Thread, now: number): number | null {
+  const status = getThreadStatus(thread, now);
+  const hasPrice = status === 'negotiating' || status === 'booked';
+  return hasPrice && thread.offer ? thread.offer.price_cny : null;
+}

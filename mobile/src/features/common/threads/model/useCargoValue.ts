@@ -8,3 +8,5 @@ export function useCargoValue(load: Pick<Load, 'id' | 'insured'>) {
   const { data } = useLiveDocument(collections.cargoValues, isReadable ? load.id : null);
   return { isLoading: isReadable && !data, cargoValueCny: data?.cargo_value_cny ?? null };
 }
+
+export type CargoValueState = ReturnType<typeof useCargoValue>;

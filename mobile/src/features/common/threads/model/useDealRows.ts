@@ -1,7 +1,8 @@
-import { calculateCharges, getDriverTotal, getShipperTotal, type Load } from '@camelbell/domain';
+import { calculateCharges, type Load } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
 import type { ValueRowProps } from '@/shared/ui';
+import { getRoleTotal } from '../lib/prices';
 import { useCargoValue } from './useCargoValue';
 
 /**
@@ -29,7 +30,7 @@ export function useDealRows(
       ...(cargoValueCny === null ? [] : [premiumRow]),
       {
         label: t(`amounts.total.${role}`),
-        value: role === 'shipper' ? getShipperTotal(charges) : getDriverTotal(charges),
+        value: getRoleTotal(charges, role),
         emphasized: true,
         tone: 'brand',
         testID: 'deal-total',

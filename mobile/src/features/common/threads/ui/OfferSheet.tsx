@@ -44,6 +44,7 @@ export function OfferSheet(props: OfferFormOptions) {
           {(field) => (
             <field.TextField
               label={t('sheet.price')}
+              emphasized
               prefix="¥"
               keyboardType="number-pad"
               selectTextOnFocus

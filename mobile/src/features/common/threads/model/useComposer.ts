@@ -1,0 +1,43 @@
+import { messageSchema, parseField, type Thread } from '@camelbell/domain';
+import { useCall } from '@/shared/api';
+import { useIssueText } from '@/shared/i18n';
+import { removeSentText } from '../lib/drafts';
+import { readDraft, saveDraft, useDraft } from './draftStore';
+
+/** The text stays in the input until the server has stored it. */
+export function useComposer(thread: Thread) {
+  const getIssueText = useIssueText();
+  const sendMessage = useCall('sendMessage');
+  const draftKey = `text/${thread.id}`;
+  const text = useDraft(draftKey);
+
+  const parsedText = parseField(messageSchema, text);
+  const isBlank = text.trim() === '';
+  const canSend = parsedText.ok && !isBlank && !sendMessage.isOffline && !sendMessage.isPending;
+
+  async function sendText(messageText: string): Promise<void> {
+    const { load_id, driver_id } = thread;
+    const outcome = await sendMessage.send({ load_id, driver_id, text: messageText });
+    if (outcome.ok) saveDraft(draftKey, removeSentText(readDraft(draftKey), messageText));
+  }
+
+  function sendDraft(): void {
+    if (canSend) void sendText(text);
+  }
+
+  function sendPhrase(phrase: string): void {
+    saveDraft(draftKey, phrase);
+    void sendText(phrase);
+  }
+
+  return {
+    text,
+    setText: (nextText: string) => saveDraft(draftKey, nextText),
+    isBlank,
+    canSend,
+    sendDraft,
+    sendPhrase,
+    isPending: sendMessage.isPending,
+    errorMessage: parsedText.ok ? sendMessage.errorMessage : getIssueText(parsedText.issue),
+  };
+}

@@ -1,0 +1,2 @@
+export { useLoadInvitations } from './model/useLoadInvitations';
+export { InviteButton } from './ui/InviteButton';

@@ -1,0 +1,31 @@
+import type { Load } from '@camelbell/domain';
+import { useTranslation } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
+import { BottomBar, Button, type Action } from '@/shared/ui';
+
+/** The bottom bar of a booked, cancelled or expired load. */
+export function ClosedLoadBar({ load }: { load: Load }) {
+  const { t } = useTranslation(['shipments', 'offers']);
+  const navigation = useAppNavigation();
+  const orderId = load.order_id;
+  const repostAction: Action = {
+    label: t('postAgain'),
+    onPress: () => navigation.navigate('PostLoad', { repostLoadId: load.id }),
+  };
+
+  if (orderId === null) {
+    return (
+      <BottomBar>
+        <Button {...repostAction} />
+      </BottomBar>
+    );
+  }
+  return (
+    <BottomBar leading={<Button variant="outline" {...repostAction} />}>
+      <Button
+        label={t('offers:action.openOrder')}
+        onPress={() => navigation.navigate('Order', { orderId })}
+      />
+    </BottomBar>
+  );
+}
