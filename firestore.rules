@@ -33,9 +33,9 @@ service cloud.firestore {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
 
-    // `size()` counts UTF-16 code units, of which one character can take two.
+    // A pattern counts characters, as the app does. `size()` would count UTF-16 code units.
     function isText(value, maxLength) {
-      return value is string && value.size() <= 2 * maxLength;
+      return value is string && value.matches('(?s).{0,' + string(maxLength) + '}');
     }
 
     function isDivisionCode(value) {

@@ -19,6 +19,7 @@ import type { SweepResult } from './platform/sweep';
 import type { Ports, Settings } from './ports/types';
 import { pollPendingCollections } from './payments/collections';
 import { grantStaffRole } from './support/staffRole';
+import { expireAvailability } from './trucks/availability';
 import { retryPendingPayouts } from './wallet/payouts';
 import { runReconciliation } from './wallet/reconciliation';
 
@@ -54,9 +55,14 @@ export interface Service {
 /** The tasks that need no gateway go first, so that a slow gateway delays no release. */
 async function runSweep(context: ServerContext): Promise<SweepResult[]> {
   const results: SweepResult[] = [];
-  for (const task of [releaseDueOrders, applyPaymentDeadlines, expireLoads, runAccountCleanups]) {
-    results.push(await task(context));
-  }
+  const localTasks = [
+    releaseDueOrders,
+    applyPaymentDeadlines,
+    expireLoads,
+    expireAvailability,
+    runAccountCleanups,
+  ];
+  for (const task of localTasks) results.push(await task(context));
   const gatewayTasks = [pollPendingCollections, retryPendingPayouts, sendOutbox];
   return [...results, ...(await Promise.all(gatewayTasks.map((task) => task(context))))];
 }

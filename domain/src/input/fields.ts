@@ -52,8 +52,16 @@ export const truckLengthSchema = v.pipe(
   v.maxValue(limits.MAX_TRUCK_LENGTH_M, ISSUE.length_out_of_range),
 );
 
+/** Left behind when text is cut inside an emoji. It is invalid UTF-8, which Firestore rejects. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+
 function createTextSchema(maxLength: number, issue: InputIssue) {
-  return v.pipe(v.string(), v.trim(), v.maxCodePoints(maxLength, issue));
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(LONE_SURROGATE_PATTERN, '')),
+    v.trim(),
+    v.maxCodePoints(maxLength, issue),
+  );
 }
 
 /** These accept the empty string; wrap one in `requireText` to refuse it. */

@@ -1,10 +1,12 @@
 import type { DeletionBlocker, Role, User } from '@camelbell/domain';
 import {
   collections,
+  isOrderEnded,
   MIN_WITHDRAWAL_CNY,
   OPEN_ORDER_STATUSES,
   RefusalError,
 } from '@camelbell/domain';
+import { getCurrentOrder } from '../orders/steps';
 import { paymentCollections } from '../payments/collections';
 import { requireLiveUser } from '../platform/access';
 import { defineHandler } from '../platform/handler';
@@ -16,20 +18,29 @@ import { postEntry } from '../wallet/ledger';
 import { scheduleCleanup, startCleanup } from './cleanup';
 import { identities, phoneOwners, plateOwners } from './registries';
 
+/** Applies passed deadlines first, so that an order which only awaits the sweep does not count. */
+async function hasOpenOrder(tx: Transaction, userId: string, role: Role, now: number) {
+  const storedOrders = await tx.list(
+    tx
+      .collection(collections.orders)
+      .where(`${role}_id`, '==', userId)
+      .where('status', 'in', OPEN_ORDER_STATUSES),
+  );
+  for (const { id } of storedOrders) {
+    if (!isOrderEnded(await getCurrentOrder(tx, id, now))) return true;
+  }
+  return false;
+}
+
 async function findBlocker(
   tx: Transaction,
   userId: string,
   role: Role,
+  now: number,
 ): Promise<DeletionBlocker | null> {
-  const [wallet, openOrders, pendingCollections] = await Promise.all([
+  if (await hasOpenOrder(tx, userId, role, now)) return 'open_order';
+  const [wallet, pendingCollections] = await Promise.all([
     tx.getRequired(tx.doc(collections.wallets, userId)),
-    tx.list(
-      tx
-        .collection(collections.orders)
-        .where(`${role}_id`, '==', userId)
-        .where('status', 'in', OPEN_ORDER_STATUSES)
-        .limit(1),
-    ),
     tx.list(
       tx
         .collection(paymentCollections)
@@ -38,7 +49,6 @@ async function findBlocker(
         .limit(1),
     ),
   ]);
-  if (openOrders.length > 0) return 'open_order';
   if (pendingCollections.length > 0) return 'pending_payment';
   if (wallet.pending_payout_cny > 0) return 'pending_payout';
   return wallet.available_cny >= MIN_WITHDRAWAL_CNY ? 'balance' : null;
@@ -94,7 +104,7 @@ export const deleteAccount = defineHandler('deleteAccount', async ({ forfeit_cny
     const userRef = tx.doc(collections.users, context.user.id);
     const user = requireLiveUser(await tx.get(userRef));
     if (user.role) {
-      const blocker = await findBlocker(tx, user.id, user.role);
+      const blocker = await findBlocker(tx, user.id, user.role, now);
       if (blocker) throw new RefusalError({ code: 'deletion_blocked', blocker });
       await closeWallet(tx, user.id, forfeit_cny, now);
       await releaseIdentity(tx, user, user.role);

@@ -1,4 +1,4 @@
-import type { LoadSummary, Order, Role, Thread, User } from '@camelbell/domain';
+import type { Role, User } from '@camelbell/domain';
 import { collections } from '@camelbell/domain';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { recordThreadEvent } from '../offers/threadEvents';
@@ -7,6 +7,7 @@ import type { Database } from '../platform/database';
 import { scanPages } from '../platform/paging';
 import { photos } from '../platform/photos';
 import { payouts } from '../wallet/payouts';
+import { isPartyRedacted, redactLoad, redactOrder, redactThread } from './redaction';
 import { reviews } from './reviews';
 
 /** Removes a deleted user's personal data. Ids, amounts and the journal stay. */
@@ -20,35 +21,6 @@ async function visitAll<Document>(
 
 function deleteAll<Document>(query: Query<Document>): Promise<void> {
   return visitAll(query, ({ ref }) => ref.delete());
-}
-
-function redactAddresses<Summary extends LoadSummary>(load: Summary): Summary {
-  return { ...load, origin: { ...load.origin, address: '' }, dest: { ...load.dest, address: '' } };
-}
-
-/** Removes `role`'s name from a shared document, with her addresses or his plate. */
-function redactParty<Document extends Thread | Order>(document: Document, role: Role): Document {
-  const nameless = { ...document, [role]: { ...document[role], surname: '' } };
-  return role === 'shipper'
-    ? { ...nameless, load: redactAddresses(document.load) }
-    : { ...nameless, truck: { ...document.truck, plate: '' } };
-}
-
-function redactOrder(order: Order, role: Role): Order {
-  const { dispute } = order;
-  const redacted: Order = {
-    ...redactParty(order, role),
-    photos: order.photos.filter(({ by }) => by !== role),
-    timeline: order.timeline.map((entry) =>
-      entry.by === role ? { ...entry, position: null } : entry,
-    ),
-    dispute: dispute && {
-      ...dispute,
-      reason: dispute.opened_by === role ? '' : dispute.reason,
-      responses: { ...dispute.responses, [role]: null },
-    },
-  };
-  return role === 'shipper' ? { ...redacted, load: { ...redacted.load, notes: '' } } : redacted;
 }
 
 async function eraseFromOrder(db: Database, orderId: string, role: Role): Promise<void> {
@@ -69,17 +41,13 @@ async function eraseFromThread({ db, ports }: ServerContext, threadId: string, r
   });
   await db.transact(async (tx) => {
     const thread = await tx.getRequired(tx.doc(collections.threads, threadId));
-    const isErased = thread[role].surname === '';
-    if (isErased) return;
-    const { offer } = thread;
-    await recordThreadEvent(
-      tx,
-      {
-        ...redactParty(thread, role),
-        offer: offer?.from_role === role ? { ...offer, message: null } : offer,
-      },
-      { event: 'account_deleted', by: role, status: 'closed', now: ports.clock.now() },
-    );
+    if (isPartyRedacted(thread, role)) return;
+    await recordThreadEvent(tx, redactThread(thread, role), {
+      event: 'account_deleted',
+      by: role,
+      status: 'closed',
+      now: ports.clock.now(),
+    });
   });
 }
 
@@ -113,7 +81,10 @@ export async function erasePersonalData(context: ServerContext, user: User): Pro
   await deleteAuthUser(auth, user.id);
   if (user.role) await eraseFromSharedDocuments(context, user.id, user.role);
 
-  await deleteAll(db.collection(collections.loads).where('shipper_id', '==', user.id));
+  // A deleted load's id could be posted again, which would open its threads to the new owner.
+  await visitAll(db.collection(collections.loads).where('shipper_id', '==', user.id), (snapshot) =>
+    snapshot.ref.set(redactLoad(snapshot.data())),
+  );
   await deleteAll(db.collection(collections.cargoValues).where('shipper_id', '==', user.id));
   await deleteAll(db.collection(collections.redemptions).where('user_id', '==', user.id));
   await deleteAll(db.collection(reviews).where('user_id', '==', user.id));

@@ -1,5 +1,6 @@
 import type { Order } from '@camelbell/domain';
 import { collections, getThreadId, toLoadSummary } from '@camelbell/domain';
+import { isPartyRedacted } from '../accounts/redaction';
 import { closeThreads, listThreadsOfLoad, recordThreadEvent } from '../offers/threadEvents';
 import { isActiveUser } from '../platform/access';
 import type { Transaction } from '../platform/transaction';
@@ -54,6 +55,7 @@ export async function releaseLoad(
 
   await recordThreadEvent(tx, bookedThread, { event: 'order_cancelled', status: 'idle', now });
   for (const thread of threads.filter(({ id }) => id !== bookedThread.id)) {
+    if (isPartyRedacted(thread, 'driver')) continue;
     const reopened = { ...thread, load: toLoadSummary(load) };
     await recordThreadEvent(tx, reopened, { event: 'load_reopened', status: 'idle', now });
   }

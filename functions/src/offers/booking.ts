@@ -3,6 +3,7 @@ import {
   assessFit,
   collections,
   createOrder,
+  getThreadId,
   hasScheduleConflict,
   MAX_UNDELIVERED_FOR_INSTANT_BOOKING,
   RefusalError,
@@ -19,10 +20,11 @@ import { addOffer } from './addOffer';
 import type { Negotiation } from './negotiation';
 import {
   assertLoadRevision,
-  conflictsWithTrips,
+  countLiveTrips,
   getNegotiation,
   getOwnThread,
-  listNegotiationRefs,
+  hasConflictingTrip,
+  prepareNegotiation,
   requireActiveOffer,
 } from './negotiation';
 import {
@@ -93,7 +95,7 @@ async function bookLoad(
 
 export const acceptOffer = defineHandler('acceptOffer', (input, { transactOnce, user, now }) =>
   transactOnce(async (tx) => {
-    await tx.prefetch(listNegotiationRefs(tx, input));
+    await prepareNegotiation(tx, input, now);
     const thread = await getOwnThread(tx, user, input);
     if (thread.offer?.id === input.offer_id) {
       if (thread.offer.from_role === user.role) throw new RefusalError({ code: 'own_offer' });
@@ -115,7 +117,7 @@ export const acceptOffer = defineHandler('acceptOffer', (input, { transactOnce, 
   }),
 );
 
-function assertInstantBookingTerms({ load, vehicle, activity }: Negotiation, priceCny: number) {
+function assertInstantBookingTerms({ load, vehicle }: Negotiation, priceCny: number) {
   if (!load.instant_booking || load.target_price_cny === null) {
     throw new RefusalError({ code: 'instant_booking_unavailable' });
   }
@@ -124,20 +126,23 @@ function assertInstantBookingTerms({ load, vehicle, activity }: Negotiation, pri
   }
   const { fits, mismatches } = assessFit(load, vehicle);
   if (!fits) throw new RefusalError({ code: 'truck_mismatch', mismatches });
-  assertBelowLimit(
-    'undelivered_orders',
-    activity.trips.length,
-    MAX_UNDELIVERED_FOR_INSTANT_BOOKING,
-  );
 }
 
 export const bookInstantly = defineHandler('bookInstantly', (input, { transactOnce, user, now }) =>
   transactOnce(async (tx) => {
     const key = { load_id: input.load_id, driver_id: user.id };
+    await prepareNegotiation(tx, key, now);
+    const stored = await tx.get(tx.doc(collections.threads, getThreadId(input.load_id, user.id)));
+    if (stored?.order_id && stored.offer?.price_cny === input.price_cny) {
+      return { order_id: stored.order_id };
+    }
+
     const negotiation = await getNegotiation(tx, user, key, now);
     assertLoadRevision(negotiation.load, input.load_revision);
     assertInstantBookingTerms(negotiation, input.price_cny);
-    if (!input.allow_schedule_conflict && conflictsWithTrips(negotiation, now)) {
+    const tripCount = await countLiveTrips(tx, negotiation.activity.trips, now);
+    assertBelowLimit('undelivered_orders', tripCount, MAX_UNDELIVERED_FOR_INSTANT_BOOKING);
+    if (!input.allow_schedule_conflict && (await hasConflictingTrip(tx, negotiation, now))) {
       throw new RefusalError({ code: 'schedule_conflict' });
     }
 

@@ -4,11 +4,12 @@ import { defineHandler } from '../platform/handler';
 import { addOffer } from './addOffer';
 import { acceptOffer, bookInstantly } from './booking';
 import { declineInvitation, inviteDrivers } from './invitations';
+import { assertBelowOfferLimit, assertBelowThreadLimit } from './limits';
 import {
   assertLoadRevision,
-  conflictsWithTrips,
   getNegotiation,
   getOwnThread,
+  hasConflictingTrip,
   requireActiveOffer,
 } from './negotiation';
 import { recordThreadEvent } from './threadEvents';
@@ -17,15 +18,20 @@ import { countUserMessage, saveThread } from './threadStore';
 const makeOffer = defineHandler('makeOffer', (input, { transactOnce, user, now }) =>
   transactOnce(async (tx) => {
     const negotiation = await getNegotiation(tx, user, input, now);
-    if (user.role === 'shipper' && negotiation.isNewThread) {
-      throw new RefusalError({ code: 'not_found' });
+    // The driver names the first price. Otherwise shippers could use up his active offers.
+    if (user.role === 'shipper' && negotiation.thread.offer === null) {
+      throw new RefusalError({ code: 'forbidden' });
     }
     assertLoadRevision(negotiation.load, input.load_revision);
 
-    // A booking ends the negotiations that conflict with it, so a running one needs no check.
-    if (negotiation.thread.status !== 'negotiating' && conflictsWithTrips(negotiation, now)) {
-      if (user.role === 'shipper') throw new RefusalError({ code: 'driver_booked_elsewhere' });
-      if (!input.allow_schedule_conflict) throw new RefusalError({ code: 'schedule_conflict' });
+    // A running negotiation is already counted, and a conflicting booking would have ended it.
+    if (negotiation.thread.status !== 'negotiating') {
+      assertBelowThreadLimit(negotiation);
+      assertBelowOfferLimit(negotiation, now);
+      if (await hasConflictingTrip(tx, negotiation, now)) {
+        if (user.role === 'shipper') throw new RefusalError({ code: 'driver_booked_elsewhere' });
+        if (!input.allow_schedule_conflict) throw new RefusalError({ code: 'schedule_conflict' });
+      }
     }
 
     const thread = countUserMessage(negotiation.thread, user.role, now);
@@ -81,7 +87,9 @@ const declineOffer = defineHandler('declineOffer', (input, { db, user, now }) =>
 const sendMessage = defineHandler('sendMessage', (input, { transactOnce, user, now }) =>
   transactOnce(async (tx) => {
     const thread = await getOwnThread(tx, user, input);
-    if (thread.status === 'closed') throw new RefusalError({ code: 'thread_closed' });
+    const hasLoadExpired = thread.status !== 'booked' && now >= thread.load.load_to;
+    if (thread.status === 'closed' || hasLoadExpired)
+      throw new RefusalError({ code: 'thread_closed' });
     if (user.suspended && thread.status !== 'booked') {
       throw new RefusalError({ code: 'account_suspended' });
     }

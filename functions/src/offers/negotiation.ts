@@ -2,15 +2,18 @@ import type { Load, Offer, Profile, Thread, User, Vehicle } from '@camelbell/dom
 import {
   assessFit,
   collections,
+  getOrderAt,
   getPartyId,
   getThreadId,
   hasScheduleConflict,
+  isOrderEnded,
   RefusalError,
   toLoadSummary,
   toPublicTruck,
 } from '@camelbell/domain';
 import type { DriverActivity } from '../accounts/activity';
 import { driverActivities } from '../accounts/activity';
+import { applyOrderDeadline } from '../loads/currentLoad';
 import { assertLoadOpen } from '../loads/store';
 import { isActiveUser } from '../platform/access';
 import type { UserWithRole } from '../platform/handler';
@@ -27,7 +30,6 @@ export interface Negotiation {
   load: Load;
   /** The stored thread or a new one, with the driver's current profile and truck. */
   thread: ThreadDraft;
-  isNewThread: boolean;
   vehicle: Vehicle;
   activity: DriverActivity;
 }
@@ -42,6 +44,12 @@ export function listNegotiationRefs(tx: Transaction, { load_id, driver_id }: Thr
     tx.doc(collections.vehicles, driver_id),
     tx.doc(driverActivities, driver_id),
   ] as const;
+}
+
+/** Reads a negotiation's documents in one round trip and brings its load up to `now`. */
+export async function prepareNegotiation(tx: Transaction, key: ThreadKey, now: number) {
+  await tx.prefetch(listNegotiationRefs(tx, key));
+  await applyOrderDeadline(tx, key.load_id, now);
 }
 
 function createThread(load: Load, driver: Profile, vehicle: Vehicle, now: number): ThreadDraft {
@@ -79,6 +87,7 @@ export async function getNegotiation(
   key: ThreadKey,
   now: number,
 ): Promise<Negotiation> {
+  await prepareNegotiation(tx, key, now);
   const [load, storedThread, driverUser, driver, vehicle, activity] = await tx.getAll(
     listNegotiationRefs(tx, key),
   );
@@ -101,7 +110,7 @@ export async function getNegotiation(
   const thread = storedThread
     ? { ...storedThread, driver, truck: toPublicTruck(vehicle) }
     : createThread(load, driver, vehicle, now);
-  return { load, thread, isNewThread: storedThread === null, vehicle, activity };
+  return { load, thread, vehicle, activity };
 }
 
 export async function getOwnThread(
@@ -131,6 +140,17 @@ export function assertLoadRevision(load: Load, seenRevision: number): void {
   if (load.revision !== seenRevision) throw new RefusalError({ code: 'load_changed' });
 }
 
-export function conflictsWithTrips({ load, activity }: Negotiation, now: number): boolean {
-  return activity.trips.some(({ schedule }) => hasScheduleConflict(schedule, load, now));
+/** Excludes an order past its payment deadline, which stays in `trips` until the sweep. */
+export async function countLiveTrips(tx: Transaction, trips: DriverActivity['trips'], now: number) {
+  const orders = await tx.getAll(trips.map(({ order_id }) => tx.doc(collections.orders, order_id)));
+  return orders.filter((order) => order && !isOrderEnded(getOrderAt(order, now))).length;
+}
+
+export async function hasConflictingTrip(
+  tx: Transaction,
+  { load, activity }: Negotiation,
+  now: number,
+): Promise<boolean> {
+  const trips = activity.trips.filter(({ schedule }) => hasScheduleConflict(schedule, load, now));
+  return (await countLiveTrips(tx, trips, now)) > 0;
 }

@@ -1,16 +1,14 @@
 import type { Message, MessageContent, Role, Thread, ThreadStatus } from '@camelbell/domain';
 import {
   collections,
-  MAX_ACTIVE_OFFERS_PER_DRIVER,
   MAX_THREAD_MESSAGES_PER_MINUTE,
-  MAX_THREADS_PER_LOAD,
   MINUTE_MS,
   toTripSchedule,
 } from '@camelbell/domain';
 import { driverActivities } from '../accounts/activity';
 import { updateLoad } from '../loads/store';
 import type { RateLimit } from '../platform/rateLimit';
-import { assertBelowLimit, consumeRateLimit } from '../platform/rateLimit';
+import { consumeRateLimit } from '../platform/rateLimit';
 import type { Transaction } from '../platform/transaction';
 
 export const MESSAGE_RATE_LIMIT: RateLimit = {
@@ -47,10 +45,6 @@ async function updateLoadCounts(tx: Transaction, before: Thread | null, after: T
   if (quoteDelta === 0 && invitationDelta === 0) return;
 
   const load = await tx.getRequired(tx.doc(collections.loads, after.load_id));
-  if (quoteDelta + invitationDelta > 0) {
-    const driverCount = load.quote_count + load.invitation_count;
-    assertBelowLimit('threads_per_load', driverCount, MAX_THREADS_PER_LOAD);
-  }
   const counts = {
     quote_count: load.quote_count + quoteDelta,
     invitation_count: load.invitation_count + invitationDelta,
@@ -66,7 +60,6 @@ async function updateDriverNegotiations(tx: Transaction, before: Thread | null, 
   const activity = await tx.getRequired(ref);
   const negotiations = activity.negotiations.filter(({ load_id }) => load_id !== after.load_id);
   if (delta > 0) {
-    assertBelowLimit('active_offers', negotiations.length, MAX_ACTIVE_OFFERS_PER_DRIVER);
     negotiations.push({ load_id: after.load_id, schedule: toTripSchedule(after.load) });
   }
   tx.set(ref, { ...activity, negotiations });

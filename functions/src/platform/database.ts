@@ -5,6 +5,12 @@ import { Reader } from './reader';
 import { Transaction } from './transaction';
 
 /**
+ * The default of 5 can run out when 20 calls contend for one load. The backoff between 8 attempts
+ * averages 32 s in all, which fits the function's timeout of 60 s.
+ */
+const MAX_TRANSACTION_ATTEMPTS = 8;
+
+/**
  * Throwing a RefusalError discards the writes. Returning one commits them and then throws it,
  * which is how a failed attempt is counted.
  */
@@ -26,12 +32,15 @@ export class Database extends Reader {
 
   /** `body` may run several times, so it must have no effect outside `tx`. */
   async transact<Result>(body: TransactionBody<Result>): Promise<Result> {
-    const outcome = await this.firestore.runTransaction(async (transaction) => {
-      const tx = new Transaction(this.firestore, transaction);
-      const result = await body(tx);
-      tx.flush();
-      return result;
-    });
+    const outcome = await this.firestore.runTransaction(
+      async (transaction) => {
+        const tx = new Transaction(this.firestore, transaction);
+        const result = await body(tx);
+        tx.flush();
+        return result;
+      },
+      { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
+    );
     if (outcome instanceof RefusalError) throw outcome;
     return outcome;
   }

@@ -16,6 +16,7 @@ async function listPointSources(
   const entries = await db.list(
     db
       .collection(collections.pointsEntries(userId))
+      .where('reason', '==', 'order_completed')
       .orderBy('created_at', 'desc')
       .limit(POINT_SOURCE_ENTRY_COUNT),
   );

@@ -32,7 +32,7 @@ const listOverdueOrders = defineHandler('listOverdueOrders', ({ cursor }, { db, 
   }),
 );
 
-const getOrderCase = defineHandler('getOrderCase', async ({ order_id }, { db }) => {
+const getOrderCase = defineHandler('getOrderCase', async ({ order_id }, { db, logAction }) => {
   const order = await db.getRequired(db.doc(collections.orders, order_id));
   const messages = db.collection(collections.messages(getThreadId(order.load_id, order.driver_id)));
   const pings = db.collection(collections.pings(order.id));
@@ -44,6 +44,7 @@ const getOrderCase = defineHandler('getOrderCase', async ({ order_id }, { db }) 
     ]),
     db.list(messages.orderBy('sequence', 'desc').limit(CASE_MESSAGE_COUNT)),
     db.list(pings.orderBy('recorded_at', 'desc').limit(CASE_PING_COUNT)),
+    db.transact(async (tx) => logAction(tx, order_id, null)),
   ]);
   return {
     order,

@@ -4,6 +4,7 @@ import { endDriverListings, scheduleCleanup } from '../accounts/cleanup';
 import { identities, plateOwners } from '../accounts/registries';
 import { reviews, saveVehicle } from '../accounts/reviews';
 import { extractSurname } from '../accounts/surname';
+import { saveSuspension } from '../accounts/suspension';
 import { defineHandler } from '../platform/handler';
 import { computeKeyedHash } from '../platform/hash';
 import { createInputRefusal } from '../platform/input';
@@ -27,7 +28,13 @@ async function takeReview(tx: Transaction, reviewId: string) {
   return { review, user };
 }
 
-async function approveIdentity(tx: Transaction, review: ReviewSummary, user: User, idHash: string) {
+async function approveIdentity(
+  tx: Transaction,
+  review: ReviewSummary,
+  user: User,
+  idHash: string,
+  now: number,
+) {
   if (idHash !== user.id_number_hash) throw new RefusalError({ code: 'id_number_mismatch' });
   const identityRef = tx.doc(identities, idHash);
   const identity = await tx.get(identityRef);
@@ -36,7 +43,10 @@ async function approveIdentity(tx: Transaction, review: ReviewSummary, user: Use
 
   const suspended = user.suspended || (identity?.suspended ?? false);
   tx.set(identityRef, { suspended, user_ids: { ...userIds, [review.role]: user.id } });
-  tx.set(tx.doc(collections.users, user.id), { ...user, verify_status: 'verified', suspended });
+  const verifiedUser: User = { ...user, verify_status: 'verified' };
+  tx.set(tx.doc(collections.users, user.id), verifiedUser);
+  if (suspended) await saveSuspension(tx, verifiedUser, suspended, now);
+
   const profileRef = tx.doc(collections.profiles, user.id);
   const surname = extractSurname(review.legal_name);
   tx.set(profileRef, { ...(await tx.getRequired(profileRef)), surname });
@@ -62,7 +72,7 @@ const approveReview = defineHandler('approveReview', (input, { db, settings, log
 
     if (review.kind === 'identity') {
       if (!idHash) throw createInputRefusal('id_number', 'required');
-      await approveIdentity(tx, review, user, idHash);
+      await approveIdentity(tx, review, user, idHash, now);
     } else {
       await endDriverListings(tx, user.id, now);
       scheduleCleanup(tx, user.id, now);

@@ -1,11 +1,18 @@
 import type { User, UserSummary } from '@camelbell/domain';
-import { collections, idSchema, parseField, readPhone, readPlate } from '@camelbell/domain';
-import { scheduleCleanup, startCleanup } from '../accounts/cleanup';
-import { identities, phoneOwners, plateOwners } from '../accounts/registries';
+import {
+  collections,
+  idSchema,
+  parseField,
+  readPhone,
+  readPlate,
+  RefusalError,
+} from '@camelbell/domain';
+import { startCleanup } from '../accounts/cleanup';
+import { phoneOwners, plateOwners } from '../accounts/registries';
+import { saveSuspension } from '../accounts/suspension';
 import type { Database } from '../platform/database';
 import { defineHandler } from '../platform/handler';
 import { requireFound } from '../platform/reader';
-import type { Transaction } from '../platform/transaction';
 
 const RECENT_ORDER_COUNT = 20;
 
@@ -42,30 +49,15 @@ const findUser = defineHandler('findUser', async ({ query }, { db, logAction }) 
   return { user: toUserSummary(user), vehicle, wallet, recent_orders };
 });
 
-/** Marks the ID number of a verified user, and returns every account that shares it. */
-async function setIdentitySuspension(tx: Transaction, user: User, suspended: boolean) {
-  if (user.verify_status !== 'verified' || user.id_number_hash === null) return [user];
-  const identityRef = tx.doc(identities, user.id_number_hash);
-  const identity = await tx.getRequired(identityRef);
-  tx.set(identityRef, { ...identity, suspended });
-
-  const userIds = Object.values(identity.user_ids).filter((id) => id !== null);
-  const users = await tx.getAll(userIds.map((id) => tx.doc(collections.users, id)));
-  return users.map(requireFound);
-}
-
 const setSuspension = defineHandler('setSuspension', async (input, context) => {
   const { db, logAction, now } = context;
   const { suspended } = input;
   const users = await db.transact(async (tx) => {
     const subject = await tx.getRequired(tx.doc(collections.users, input.user_id));
-    const affectedUsers = await setIdentitySuspension(tx, subject, suspended);
-    for (const user of affectedUsers) {
-      tx.set(tx.doc(collections.users, user.id), { ...user, suspended });
-      if (suspended) scheduleCleanup(tx, user.id, now);
-    }
+    // Deletion erased the ID number's hash, so the change would reach nobody.
+    if (subject.deleted_at !== null) throw new RefusalError({ code: 'not_found' });
     logAction(tx, subject.id, input.reason, suspended ? 'suspended' : 'reinstated');
-    return affectedUsers;
+    return saveSuspension(tx, subject, suspended, now);
   });
   if (suspended) await Promise.all(users.map((user) => startCleanup(context, user)));
   return null;

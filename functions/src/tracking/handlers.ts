@@ -26,17 +26,19 @@ async function findTrackingEnd(db: Database, order: Order): Promise<number | nul
     ({ event }) => event === 'deliver' || event === 'dispute',
   );
   if (!stoppedEntry) return order.ended_at;
+  // A part load's pickup can precede the delivery or dispute; tracking then ends at that event.
+  const tripStartAt = Math.min(order.arrived_at ?? Infinity, stoppedEntry.at);
   const laterPickups = await db.list(
     db
       .collection(collections.orders)
       .where('driver_id', '==', order.driver_id)
-      .where('arrived_at', '>=', stoppedEntry.at)
+      .where('arrived_at', '>=', tripStartAt)
       .orderBy('arrived_at')
       .limit(2),
   );
   const nextPickupAt = laterPickups.find(({ id }) => id !== order.id)?.arrived_at ?? null;
   if (nextPickupAt === null) return order.ended_at;
-  return Math.min(nextPickupAt, order.ended_at ?? Infinity);
+  return Math.min(Math.max(nextPickupAt, stoppedEntry.at), order.ended_at ?? Infinity);
 }
 
 async function getTrip(

@@ -20,10 +20,13 @@ const MAX_IDS_PER_QUERY = 30;
 const NEARBY_READ_BUDGET = 85;
 const FAMILIAR_READ_BUDGET = 40;
 
+/** Filters by size in the query, so that trucks that are too small use none of the read budget. */
 function selectAvailableTrucks(db: Database, load: Load, now: number): Query<AvailableTruck> {
   return db
     .collection(collections.availableTrucks)
     .where('truck.truck_type', '==', load.truck_type)
+    .where('truck.capacity_t', '>=', load.weight_t)
+    .where('truck.length_m', '>=', load.min_length_m ?? 0)
     .where('expires_at', '>', now)
     .orderBy('expires_at', 'desc');
 }
