@@ -5,6 +5,7 @@ import { clearFirestore, connectFirestore } from '../../dev/runner/firestore';
 import { createScenario } from '../../dev/scenario';
 import { createServiceTransport } from '../../dev/scenario/serviceTransport';
 import type { Settings } from '../../functions/src/ports/types';
+import { enforceDeclaredRefusals } from './declaredRefusals';
 import { createTestProjectId, getEmulatorHost } from './testProject';
 
 /** A Monday morning in China. */
@@ -19,6 +20,7 @@ export async function createTestWorld(settings: Partial<Settings> = {}) {
     ...DEV_SETTINGS,
     ...settings,
   });
+  enforceDeclaredRefusals(service);
 
   return {
     ...createScenario(transport),
