@@ -8,6 +8,8 @@ import { formatCounts } from './report';
 
 /** `npm run simulate -- --seed N --steps N` */
 
+const INTERRUPTED_EXIT_CODE = 130;
+
 const terminal = console;
 
 function parseCount(option: string, text: string): number {
@@ -45,6 +47,11 @@ async function main(): Promise<void> {
   } finally {
     await stopEmulator();
   }
+}
+
+// The emulator runs in its own process group and stops on the `exit` event, which a signal skips.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.once(signal, () => process.exit(INTERRUPTED_EXIT_CODE));
 }
 
 main().catch((error: unknown) => {

@@ -56,6 +56,8 @@ const LIKELY_ACTIONS: Record<string, Weighted<OrderAction>> = {
   ],
 };
 
+const DEADLINE_STEP_PERCENTS: Record<string, number> = { awaiting_payment: 4, delivered: 35 };
+
 const BANK_BEHAVIOURS: Weighted<BankBehaviour> = [
   [5, 'pay'],
   [2, 'checkout'],
@@ -82,9 +84,23 @@ function createLikelyOperation(context: SimulationContext, orderId: string): Ope
   return createOrderOperation(context, orderId, action);
 }
 
-const generateLikelyAction: StepGenerator = (context) => [
-  createLikelyOperation(context, context.random.pickItem(listOpenOrderIds(context))),
-];
+/** Acts on the order at its deadline or one millisecond before it, with or without the sweep. */
+function createDeadlineStep(context: SimulationContext, orderId: string): Operation[] {
+  const { random, model } = context;
+  const { releaseAt, paymentDueAt } = getEntry(model.orders, orderId);
+  const targetTime = (releaseAt ?? paymentDueAt) - random.drawInteger(0, 1);
+  advanceClock(context, Math.max(0, targetTime - model.now));
+  const operation = createLikelyOperation(context, orderId);
+  return random.drawBoolean(50) ? [operation, createSweep(context)] : [operation];
+}
+
+const generateLikelyAction: StepGenerator = (context) => {
+  const { random, model } = context;
+  const orderId = random.pickItem(listOpenOrderIds(context));
+  const deadlinePercent = DEADLINE_STEP_PERCENTS[getEntry(model.orders, orderId).status] ?? 0;
+  if (random.drawBoolean(deadlinePercent)) return createDeadlineStep(context, orderId);
+  return [createLikelyOperation(context, orderId)];
+};
 
 const generateBooking: StepGenerator = async (context) =>
   listOpenOrderIds(context).length < MAX_OPEN_ORDER_COUNT
@@ -119,28 +135,13 @@ const generateManualResolution: StepGenerator = (context) => {
     return generateWithdrawal(context);
   }
   const { createdAt } = getEntry(model.payouts, payoutId);
-  if (random.drawBoolean(70)) advanceClock(context, Math.max(0, createdAt + DAY_MS - model.now));
+  if (random.drawBoolean(40)) advanceClock(context, Math.max(0, createdAt + DAY_MS - model.now));
   return [createManualResolution(context, payoutId)];
 };
 
 const generateClockJump: StepGenerator = (context) => {
   advanceClock(context, context.random.pickItem(CLOCK_JUMPS_MS));
   return generateLikelyAction(context);
-};
-
-/** Acts on an order at its deadline or one millisecond before it, with or without the sweep. */
-const generateDeadlineAction: StepGenerator = (context) => {
-  const { random, model } = context;
-  const orderIds = listOrderIds(context, ({ status }) =>
-    ['awaiting_payment', 'delivered'].includes(status),
-  );
-  if (orderIds.length === 0) return generateLikelyAction(context);
-  const orderId = random.pickItem(orderIds);
-  const { releaseAt, paymentDueAt } = getEntry(model.orders, orderId);
-  const targetTime = (releaseAt ?? paymentDueAt) - random.drawInteger(0, 1);
-  advanceClock(context, Math.max(0, targetTime - model.now));
-  const operation = createLikelyOperation(context, orderId);
-  return random.drawBoolean(40) ? [operation, createSweep(context)] : [operation];
 };
 
 const generateDuplicateCalls: StepGenerator = async (context) => {
@@ -166,15 +167,14 @@ const generateRace: StepGenerator = (context) => {
 };
 
 const STEP_GENERATORS: Weighted<StepGenerator> = [
-  [104, generateLikelyAction],
+  [108, generateLikelyAction],
   [28, generateBooking],
   [12, generateArbitraryAction],
   [10, generateRetry],
   [16, generateWithdrawal],
   [6, generateManualResolution],
   [10, (context) => [createSweep(context)]],
-  [3, generateClockJump],
-  [4, generateDeadlineAction],
+  [2, generateClockJump],
   [2, generateDuplicateCalls],
   [4, generateRace],
   [1, (context) => [createSweep(context), createSweep(context)]],
