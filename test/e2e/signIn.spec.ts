@@ -35,14 +35,15 @@ test('a new number signs in with its SMS code and chooses a role', async ({ open
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Continue as a driver' }).click();
   await expect(page.getByTestId('role-choice-screen')).toBeHidden();
-  await page.reload();
+  // A new user lands on Verification, above the role's tabs.
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('tab-Trips')).toBeVisible();
 });
 
 test('a short number gets an inline error that goes once it is complete', async ({ openPhone }) => {
   const page = await openPhone();
   await requestCode(page, '1390013');
-  await expect(page.getByText(/11 digits/)).toBeVisible();
+  await expect(page.getByText('Too few digits')).toBeVisible();
   await requestCode(page, generatePhone());
   await expect(page.getByText('We sent a code')).toBeVisible();
 });
