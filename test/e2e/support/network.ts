@@ -48,7 +48,11 @@ async function serveAppFile(route: Route): Promise<void> {
 
 /** The app's own files stay available, as on a phone, so `page.reload()` reopens it offline. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
-  if (isOffline) await page.route(isAppFileUrl, serveAppFile);
+  if (isOffline) {
+    // Chromium treats a fulfilled document as public, and would block its requests to loopback.
+    await page.context().grantPermissions(['local-network-access']);
+    await page.route(isAppFileUrl, serveAppFile);
+  }
   await page.context().setOffline(isOffline);
   if (!isOffline) await page.unroute(isAppFileUrl, serveAppFile);
 }
