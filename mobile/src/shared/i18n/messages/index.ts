@@ -14,3 +14,4 @@ export { savedPlaces } from './savedPlaces';
 export { familiarTrucks } from './familiarTrucks';
 export { loadDetail } from './loadDetail';
 export { shipments } from './shipments';
+export { orderStage } from './orderStage';

@@ -1,0 +1,2 @@
+export { isOrderWaitingFor } from './lib/stage';
+export { OrderCard } from './ui/OrderCard';
