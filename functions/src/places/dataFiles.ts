@@ -7,6 +7,7 @@ type DataFileLoaders = { [Name in keyof PlaceDataFiles]: () => unknown };
 const LOADERS: DataFileLoaders = {
   divisions: (): unknown => require('./data/divisions.json'),
   names: (): unknown => require('./data/names.json'),
+  townships: (): unknown => require('./data/townships.json'),
   settlements: (): unknown => require('./data/settlements.json'),
   syllables: (): unknown => require('./data/syllables.json'),
   territory: (): unknown => require('./data/territory.json'),

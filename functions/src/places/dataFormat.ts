@@ -3,6 +3,7 @@ export interface PlaceDataFiles {
   /** Parents come before their children. */
   divisions: DivisionRow[];
   names: NameRow[];
+  townships: TownshipRow[];
   settlements: SettlementRow[];
   syllables: SyllableRow[];
   territory: TerritoryRow[];
@@ -25,7 +26,10 @@ export type DivisionRow = [
 ];
 
 /** The other names that resolve to a division. Each list is separated by spaces. */
-export type NameRow = [code: string, aliases: string, zones: string, townships: string];
+export type NameRow = [code: string, aliases: string, zones: string];
+
+/** The townships that start with one character, as `<county code><name>` separated by spaces. */
+export type TownshipRow = [firstCharacter: string, townships: string];
 
 /** The known settlements of a division, as alternating latitudes and longitudes. */
 export type SettlementRow = [code: string, coordinates: number[]];

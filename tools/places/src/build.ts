@@ -4,10 +4,12 @@ import type {
   DivisionRow,
   NameRow,
   PlaceDataFiles,
+  TownshipRow,
 } from '../../../functions/src/places/dataFormat';
 import { getTownshipStem } from '../../../functions/src/places/stems';
 import type { Center } from './centers';
 import { locateCenters } from './centers';
+import { groupBy } from './collections';
 import type { Division } from './divisions';
 import { getDivision, readDivisions } from './divisions';
 import { readSettlements } from './gazetteer';
@@ -64,12 +66,17 @@ function toNameRow({ code, zones, townships }: Division): NameRow {
     ...notableTowns,
     ...notableTowns.map(getTownshipStem),
   ];
-  return [
-    code,
-    listTableNames(ALIASES, code).join(' '),
-    [...new Set(zoneNames)].join(' '),
-    townships.join(' '),
-  ];
+  return [code, listTableNames(ALIASES, code).join(' '), [...new Set(zoneNames)].join(' ')];
+}
+
+function buildTownshipRows(divisions: Division[]): TownshipRow[] {
+  const townships = divisions.flatMap((division) =>
+    division.townships.map((name) => ({ code: division.code, name })),
+  );
+  return [...groupBy(townships, ({ name }) => name.charAt(0))].map(([firstCharacter, group]) => [
+    firstCharacter,
+    group.map(({ code, name }) => code + name).join(' '),
+  ]);
 }
 
 function buildPlaceData(): void {
@@ -88,7 +95,11 @@ function buildPlaceData(): void {
     'divisions',
     divisions.map((division) => toDivisionRow(division, centers)),
   );
-  writeDataFile('names', divisions.map(toNameRow));
+  writeDataFile(
+    'names',
+    divisions.map(toNameRow).filter(([, aliases, zones]) => aliases !== '' || zones !== ''),
+  );
+  writeDataFile('townships', buildTownshipRows(divisions));
   writeDataFile(
     'syllables',
     buildSyllableRows(divisions.flatMap((division) => [division.name, ...division.townships])),

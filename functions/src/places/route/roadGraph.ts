@@ -17,6 +17,9 @@ export interface RoadLink {
   ferryMinutes: number;
 }
 
+/** No link is straighter than this, so the A* heuristic never overestimates. */
+export const MIN_DETOUR_FACTOR = 1.05;
+
 const getRoadGraph = createLazyGetter(() => {
   const graph = createGraph<RoadNode, RoadLink>();
   const rows = loadDataFile('roads');
@@ -30,7 +33,7 @@ const getRoadGraph = createLazyGetter(() => {
   });
   const pathFinder = aStar(graph, {
     distance: (_from, _to, link) => link.data.distanceKm,
-    heuristic: (from, to) => getDistanceKm(from.data, to.data),
+    heuristic: (from, to) => getDistanceKm(from.data, to.data) * MIN_DETOUR_FACTOR,
   });
   return { graph, nodes, pathFinder };
 });

@@ -2,7 +2,7 @@ import { getCity, listLineage } from '../divisions';
 import { ETHNIC_GROUP } from '../stems';
 import { readChineseContext } from './chineseContext';
 import type { LexiconEntry } from './lexicon';
-import { getChineseLexicon, getHomophoneLexicon, toSoundKey } from './lexicon';
+import { findChineseEntries, getHomophoneLexicon, toSoundKey } from './lexicon';
 import type { Mention } from './mention';
 import { createOccurrenceLimiter } from './mention';
 
@@ -11,6 +11,7 @@ const MAX_STEM_LENGTH = 10;
 const MAX_HOMOPHONE_LENGTH = 4;
 const MAX_SUFFIX_LENGTH = 18;
 
+const LEADING_HAN_RUN = /^\p{Script=Han}+/u;
 const DIVISION_SUFFIX = new RegExp(
   `^(?:${ETHNIC_GROUP}*族?自治[区州县旗]|${ETHNIC_GROUP}+[区县]|群岛(?:的岛礁及其海域)?|行政委员会|` +
     '[地新林矿特]区|市(?!场)|[省县区盟旗州])',
@@ -42,24 +43,19 @@ function findHomophoneEntries(stem: string): LexiconEntry[] {
     .map((division) => ({ kind: 'official', name: division.officialName, division }));
 }
 
-function findStemMatches(text: string): StemMatch[] {
-  const isWithinLimit = createOccurrenceLimiter();
+/** Returns the stems that start at the index `start`. */
+export function findStemMatchesAt(text: string, start: number): StemMatch[] {
+  const run = LEADING_HAN_RUN.exec(text.slice(start, start + MAX_STEM_LENGTH))?.[0] ?? '';
   const matches: StemMatch[] = [];
-  for (const { 0: run, index: runStart } of text.matchAll(/\p{Script=Han}+/gu)) {
-    for (let offset = 0; offset < run.length; offset++) {
-      const maxLength = Math.min(MAX_STEM_LENGTH, run.length - offset);
-      for (let length = MIN_STEM_LENGTH; length <= maxLength; length++) {
-        const stem = run.slice(offset, offset + length);
-        const entries = getChineseLexicon().get(stem) ?? [];
-        const homophones = findHomophoneEntries(stem);
-        if (entries.length + homophones.length === 0 || !isWithinLimit(stem)) continue;
-        const start = runStart + offset;
-        matches.push({ start, stem, entries, isHomophone: false });
-        matches.push({ start, stem, entries: homophones, isHomophone: true });
-      }
-    }
+  for (let length = MIN_STEM_LENGTH; length <= run.length; length++) {
+    const stem = run.slice(0, length);
+    const entries = findChineseEntries(stem);
+    if (entries.length > 0) matches.push({ start, stem, entries, isHomophone: false });
+    const homophones = findHomophoneEntries(stem);
+    if (homophones.length > 0)
+      matches.push({ start, stem, entries: homophones, isHomophone: true });
   }
-  return matches.filter(({ entries }) => entries.length > 0);
+  return matches;
 }
 
 /** True if the stem alone means an ancestor: that of 长沙县, or of 连云区 in the text 连云港. */
@@ -93,7 +89,7 @@ function toMentions(text: string, { start, stem, entries, isHomophone }: StemMat
   const townshipSuffix = TOWNSHIP_SUFFIX.exec(followingText)?.[0];
   const stemContext = readChineseContext(text, start, stemEnd, false);
 
-  return entries.flatMap((entry) => {
+  return entries.flatMap((entry): Mention[] => {
     const { kind, name, division } = entry;
     const level = kind === 'township' || kind === 'zone' ? kind : division.level;
     const spelling = getSpelling(entry, isHomophone);
@@ -108,21 +104,26 @@ function toMentions(text: string, { start, stem, entries, isHomophone }: StemMat
     if (kind === 'zone') return [createMention(stemEnd, getZoneSuffix(name))];
     const needsExactSuffix = isNamedAsAncestor(entry, stem, stem + followingText);
     const isSelfSuffixed = name === stem && SELF_SUFFIXED_NAME.test(name);
-    const mentions = needsExactSuffix
-      ? []
-      : [createMention(stemEnd, isSelfSuffixed ? 'exact' : 'none')];
+    const stemMention = createMention(stemEnd, isSelfSuffixed ? 'exact' : 'none');
     const suffixText = kind === 'township' ? townshipSuffix : divisionSuffix;
-    if (suffixText) {
-      const isExact = suffixText.includes(name.slice(-1));
-      if (isExact || !needsExactSuffix) {
-        mentions.push(createMention(stemEnd + suffixText.length, isExact ? 'exact' : 'changed'));
-      }
+    if (suffixText?.includes(name.slice(-1))) {
+      const fullMention = createMention(stemEnd + suffixText.length, 'exact');
+      return needsExactSuffix
+        ? [fullMention]
+        : [fullMention, { ...stemMention, enclosure: 'word' }];
     }
-    return mentions;
+    if (needsExactSuffix) return [];
+    return suffixText
+      ? [stemMention, createMention(stemEnd + suffixText.length, 'changed')]
+      : [stemMention];
   });
 }
 
 /** Returns every reading of every place name in `text`, which must be in simplified characters. */
 export function findChineseMentions(text: string): Mention[] {
-  return findStemMatches(text).flatMap((match) => toMentions(text, match));
+  const isWithinLimit = createOccurrenceLimiter();
+  return Array.from({ length: text.length }, (_, start) => findStemMatchesAt(text, start))
+    .flat()
+    .filter(({ stem, isHomophone }) => isWithinLimit(`${stem} ${isHomophone}`))
+    .flatMap((match) => toMentions(text, match));
 }

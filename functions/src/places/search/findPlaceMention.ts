@@ -1,6 +1,7 @@
 import type { Place } from '@camelbell/domain';
 import { groupBy } from '../collections';
 import { getCity, isProvincialCapital, listLineage, toPlace } from '../divisions';
+import { findStemMatchesAt } from './chineseMentions';
 import type { Interpretation } from './interpret';
 import { findMentions, interpretMentions } from './interpret';
 import type { Mention } from './mention';
@@ -16,6 +17,7 @@ export interface PlaceMention {
 }
 
 const WINDOW_LENGTH = 48;
+const LEADING_WORDS = /^[\p{L} \u3000·'’]+/u;
 /** Narrower than in an address, since a dash or a line break in a posting separates two stops. */
 const LEVEL_GAP = new RegExp(`^(?:[ \\u3000·]|${PLACEHOLDER_LEVEL})*$`);
 /** Stems of counties that are, without their suffix, more often ordinary words. */
@@ -77,7 +79,11 @@ function isRival(best: Interpretation, other: Interpretation): boolean {
  * alone, a township without its suffix or county, and a name inside a road's name give null.
  */
 export function findPlaceMention(text: string, startIndex: number): PlaceMention | null {
-  const window = toSimplified(text.slice(startIndex, startIndex + WINDOW_LENGTH));
+  const [words = ''] = LEADING_WORDS.exec(text.slice(startIndex, startIndex + WINDOW_LENGTH)) ?? [];
+  const window = toSimplified(words);
+  // Callers try every index of a text, and at most of them no name starts.
+  if (!/^\p{Script=Latin}/u.test(window) && findStemMatchesAt(window, 0).length === 0) return null;
+
   const mentions = groupBy(listLeadingMentions(window), ({ division }) => division);
   const interpretations = interpretMentions(window, mentions);
   // 河南 and 海南 are also the stems of small divisions.

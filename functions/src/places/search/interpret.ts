@@ -5,7 +5,7 @@ import { getDivisionsByCode, getProvince, listLineage } from '../divisions';
 import { findChineseMentions } from './chineseMentions';
 import { findLatinMentions } from './latinMentions';
 import type { Mention } from './mention';
-import { areAdjacent, areOverlapping, isBelowCounty } from './mention';
+import { areAdjacent, areOverlapping, isBelowCounty, isFragment } from './mention';
 import { getChainScore } from './scoring';
 
 /** One way to read a text as an address. */
@@ -74,9 +74,8 @@ function buildChain(text: string, leaf: Mention, mentions: MentionsByDivision): 
 
 /** True if the mention names its place without help from a neighbouring mention. */
 function isStandalone(mention: Mention): boolean {
-  const { level, suffix, spelling, isGeneric, enclosure, startsAtBoundary, endsAtBoundary } =
-    mention;
-  if (enclosure === 'road') return false;
+  const { level, suffix, spelling, isGeneric, startsAtBoundary, endsAtBoundary } = mention;
+  if (isFragment(mention)) return false;
   if (isGeneric) return level === 'county' && startsAtBoundary && endsAtBoundary;
   if (spelling === 'homophone') return startsAtBoundary && (suffix === 'exact' || endsAtBoundary);
   return level !== 'township' || suffix !== 'none' || startsAtBoundary;
@@ -107,7 +106,7 @@ function isPlausible(text: string, leaf: Mention, chain: Mention[]): boolean {
 export function interpretMentions(text: string, mentions: MentionsByDivision): Interpretation[] {
   return [...mentions.values()]
     .flat()
-    .filter((leaf) => leaf.enclosure !== 'road')
+    .filter((leaf) => !isFragment(leaf))
     .map((leaf) => ({ leaf, chain: buildChain(text, leaf, mentions) }))
     .filter(({ leaf, chain }) => isPlausible(text, leaf, chain))
     .map(({ leaf, chain }) => ({ leaf, chain, score: getChainScore(text, chain) }))

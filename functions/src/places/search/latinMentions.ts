@@ -34,8 +34,7 @@ const SUFFIX_CHARACTERS = Object.entries({
 
 const DIRECTION = '(?:east|west|north|south|middle|dong|xi|nan|bei|zhong)';
 const ENCLOSURE_PATTERNS: [Enclosure, RegExp][] = [
-  // The rest of a longer word, as after the "xian" of "xiangyang".
-  ['road', /^\p{Script=Latin}/u],
+  ['word', /^\p{Script=Latin}/u],
   [
     'road',
     new RegExp(`^ (?:${DIRECTION} ?)?(?:road|rd|street|st|avenue|ave|lu|jie|dadao)\\b`, 'i'),

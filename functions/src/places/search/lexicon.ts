@@ -11,18 +11,25 @@ export interface LexiconEntry {
   division: Division;
 }
 
+const CODE_LENGTH = 6;
 const LATIN_LETTER = /[a-z]/i;
 
 export const listSearchableDivisions = createLazyGetter(() =>
   listDivisions().filter((division) => !isMunicipalityProvince(division)),
 );
 
+function getDivision(code: string): Division {
+  const division = getDivisionsByCode().get(code);
+  if (!division) throw new RangeError(`The place data names an unknown code=${code}`);
+  return division;
+}
+
 function splitNames(names: string): string[] {
   return names === '' ? [] : names.split(' ');
 }
 
-/** Chinese names by their stem. */
-export const getChineseLexicon = createLazyGetter(() => {
+/** The Chinese names of divisions and zones, by their stem. */
+const getChineseLexicon = createLazyGetter(() => {
   const lexicon = new Map<string, LexiconEntry[]>();
   for (const division of listSearchableDivisions()) {
     appendToGroup(lexicon, division.stem, {
@@ -31,21 +38,42 @@ export const getChineseLexicon = createLazyGetter(() => {
       division,
     });
   }
-  for (const [code, aliases, zones, townships] of loadDataFile('names')) {
-    const division = getDivisionsByCode().get(code);
-    if (!division) throw new RangeError(`names.json has an unknown code=${code}`);
+  for (const [code, aliases, zones] of loadDataFile('names')) {
+    const division = getDivision(code);
     for (const name of splitNames(aliases).filter((alias) => !LATIN_LETTER.test(alias))) {
       appendToGroup(lexicon, getDivisionStem(name), { kind: 'alias', name, division });
     }
     for (const name of splitNames(zones)) {
       appendToGroup(lexicon, name, { kind: 'zone', name, division });
     }
-    for (const name of splitNames(townships)) {
-      appendToGroup(lexicon, getTownshipStem(name), { kind: 'township', name, division });
-    }
   }
   return lexicon;
 });
+
+function indexTownships(townships: string): Map<string, LexiconEntry[]> {
+  const entries = splitNames(townships).map((township): LexiconEntry => ({
+    kind: 'township',
+    name: township.slice(CODE_LENGTH),
+    division: getDivision(township.slice(0, CODE_LENGTH)),
+  }));
+  return groupBy(entries, ({ name }) => getTownshipStem(name));
+}
+
+/** There are 39,000 townships, so each first character's are indexed only once a query has it. */
+const getTownshipIndexGetters = createLazyGetter(
+  () =>
+    new Map(
+      loadDataFile('townships').map(([firstCharacter, townships]) => [
+        firstCharacter,
+        createLazyGetter(() => indexTownships(townships)),
+      ]),
+    ),
+);
+
+export function findChineseEntries(stem: string): LexiconEntry[] {
+  const getTownshipIndex = getTownshipIndexGetters().get(stem.charAt(0));
+  return [...(getChineseLexicon().get(stem) ?? []), ...(getTownshipIndex?.().get(stem) ?? [])];
+}
 
 /** Divisions by the Latin key of their pinyin, English name and Latin aliases. */
 export const getLatinLexicon = createLazyGetter(() => {

@@ -1,7 +1,10 @@
 import type { Division, DivisionLevel } from '../divisions';
 
-/** What the following text makes of a name: 南京 is part of a road's name in 南京路. */
-export type Enclosure = 'road' | 'estate' | 'landmark' | 'company';
+/**
+ * The longer name that a mention is part of: a road for the 南京 of 南京路, or a word for the
+ * 济南 of 济南市 and the "xian" of "xiangyang".
+ */
+export type Enclosure = 'word' | 'road' | 'estate' | 'landmark' | 'company';
 
 /** One reading of a span of text as a place name. */
 export interface Mention {
@@ -35,6 +38,11 @@ export function createOccurrenceLimiter(): (name: string) => boolean {
 
 export function isBelowCounty({ level }: Mention): boolean {
   return level === 'township' || level === 'zone';
+}
+
+/** A fragment names its place only if a more specific name follows directly, as in 唐山路北区. */
+export function isFragment({ enclosure }: Mention): boolean {
+  return enclosure === 'word' || enclosure === 'road';
 }
 
 export function areOverlapping(first: Mention, second: Mention): boolean {

@@ -15,6 +15,7 @@ const SPELLING_FACTORS: Record<Mention['spelling'], number> = {
   homophone: 0.45,
 };
 const ENCLOSURE_FACTORS: Record<Enclosure, number> = {
+  word: 0,
   road: 0,
   estate: 0.3,
   company: 0.4,

@@ -19,7 +19,7 @@ export const SEA_CROSSINGS: SeaCrossing[] = [
   ['Shanghai Yangtze Bridge', '浦东新区', '崇明区', 90],
   ['Chongqi Bridge', '崇明区', '启东市', 62],
   ['Shanghai Yangtze and Chongqi bridges', '浦东新区', '启东市', 100],
-  ['Sutong Bridge', '31.70 120.98', '31.87 121.02', 20],
+  ['Sutong Bridge', '31.70 120.98', '31.87 121.02', 21],
   ['Dongtou causeway', '龙湾区', '洞头区', 45],
   ['Pingtan Strait Bridge', '福清市', '平潭县', 60],
   ["Xiang'an Tunnel", '厦门市', '翔安区', 28],

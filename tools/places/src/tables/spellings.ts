@@ -18,6 +18,7 @@ export const STEM_READINGS = new Map(
     荥阳=xing yang, 尉犁=yu li, 尉氏=wei shi, 枞阳=zong yang, 歙县=she xian, 柞水=zha shui
     莎车=sha che, 宕昌=tan chang, 曾都=zeng du, 覃塘=qin tang, 重庆=chong qing, 召陵=shao ling
     浉河=shi he, 硚口=qiao kou, 鄱阳=po yang, 渑池=mian chi, 巴彦淖尔=ba yan nao er
+    民乐=min le, 称多=chen duo, 调兵山=diao bing shan
   `),
 );
 
