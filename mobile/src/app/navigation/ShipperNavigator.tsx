@@ -2,8 +2,9 @@ import { ShipperHomeScreen } from '@/features/shipper/home/ui/ShipperHomeScreen'
 import { LoadDetailScreen } from '@/features/shipper/load-detail/ui/LoadDetailScreen';
 import { PostLoadScreen } from '@/features/shipper/post-load/ui/PostLoadScreen';
 import { SavedPlacesScreen } from '@/features/shipper/saved-places/ui/SavedPlacesScreen';
+import { FamiliarTrucksScreen } from '@/features/shipper/familiar-trucks/ui/FamiliarTrucksScreen';
+import { ShipmentsScreen } from '@/features/shipper/shipments/ui/ShipmentsScreen';
 import { commonScreens, commonTabs } from './commonScreens';
-import { EmptyScreen } from './EmptyScreen';
 import { Stack, STACK_OPTIONS } from './stack';
 import { Tabs, useTabOptions } from './tabs';
 
@@ -11,7 +12,7 @@ function ShipperTabs() {
   return (
     <Tabs.Navigator screenOptions={useTabOptions()}>
       <Tabs.Screen name="ShipperHome" getComponent={() => ShipperHomeScreen} />
-      <Tabs.Screen name="Shipments" getComponent={() => EmptyScreen} />
+      <Tabs.Screen name="Shipments" getComponent={() => ShipmentsScreen} />
       {commonTabs}
     </Tabs.Navigator>
   );
@@ -24,6 +25,7 @@ export function ShipperNavigator() {
       <Stack.Screen name="LoadDetail" getComponent={() => LoadDetailScreen} />
       <Stack.Screen name="PostLoad" getComponent={() => PostLoadScreen} />
       <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
+      <Stack.Screen name="FamiliarTrucks" getComponent={() => FamiliarTrucksScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

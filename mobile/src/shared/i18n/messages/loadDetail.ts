@@ -56,7 +56,7 @@ export const loadDetail = defineMessages({
   },
   zh: {
     title: '货源详情',
-    showMore: '展开其余{{total}}条',
+    showMore: '展开更多（{{total}}）',
     threads: '沟通记录',
     status: {
       booked: '这票货已成交，请到订单中付款和查看运输进度。',

@@ -39,7 +39,7 @@ export const shipperHome = defineMessages({
     },
     active: '我的发货',
     empty: '还没有货源，发布第一票货吧',
-    emptyBody: '司机报价，您来挑选；运费托管，送达再结算。',
+    emptyBody: '司机报价，运费托管，送达再结算',
     idle: '暂无进行中的发货',
     idleBody: '可以发布新货源，也可以把发过的货再发一次。',
   },

@@ -37,6 +37,7 @@ export const threads = defineMessages({
       placeholder: 'Write a message',
       counterAt: 'Counter {{amount}}',
       closed: 'This conversation has ended.',
+      findLoads: 'Find other loads',
     },
     phrase: {
       shipper: {
@@ -101,6 +102,7 @@ export const threads = defineMessages({
       placeholder: '输入消息',
       counterAt: '还价{{amount}}',
       closed: '本次沟通已结束',
+      findLoads: '看看其他货源',
     },
     phrase: {
       shipper: {

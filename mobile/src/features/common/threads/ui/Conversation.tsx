@@ -19,7 +19,7 @@ export function Conversation({ load, thread }: { load: Load; thread: Thread }) {
   const navigation = useAppNavigation();
   const role = useRole();
   const now = useNow();
-  const threadActions = useThreadActions(load, thread, now);
+  const threadActions = useThreadActions(load, now);
   useMarkThreadRead(thread);
 
   const otherParty = thread[getOtherRole(role)];

@@ -21,6 +21,11 @@ export function useAddTruckForm(onAdded: () => void) {
   const form = useAppForm({
     defaultValues: { plate: '', note: '' },
     validators: { onChange: formSchema },
+    listeners: {
+      onChange: () => {
+        if (addCall.error) addCall.reset();
+      },
+    },
     onSubmit: ({ value }) => addTruck({ kind: 'plate', plate: value.plate }, value.note),
   });
 

@@ -1,0 +1,23 @@
+import { buildOrder, LOAD, NOW } from '@camelbell/domain/src/testing/fixtures';
+import { expect, test } from 'vitest';
+import { MAX_FEED_LENGTH, rankFeed, type FeedItem } from './feed';
+
+function buildLoadItem(updatedAt: number, needsAction = false): FeedItem {
+  return { kind: 'load', document: { ...LOAD, updated_at: updatedAt }, needsAction };
+}
+
+test('the most recently updated card comes first', () => {
+  const [older, newer] = [buildLoadItem(1), buildLoadItem(2)];
+  expect(rankFeed([older, newer])).toEqual([newer, older]);
+});
+
+test('an old load with a quote is not displaced by newer loads', () => {
+  const quoted = buildLoadItem(1, true);
+  const newerItems = Array.from({ length: MAX_FEED_LENGTH }, () => buildLoadItem(2));
+  expect(rankFeed([...newerItems, quoted])).toEqual([quoted, ...newerItems.slice(1)]);
+});
+
+test('an unpaid order comes before a newer quote', () => {
+  const unpaid: FeedItem = { kind: 'order', document: buildOrder(), needsAction: true };
+  expect(rankFeed([buildLoadItem(NOW + 1, true), unpaid])[0]).toBe(unpaid);
+});

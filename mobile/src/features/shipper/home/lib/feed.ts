@@ -1,0 +1,24 @@
+import type { Load, Order } from '@camelbell/domain';
+
+export const MAX_FEED_LENGTH = 10;
+
+export type FeedItem = { needsAction: boolean } & (
+  { kind: 'load'; document: Load } | { kind: 'order'; document: Order }
+);
+
+/** An unpaid order comes first, because it is cancelled at its deadline. */
+function getPriority({ needsAction, document }: FeedItem): number {
+  if (!needsAction) return 0;
+  return document.status === 'awaiting_payment' ? 2 : 1;
+}
+
+/** Returns Home's cards: those that need the shipper first, then the most recently updated. */
+export function rankFeed(items: FeedItem[]): FeedItem[] {
+  return [...items]
+    .sort(
+      (first, second) =>
+        getPriority(second) - getPriority(first) ||
+        second.document.updated_at - first.document.updated_at,
+    )
+    .slice(0, MAX_FEED_LENGTH);
+}

@@ -1,0 +1,2 @@
+export { useActiveShipments } from './model/useActiveShipments';
+export { LoadCard } from './ui/LoadCard';

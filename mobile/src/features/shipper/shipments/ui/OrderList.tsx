@@ -1,0 +1,37 @@
+import { OrderCard } from '@/features/common/order';
+import { LiveList, useLiveList } from '@/shared/api';
+import { useTranslation } from '@/shared/i18n';
+import { EmptyState } from '@/shared/ui';
+import { useShipmentSpecs } from '../model/useShipmentSpecs';
+import { RepostButton } from './RepostButton';
+
+interface OrderListProps {
+  listName: 'openOrders' | 'completedOrders' | 'cancelledOrders';
+  now: number;
+}
+
+export function OrderList({ listName, now }: OrderListProps) {
+  const { t } = useTranslation('shipments');
+  const state = useLiveList(useShipmentSpecs()[listName]);
+
+  return (
+    <LiveList
+      state={state}
+      getKey={(order) => order.id}
+      renderItem={(order) => (
+        <OrderCard
+          order={order}
+          now={now}
+          footer={order.status !== 'awaiting_payment' && <RepostButton loadId={order.load_id} />}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="truck"
+          title={t(`empty.${listName}.title`)}
+          body={t(`empty.${listName}.body`)}
+        />
+      }
+    />
+  );
+}
