@@ -13,7 +13,12 @@ export function OrderCasePage() {
   const { t } = useTranslation();
   const { formatLane } = useFormat();
   const { orderId = '' } = useParams();
-  const query = useCallQuery('getOrderCase', { order_id: orderId });
+  // Each fetch writes the staff log.
+  const query = useCallQuery(
+    'getOrderCase',
+    { order_id: orderId },
+    { refetchOnWindowFocus: false },
+  );
   return (
     <Page key={orderId} title={query.data ? formatLane(query.data.order.load) : t('order.title')}>
       <QueryView query={query}>

@@ -14,6 +14,7 @@ const SUBJECT_KIND_BY_ACTION = {
   findUser: 'user',
   setSuspension: 'user',
   replyToUser: 'user',
+  getOrderCase: 'order',
   openDisputeAsSupport: 'order',
   decideDispute: 'order',
   recordClaim: 'order',

@@ -99,7 +99,7 @@ export function UserDetail({ userId }: { userId: string }) {
                 </Card>
               )}
             </div>
-            <SuspensionCard user={user} />
+            {user.deleted_at === null && <SuspensionCard user={user} />}
           </div>
           <h2>{t('users.recentOrders')}</h2>
           {recent_orders.length === 0 ? (
