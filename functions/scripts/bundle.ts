@@ -12,6 +12,8 @@ export function getBundleOptions(entryPoint: string, outputDirectory: string): B
     format: 'cjs',
     target: 'node20',
     charset: 'utf8',
+    // The place data stays in files of its own, so that a cold start does not parse it.
+    loader: { '.json': 'copy' },
     sourcemap: true,
     external: Object.keys(packageJson.dependencies),
   };
