@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { useCallQuery } from '@/shared/api';
+import { useCallQuery, useConnectivity } from '@/shared/api';
 import { useSavedPlaces } from '../../saved-places/model/useSavedPlaces';
 import { listRecentPlaces } from '../lib/recentLoads';
 import { findUnambiguousPlace, isUnresolved, type Stop, type StopName } from '../lib/stops';
@@ -14,7 +14,8 @@ export function useStopField({ form, values }: LoadForm, name: StopName) {
 
   const stop = values[name];
   const { searchText } = stop;
-  const { data } = useCallQuery('searchPlaces', isUnresolved(stop) ? { text: searchText } : null);
+  const shouldResolve = useConnectivity() === 'online' && isUnresolved(stop);
+  const { data } = useCallQuery('searchPlaces', shouldResolve ? { text: searchText } : null);
   const resolvedPlace = data ? findUnambiguousPlace(searchText, data.places) : null;
 
   // The field stays pristine, so that unresolved text is not flagged as a missing value.
