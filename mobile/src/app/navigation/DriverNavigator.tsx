@@ -1,3 +1,5 @@
+import { TripScreen } from '@/features/driver/trip/ui/TripScreen';
+import { TripsScreen } from '@/features/driver/trips/ui/TripsScreen';
 import { commonScreens, commonTabs } from './commonScreens';
 import { EmptyScreen } from './EmptyScreen';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -8,7 +10,7 @@ function DriverTabs() {
     <Tabs.Navigator screenOptions={useTabOptions()}>
       <Tabs.Screen name="DriverHome" getComponent={() => EmptyScreen} />
       <Tabs.Screen name="Board" getComponent={() => EmptyScreen} />
-      <Tabs.Screen name="Trips" getComponent={() => EmptyScreen} />
+      <Tabs.Screen name="Trips" getComponent={() => TripsScreen} />
       {commonTabs}
     </Tabs.Navigator>
   );
@@ -18,6 +20,7 @@ export function DriverNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
+      <Stack.Screen name="Order" getComponent={() => TripScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

@@ -1,8 +1,9 @@
+import { FamiliarTrucksScreen } from '@/features/shipper/familiar-trucks/ui/FamiliarTrucksScreen';
 import { ShipperHomeScreen } from '@/features/shipper/home/ui/ShipperHomeScreen';
 import { LoadDetailScreen } from '@/features/shipper/load-detail/ui/LoadDetailScreen';
+import { OrderScreen } from '@/features/shipper/order/ui/OrderScreen';
 import { PostLoadScreen } from '@/features/shipper/post-load/ui/PostLoadScreen';
 import { SavedPlacesScreen } from '@/features/shipper/saved-places/ui/SavedPlacesScreen';
-import { FamiliarTrucksScreen } from '@/features/shipper/familiar-trucks/ui/FamiliarTrucksScreen';
 import { ShipmentsScreen } from '@/features/shipper/shipments/ui/ShipmentsScreen';
 import { commonScreens, commonTabs } from './commonScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -26,6 +27,7 @@ export function ShipperNavigator() {
       <Stack.Screen name="PostLoad" getComponent={() => PostLoadScreen} />
       <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
       <Stack.Screen name="FamiliarTrucks" getComponent={() => FamiliarTrucksScreen} />
+      <Stack.Screen name="Order" getComponent={() => OrderScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

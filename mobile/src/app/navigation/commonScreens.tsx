@@ -1,5 +1,8 @@
+import { DisputeScreen } from '@/features/common/dispute/ui/DisputeScreen';
 import { ThreadScreen } from '@/features/common/threads/ui/ThreadScreen';
 import { ThreadsScreen } from '@/features/common/threads/ui/ThreadsScreen';
+import { WalletScreen } from '@/features/common/wallet/ui/WalletScreen';
+import { WithdrawScreen } from '@/features/common/wallet/ui/WithdrawScreen';
 import { EmptyScreen } from './EmptyScreen';
 import { Stack } from './stack';
 import { Tabs } from './tabs';
@@ -7,7 +10,7 @@ import { Tabs } from './tabs';
 /** The tabs that both roles have, after their own. */
 export const commonTabs = (
   <Tabs.Group>
-    <Tabs.Screen name="Wallet" getComponent={() => EmptyScreen} />
+    <Tabs.Screen name="Wallet" getComponent={() => WalletScreen} />
     <Tabs.Screen name="Me" getComponent={() => EmptyScreen} />
   </Tabs.Group>
 );
@@ -18,5 +21,7 @@ export const commonScreens = (
     <Stack.Screen name="Verification" getComponent={() => EmptyScreen} />
     <Stack.Screen name="Threads" getComponent={() => ThreadsScreen} />
     <Stack.Screen name="Thread" getComponent={() => ThreadScreen} />
+    <Stack.Screen name="Dispute" getComponent={() => DisputeScreen} />
+    <Stack.Screen name="Withdraw" getComponent={() => WithdrawScreen} />
   </Stack.Group>
 );

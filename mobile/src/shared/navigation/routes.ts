@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type ShipmentsTab = 'open' | 'under_way' | 'done' | 'cancelled';
+export type TripsTab = Exclude<ShipmentsTab, 'open'>;
 
 /** The tabs of both roles. Each role's navigator mounts its own subset. */
 export type TabParamList = {
@@ -8,7 +9,7 @@ export type TabParamList = {
   Shipments: { tab?: ShipmentsTab } | undefined;
   DriverHome: undefined;
   Board: undefined;
-  Trips: undefined;
+  Trips: { tab?: TripsTab } | undefined;
   Wallet: undefined;
   Me: undefined;
 };

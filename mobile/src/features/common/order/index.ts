@@ -1,2 +1,13 @@
-export { isOrderWaitingFor } from './lib/stage';
+export { previewStep } from './lib/previews';
+export { isDisputeResponseDue, isOrderWaitingFor } from './lib/stage';
+export { getEventStop, getRemoteDistanceKm } from './lib/timeline';
+export { useChargeRows } from './model/useChargeRows';
+export { useTransferRows } from './model/useTransferRows';
+export { DistributionChart } from './ui/DistributionChart';
+export { OrderBottomBar } from './ui/OrderBottomBar';
 export { OrderCard } from './ui/OrderCard';
+export { OrderDetails } from './ui/OrderDetails';
+export { OrderHero } from './ui/OrderHero';
+export { OrderLoader, type LoadedOrderProps } from './ui/OrderLoader';
+export { OrderMenu } from './ui/OrderMenu';
+export { OrderPhotos } from './ui/OrderPhotos';

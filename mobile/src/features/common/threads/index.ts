@@ -1,4 +1,5 @@
 export { getPriceSteps } from './lib/prices';
+export { readDraft, saveDraft } from './model/draftStore';
 export { useCargoValue, type CargoValueState } from './model/useCargoValue';
 export { useConfirmPartLoad } from './model/useConfirmPartLoad';
 export { useDealRows } from './model/useDealRows';
@@ -10,6 +11,7 @@ export { BookingFailureNotice } from './ui/BookingFailureNotice';
 export { DealAmounts } from './ui/DealAmounts';
 export { MessagesButton } from './ui/MessagesButton';
 export { OfferSheet } from './ui/OfferSheet';
+export { OpenOrderButton } from './ui/OpenOrderButton';
 export { PriceSteps } from './ui/PriceSteps';
 export { ThreadActionBar } from './ui/ThreadActionBar';
 export { ThreadCard } from './ui/ThreadCard';

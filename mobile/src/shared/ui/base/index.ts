@@ -10,3 +10,4 @@ export { joinLabels } from './joinLabels';
 export { Row, Stack } from './Stack';
 export { Text } from './Text';
 export { ValueRow, type ValueRowProps } from './ValueRow';
+export { ValuePanel } from './ValuePanel';

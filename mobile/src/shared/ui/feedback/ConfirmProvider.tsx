@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from '../../i18n';
-import { createStyles } from '../../theme';
 import type { ValueRowProps } from '../base';
-import { Button, Stack, ValueRow } from '../base';
+import { Button, ValuePanel } from '../base';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 
@@ -60,7 +59,6 @@ interface ConfirmDialogProps {
 
 function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { title, body, rows = [], warning, confirmLabel, cancelLabel, destructive } = options;
   const actions = (
     <>
@@ -80,18 +78,8 @@ function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
   );
   return (
     <Dialog visible title={title} body={body} onClose={() => onAnswer(false)} actions={actions}>
-      {rows.length > 0 && (
-        <Stack gap="sm" padding="lg" style={styles.rows}>
-          {rows.map((row) => (
-            <ValueRow key={row.label} {...row} />
-          ))}
-        </Stack>
-      )}
+      <ValuePanel rows={rows} />
       {warning ? <Notice tone="warning" message={warning} /> : null}
     </Dialog>
   );
 }
-
-const useStyles = createStyles(({ colors, radii }) => ({
-  rows: { borderRadius: radii.control, backgroundColor: colors.muted },
-}));

@@ -1,0 +1,36 @@
+import { MINUTE_MS, type Order } from '@camelbell/domain';
+import { useFormat } from '@/shared/format';
+import { useTranslation } from '@/shared/i18n';
+import { createStyles, useTheme } from '@/shared/theme';
+import { Icon, Row, Text } from '@/shared/ui';
+import { getOrderDeadline } from '../lib/stage';
+
+/** The countdown to the payment deadline or to the automatic release, if either is running. */
+export function DeadlineRow({ order, now }: { order: Order; now: number }) {
+  const { t } = useTranslation('orderStage');
+  const { formatCountdown, formatDuration } = useFormat();
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const deadline = getOrderDeadline(order);
+  if (deadline === null) return null;
+
+  const isPayment = deadline.kind === 'payment';
+  const tone = isPayment ? 'warning' : 'progress';
+  const remainingMs = deadline.at - now;
+  return (
+    <Row accessible role="timer" style={[styles.row, { backgroundColor: tones[tone].fill }]}>
+      <Icon name="time-outline" size="sm" tone={tone} />
+      <Text flex variant="label" tone={tone}>
+        {t(`countdown.${deadline.kind}`)}
+      </Text>
+      <Text variant="section" tone={tone} style={styles.time}>
+        {isPayment ? formatCountdown(remainingMs) : formatDuration(remainingMs / MINUTE_MS)}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  row: { padding: spacing.md, borderRadius: radii.control },
+  time: { fontVariant: ['tabular-nums'] },
+}));

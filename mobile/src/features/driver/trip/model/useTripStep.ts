@@ -1,0 +1,65 @@
+import {
+  AUTO_RELEASE_DELAY_MS,
+  getHeldForDriver,
+  HOUR_MS,
+  planOrderCommand,
+  type Order,
+  type OrderStep,
+  type TripStep,
+} from '@camelbell/domain';
+import { useState } from 'react';
+import { getRemoteDistanceKm, useTransferRows } from '@/features/common/order';
+import { getNow, useCall, useErrorMessage } from '@/shared/api';
+import { useDevice } from '@/shared/device';
+import { useFormat } from '@/shared/format';
+import { useTranslation } from '@/shared/i18n';
+import { useConfirm, useToast, type ConfirmOptions } from '@/shared/ui';
+import { readStepPosition } from '../lib/stepPosition';
+
+const RELEASE_HOURS = String(AUTO_RELEASE_DELAY_MS / HOUR_MS);
+
+export function useTripStep(order: Order) {
+  const { t } = useTranslation('trip');
+  const { formatKm } = useFormat();
+  const { location } = useDevice();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const getTransferRows = useTransferRows();
+  const { send, isPending, isOffline } = useCall('markTripStep');
+  const [isLocating, setIsLocating] = useState(false);
+
+  function buildConfirmation(step: TripStep, { entry, after }: OrderStep): ConfirmOptions {
+    const isDisputed = after.status === 'disputed';
+    const distanceKm = getRemoteDistanceKm(order, entry);
+    const stop = step === 'deliver' ? 'dest' : 'origin';
+    return {
+      title: t(`step.${step}.title`),
+      body: isDisputed ? t('evidenceOnly') : t(`step.${step}.body`, { hours: RELEASE_HOURS }),
+      rows: [
+        ...getTransferRows(entry.transfers.filter((transfer) => transfer.to === 'driver')),
+        isDisputed
+          ? { label: t('frozen'), value: after.escrow_cny }
+          : { label: t('held'), value: getHeldForDriver(after) },
+      ],
+      warning:
+        distanceKm === null ? undefined : t(`farFrom.${stop}`, { distance: formatKm(distanceKm) }),
+      confirmLabel: t(`step.${step}.label`),
+    };
+  }
+
+  async function markStep(step: TripStep): Promise<void> {
+    setIsLocating(true);
+    const position = await readStepPosition(location);
+    setIsLocating(false);
+
+    const plan = planOrderCommand(order, { event: step, by: 'driver', now: getNow(), position });
+    if (plan.kind !== 'step' || !(await confirm(buildConfirmation(step, plan)))) return;
+
+    const outcome = await send({ order_id: order.id, step, position });
+    if (outcome.ok) showToast(t(`step.${step}.done`));
+    else showToast(getErrorMessage(outcome.error), 'danger');
+  }
+
+  return { markStep, isPending: isLocating || isPending, isOffline };
+}

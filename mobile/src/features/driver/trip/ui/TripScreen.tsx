@@ -1,0 +1,87 @@
+import { isOrderTrackable } from '@camelbell/domain';
+import { RouteMap } from '@/features/common/load-facts';
+import {
+  OrderBottomBar,
+  OrderDetails,
+  OrderHero,
+  OrderLoader,
+  OrderMenu,
+  type LoadedOrderProps,
+} from '@/features/common/order';
+import { useTranslation } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
+import { Button, ListRow, Screen } from '@/shared/ui';
+import { listTripSteps } from '../lib/tripSteps';
+import { useTripStep } from '../model/useTripStep';
+import { EarningsRow } from './EarningsRow';
+import { NextStopBox } from './NextStopBox';
+
+export function TripScreen() {
+  const { t } = useTranslation('trip');
+  return <OrderLoader title={t('title')} Content={TripContent} />;
+}
+
+function TripContent({ order, now, screenProps }: LoadedOrderProps) {
+  const { t } = useTranslation('trip');
+  const navigation = useAppNavigation();
+  const { markStep, isPending, isOffline } = useTripStep(order);
+  const [nextStep] = listTripSteps(order, now);
+  const openReturnLoads = () => navigation.navigate('ReturnLoads', { orderId: order.id });
+
+  function renderMainButton() {
+    if (nextStep) {
+      return (
+        <Button
+          label={t(`step.${nextStep}.label`)}
+          loading={isPending}
+          disabled={isOffline}
+          onPress={() => void markStep(nextStep)}
+          testID="trip-step"
+        />
+      );
+    }
+    if (order.status === 'cancelled' || order.status === 'refunded') {
+      return (
+        <Button
+          label={t('findLoads')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Board' })}
+        />
+      );
+    }
+    return (
+      <Button
+        variant="secondary"
+        icon="swap-horizontal"
+        label={t('returnLoads')}
+        onPress={openReturnLoads}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      bottomBar={<OrderBottomBar order={order}>{renderMainButton()}</OrderBottomBar>}
+      testID="trip-screen"
+    >
+      <OrderHero order={order} now={now}>
+        {nextStep && <NextStopBox order={order} step={nextStep} now={now} />}
+        <EarningsRow order={order} />
+      </OrderHero>
+      {isOrderTrackable(order) && <RouteMap load={order.load} />}
+      <OrderDetails order={order} now={now} />
+      <OrderMenu order={order} now={now}>
+        {nextStep && (
+          <ListRow icon="swap-horizontal" title={t('returnLoads')} onPress={openReturnLoads} />
+        )}
+        {nextStep === 'arrive' && (
+          <ListRow
+            icon="cube-outline"
+            title={t('alreadyLoaded')}
+            onPress={() => void markStep('load')}
+          />
+        )}
+      </OrderMenu>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatInteger, type Order } from '@camelbell/domain';
+import { previewStep, useTransferRows } from '@/features/common/order';
+import { getNow, useCall, useErrorMessage } from '@/shared/api';
+import { useTranslation } from '@/shared/i18n';
+import { useConfirm, useToast } from '@/shared/ui';
+
+export function useConfirmDelivery(order: Order) {
+  const { t } = useTranslation('shipperOrder');
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const getTransferRows = useTransferRows();
+  const { send, isPending, isOffline } = useCall('confirmDelivery');
+
+  async function confirmDelivery(): Promise<void> {
+    const step = previewStep(order, 'confirm', 'shipper', getNow());
+    if (step === null) return;
+    const isConfirmed = await confirm({
+      title: t('confirm.title'),
+      body: t('confirm.body'),
+      rows: [
+        ...getTransferRows(step.entry.transfers),
+        { label: t('confirm.points'), value: `+${formatInteger(step.after.points)}` },
+      ],
+      confirmLabel: t('confirm.release'),
+    });
+    if (!isConfirmed) return;
+    const outcome = await send({ order_id: order.id });
+    if (outcome.ok) showToast(t('confirm.done'));
+    else showToast(getErrorMessage(outcome.error), 'danger');
+  }
+
+  return { confirmDelivery, isPending, isOffline };
+}

@@ -1,0 +1,79 @@
+import { formatInteger, isOrderTrackable } from '@camelbell/domain';
+import { RouteMap } from '@/features/common/load-facts';
+import {
+  OrderBottomBar,
+  OrderDetails,
+  OrderHero,
+  OrderLoader,
+  OrderMenu,
+  type LoadedOrderProps,
+} from '@/features/common/order';
+import {
+  PaymentNotice,
+  PaymentSheet,
+  usePayment,
+  usePaymentSheet,
+} from '@/features/shipper/payment';
+import { useTranslation } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
+import { Button, ListRow, Notice, Screen } from '@/shared/ui';
+import { getMainAction } from '../lib/mainAction';
+import { MainButton } from './MainButton';
+
+export function OrderScreen() {
+  const { t } = useTranslation('shipperOrder');
+  return <OrderLoader title={t('title')} Content={OrderContent} />;
+}
+
+function OrderContent({ order, now, screenProps }: LoadedOrderProps) {
+  const { t } = useTranslation('shipperOrder');
+  const navigation = useAppNavigation();
+  const payment = usePayment(order);
+  const paymentSheet = usePaymentSheet(order, payment.phase);
+  const mainAction = getMainAction(order, now);
+  const repostLoad = () => navigation.navigate('PostLoad', { repostLoadId: order.load_id });
+
+  const bottomBar = (
+    <OrderBottomBar order={order}>
+      <MainButton
+        order={order}
+        action={mainAction}
+        onPay={paymentSheet.open}
+        onRepost={repostLoad}
+      />
+    </OrderBottomBar>
+  );
+
+  return (
+    <Screen {...screenProps} bottomBar={bottomBar} testID="order-screen">
+      <OrderHero order={order} now={now}>
+        {!paymentSheet.isOpen && <PaymentNotice order={order} payment={payment} />}
+        {mainAction === 'confirm' && (
+          <Button
+            variant="outline"
+            size="small"
+            label={t('reportProblem')}
+            onPress={() => navigation.navigate('Dispute', { orderId: order.id })}
+          />
+        )}
+        {order.points > 0 && (
+          <Notice
+            tone="brand"
+            icon="gift"
+            message={t('pointsEarned', { points: formatInteger(order.points) })}
+          />
+        )}
+      </OrderHero>
+      {isOrderTrackable(order) && <RouteMap load={order.load} />}
+      <OrderDetails order={order} now={now} />
+      <OrderMenu order={order} now={now}>
+        {mainAction === 'confirm' && (
+          <ListRow icon="repeat" title={t('action.repost')} onPress={repostLoad} />
+        )}
+      </OrderMenu>
+      {paymentSheet.isOpen && (
+        <PaymentSheet order={order} now={now} payment={payment} onClose={paymentSheet.close} />
+      )}
+    </Screen>
+  );
+}
