@@ -44,17 +44,20 @@ export function setDraftValues(draft: Draft, values: LoadFormValues): Draft {
   if (areValuesEqual(draft.values, values)) return draft;
   return {
     values,
-    // Undoing a reset after she has typed again would discard the new text.
+    // Undoing a reset after an edit would discard that edit.
     replacement: draft.replacement?.source === 'reset' ? null : draft.replacement,
     attempt: draft.attempt && { ...draft.attempt, isEdited: true },
   };
 }
 
-/** After consecutive replacements with no edit between them, undo restores her own values. */
+/** After consecutive replacements with no edit between them, undo restores the typed values. */
 export function applyReplacement(draft: Draft, replacement: Replacement): Draft {
   const last = draft.replacement;
   const keepsEarlierValues =
-    last !== null && replacement.source !== 'reset' && areValuesEqual(last.values, draft.values);
+    last !== null &&
+    last.source !== 'reset' &&
+    replacement.source !== 'reset' &&
+    areValuesEqual(last.values, draft.values);
   const previousValues = keepsEarlierValues ? last.previousValues : draft.values;
   return {
     ...setDraftValues(draft, replacement.values),
@@ -67,7 +70,7 @@ export function undoReplacement(draft: Draft): Draft {
   return { ...setDraftValues(draft, draft.replacement.previousValues), replacement: null };
 }
 
-/** Returns the fields whose value the app chose and she has not changed. */
+/** Returns the fields whose value the app chose and the user has not changed. */
 export function listAutoFilledFields({ replacement, values }: Draft): FieldName[] {
   if (replacement === null || replacement.source === 'reset') return [];
   const filledFields: FieldName[] =

@@ -92,6 +92,12 @@ describe('setWindowStart', () => {
     );
   });
 
+  test('keeps the duration on an earlier day', () => {
+    expect(setWindowStart(window, parseTime('10 09:00'))).toEqual(
+      createWindow('10 09:00', '10 13:00'),
+    );
+  });
+
   test('keeps the duration if the start passes the end', () => {
     expect(setWindowStart(window, parseTime('20 09:00'))).toEqual(
       createWindow('20 09:00', '20 13:00'),

@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
 } from '@camelbell/domain';
 
-/** A suggested window starts at least this long after now, so it stays valid while she types. */
+/** A suggested window starts at least this long after `now`, which leaves time to post it. */
 const LEAD_TIME_MS = 30 * MINUTE_MS;
 const LATE_WINDOW_DURATION_MS = 4 * HOUR_MS;
 const DAY_CHIP_COUNT = 3;
@@ -39,6 +39,11 @@ function shiftWindow(window: LoadingWindow, offsetMs: number): LoadingWindow {
 function clampWindowStart(window: LoadingWindow, now: number): LoadingWindow | null {
   const load_from = Math.max(window.load_from, getEarliestStart(now));
   return load_from < window.load_to ? { load_from, load_to: window.load_to } : null;
+}
+
+function clampWindowEnd({ load_from, load_to }: LoadingWindow, now: number): LoadingWindow {
+  const latestEnd = Math.floor((now + MAX_LOADING_HORIZON_MS) / MINUTE_MS) * MINUTE_MS;
+  return { load_from, load_to: Math.min(load_to, latestEnd) };
 }
 
 export function isSameWindow(first: LoadingWindow, second: LoadingWindow): boolean {
@@ -85,7 +90,7 @@ export function moveWindowToDay(
     : shiftWindow(window, dayStart - getChinaDayStart(window.load_from));
   const earliestStart = getEarliestStart(now);
   return (
-    clampWindowStart(sameTimeOfDay, now) ??
+    clampWindowStart(clampWindowEnd(sameTimeOfDay, now), now) ??
     TIME_SLOTS.map((otherSlot) => getSlotWindow(dayStart, otherSlot, now)).find(Boolean) ?? {
       load_from: earliestStart,
       load_to: earliestStart + LATE_WINDOW_DURATION_MS,
@@ -93,9 +98,11 @@ export function moveWindowToDay(
   );
 }
 
-/** Keeps the end if it is still after `loadFrom`, and the duration otherwise. */
+/** Moves the end too if `loadFrom` passes it, or takes a one-day window to another day. */
 export function setWindowStart(window: LoadingWindow, loadFrom: number): LoadingWindow {
-  return loadFrom < window.load_to
+  const isMultiDay = window.load_to - window.load_from > DAY_MS;
+  const isSameDay = getChinaDayStart(loadFrom) === getChinaDayStart(window.load_from);
+  return loadFrom < window.load_to && (isSameDay || isMultiDay)
     ? { load_from: loadFrom, load_to: window.load_to }
     : shiftWindow(window, loadFrom - window.load_from);
 }
@@ -103,7 +110,5 @@ export function setWindowStart(window: LoadingWindow, loadFrom: number): Loading
 /** Moves a past window by whole days to its next occurrence. A future window is unchanged. */
 export function rollWindowForward(window: LoadingWindow, now: number): LoadingWindow {
   const dayCount = Math.max(0, Math.ceil((now + LEAD_TIME_MS - window.load_from) / DAY_MS));
-  const { load_from, load_to } = shiftWindow(window, dayCount * DAY_MS);
-  const latestEnd = Math.floor((now + MAX_LOADING_HORIZON_MS) / MINUTE_MS) * MINUTE_MS;
-  return { load_from, load_to: Math.min(load_to, latestEnd) };
+  return clampWindowEnd(shiftWindow(window, dayCount * DAY_MS), now);
 }

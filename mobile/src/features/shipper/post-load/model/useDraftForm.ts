@@ -54,7 +54,7 @@ export function useDraftForm(draftKey: string, createInitialValues: () => LoadFo
     return attempt.requestId;
   }
 
-  /** Keeps a draft that she changed while the call was pending. */
+  /** Keeps a draft that changed while the call was pending. */
   function discardPostedDraft(postedValues: LoadFormValues): void {
     const savedDraft = findDraft(draftKey);
     if (savedDraft && areValuesEqual(savedDraft.values, postedValues)) deleteDraft(draftKey);

@@ -15,7 +15,7 @@ interface Submission {
 
 /**
  * Posts the draft under its one request id. If an unanswered attempt created the load and the draft
- * has changed since, the server refuses with `request_id_reused` and she chooses what follows.
+ * has changed since, the server refuses with `request_id_reused` and `hasConflict` is set.
  */
 export function usePostLoad(draftForm: DraftForm) {
   const { loadForm, draft, updateDraft, reserveRequestId, discardPostedDraft } = draftForm;
@@ -56,7 +56,7 @@ export function usePostLoad(draftForm: DraftForm) {
     return submitDraft('postLoad');
   }
 
-  /** Once she has been told that the draft was posted, replacing its values starts a new load. */
+  /** Once `postedLoad` is known and shown, replacing the values starts a new load. */
   function replaceDraft(replacement: Replacement): void {
     if (postedLoad) draftForm.startNewDraft();
     if (!isPending) action.reset();

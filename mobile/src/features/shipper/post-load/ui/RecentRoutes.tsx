@@ -34,7 +34,7 @@ function RecentRouteCard({ load, onFill }: RecentRoutesProps & { load: Load }) {
       padding="md"
       gap="xxs"
       style={styles.card}
-      onPress={isCargoValueSettled ? fillForm : undefined}
+      onPress={isCargoValueSettled || cargoValueCny !== null ? fillForm : undefined}
     >
       <Text variant="bodyStrong" numberOfLines={1}>
         {formatLane(load)}
