@@ -11,6 +11,7 @@ import type { ListSpec, QueryFilter, QuerySpec } from './querySpec';
 
 const THREAD_PAGE_SIZE = 20;
 const MESSAGE_PAGE_SIZE = 30;
+const MAX_ACTIVE_DRIVER_THREADS = 100;
 export const MAX_UNANSWERED_QUOTES = 100;
 
 function selectRecentThreads(filters: QueryFilter<Thread>[], limit: number): ListSpec<Thread> {
@@ -29,13 +30,14 @@ export function selectOwnThreads(role: Role, userId: string): ListSpec<Thread> {
   );
 }
 
-export function selectInvitations(driverId: string): ListSpec<Thread> {
+/** The driver's negotiations and unanswered invitations. */
+export function selectActiveDriverThreads(driverId: string): ListSpec<Thread> {
   return selectRecentThreads(
     [
       { field: 'driver_id', operator: '==', value: driverId },
-      { field: 'status', operator: '==', value: 'invited' },
+      { field: 'status', operator: 'in', value: ['negotiating', 'invited'] },
     ],
-    THREAD_PAGE_SIZE,
+    MAX_ACTIVE_DRIVER_THREADS,
   );
 }
 

@@ -12,8 +12,8 @@ export const offers = defineMessages({
       withdraw: 'Withdraw',
       invite: 'Invite again',
       declineInvitation: 'Decline',
-      openOrder: 'View order',
     },
+    order: { view: 'View order', pay: 'Go to payment' },
     sheet: {
       title: {
         quote: 'Quote to {{name}}',
@@ -46,7 +46,7 @@ export const offers = defineMessages({
     },
     partLoad: {
       title: 'This overlaps another trip',
-      body: 'You cannot finish one trip before the other loads. Continue only if both fit on your truck as part loads.',
+      body: 'There is no time to haul them one after the other. Continue only if both fit on your truck as part loads.',
       confirm: 'I can carry both',
     },
     accept: {
@@ -89,8 +89,8 @@ export const offers = defineMessages({
       withdraw: '撤回',
       invite: '再次邀请',
       declineInvitation: '婉拒',
-      openOrder: '查看订单',
     },
+    order: { view: '查看订单', pay: '去支付运费' },
     sheet: {
       title: {
         quote: '向{{name}}报价',

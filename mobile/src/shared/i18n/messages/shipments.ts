@@ -6,8 +6,8 @@ export const shipments = defineMessages({
     tabs: { open: 'Open', under_way: 'Under way', done: 'Done', cancelled: 'Cancelled' },
     cancelledFilter: {
       label: 'Show',
-      endedLoads: 'Loads {{total}}',
-      cancelledOrders: 'Orders {{total}}',
+      endedLoads: 'Loads',
+      cancelledOrders: 'Orders',
     },
     card: {
       quotes_one: '{{count}} quote',
@@ -40,8 +40,8 @@ export const shipments = defineMessages({
     tabs: { open: '找车中', under_way: '进行中', done: '已完成', cancelled: '已取消' },
     cancelledFilter: {
       label: '查看',
-      endedLoads: '货源 {{total}}',
-      cancelledOrders: '订单 {{total}}',
+      endedLoads: '货源',
+      cancelledOrders: '订单',
     },
     card: {
       quotes_other: '{{count}}位司机议价中',

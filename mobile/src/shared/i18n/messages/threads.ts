@@ -25,7 +25,6 @@ export const threads = defineMessages({
       inactive: 'No longer valid',
     },
     history: {
-      loadEarlier: 'Show earlier messages',
       safety: {
         shipper: 'Phone numbers are hidden here. Pay only in Camelbell, where escrow protects you.',
         driver: 'Phone numbers are hidden here. Never send anyone a fee or a deposit.',
@@ -72,7 +71,7 @@ export const threads = defineMessages({
       unread: '未读',
       emptyTitle: '暂无消息',
       emptyBody: {
-        shipper: '司机报价或您邀请司机后，可以在这里沟通。',
+        shipper: '司机报价后，可以在这里沟通。',
         driver: '给货源报价后，可以在这里和货主沟通。',
       },
       ownText: '我：{{text}}',
@@ -90,7 +89,6 @@ export const threads = defineMessages({
       inactive: '已失效',
     },
     history: {
-      loadEarlier: '查看更早的消息',
       safety: {
         shipper: '电话号码会自动隐藏。请只在驼铃内付款，运费托管更安全。',
         driver: '电话号码会自动隐藏。切勿向任何人转信息费或押金。',

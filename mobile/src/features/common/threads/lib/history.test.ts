@@ -19,7 +19,7 @@ function buildEventMessage(event: ThreadEvent) {
 
 function getQuoteOutcome(...laterMessages: Message[]) {
   const newestFirst = [buildOfferMessage('driver'), ...laterMessages].reverse();
-  return buildHistoryRows(newestFirst)[0]?.offerOutcome;
+  return buildHistoryRows(newestFirst).at(-1)?.offerOutcome;
 }
 
 test.each([
@@ -45,7 +45,7 @@ test('a day starts at midnight in UTC+8', () => {
     ...buildMessage('driver'),
     created_at: Date.parse(`2027-03-${time}+08:00`),
   }));
-  expect(buildHistoryRows(newestFirst).map((row) => row.startsDay)).toEqual([true, true, false]);
+  expect(buildHistoryRows(newestFirst).map((row) => row.startsDay)).toEqual([false, true, true]);
 });
 
 test.each([

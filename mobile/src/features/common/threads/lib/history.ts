@@ -31,15 +31,16 @@ function getOfferOutcome(offer: Message, laterMessages: Message[]): OfferOutcome
   return ending.from_role === offer.from_role ? 'inactive' : 'countered';
 }
 
-/** Returns the rows oldest first. */
-export function buildHistoryRows(newestFirst: Message[]): HistoryRow[] {
-  const messages = [...newestFirst].reverse();
+/** `messages` and the result are newest first. */
+export function buildHistoryRows(messages: Message[]): HistoryRow[] {
   const dayStarts = messages.map((message) => getChinaDayStart(message.created_at));
   return messages.map((message, index) => ({
     message,
-    startsDay: dayStarts[index] !== dayStarts[index - 1],
+    startsDay: dayStarts[index] !== dayStarts[index + 1],
     offerOutcome:
-      message.content.kind === 'offer' ? getOfferOutcome(message, messages.slice(index + 1)) : null,
+      message.content.kind === 'offer'
+        ? getOfferOutcome(message, messages.slice(0, index).reverse())
+        : null,
   }));
 }
 

@@ -10,7 +10,7 @@ import {
 export type OfferKind = 'quote' | 'counter' | 'revise' | 'propose';
 
 export type ThreadAction =
-  OfferKind | 'accept' | 'decline' | 'withdraw' | 'invite' | 'declineInvitation' | 'openOrder';
+  OfferKind | 'accept' | 'decline' | 'withdraw' | 'invite' | 'declineInvitation';
 
 export function getActiveOffer(thread: Thread | null): Offer | null {
   return thread?.offer?.status === 'active' ? thread.offer : null;
@@ -31,7 +31,7 @@ export function isTurnOf(thread: Thread, role: Role, now: number): boolean {
   return getThreadTurn({ status: getThreadStatus(thread, now), offer: thread.offer }) === role;
 }
 
-/** Returns the actions open to `role`, with the main one last. */
+/** Returns the bargaining actions open to `role`, with the main one last. */
 export function listThreadActions(thread: Thread, role: Role, now: number): ThreadAction[] {
   switch (getThreadStatus(thread, now)) {
     case 'negotiating':
@@ -45,7 +45,6 @@ export function listThreadActions(thread: Thread, role: Role, now: number): Thre
       // The server refuses a shipper's offer until the driver has quoted once.
       return thread.offer === null ? ['invite'] : ['propose'];
     case 'booked':
-      return ['openOrder'];
     case 'closed':
       return [];
   }

@@ -1,14 +1,13 @@
-import { messageSchema, parseField, type Thread } from '@camelbell/domain';
-import { useCall } from '@/shared/api';
+import { messageSchema, parseField } from '@camelbell/domain';
+import { useAction } from '@/shared/api';
 import { useIssueText } from '@/shared/i18n';
 import { removeSentText } from '../lib/drafts';
 import { readDraft, saveDraft, useDraft } from './draftStore';
 
 /** The text stays in the input until the server has stored it. */
-export function useComposer(thread: Thread) {
+export function useComposer(draftKey: string, storeMessage: (text: string) => Promise<unknown>) {
   const getIssueText = useIssueText();
-  const sendMessage = useCall('sendMessage');
-  const draftKey = `text/${thread.id}`;
+  const sendMessage = useAction(storeMessage);
   const text = useDraft(draftKey);
 
   const parsedText = parseField(messageSchema, text);
@@ -16,8 +15,7 @@ export function useComposer(thread: Thread) {
   const canSend = parsedText.ok && !isBlank && !sendMessage.isOffline && !sendMessage.isPending;
 
   async function sendText(messageText: string): Promise<void> {
-    const { load_id, driver_id } = thread;
-    const outcome = await sendMessage.send({ load_id, driver_id, text: messageText });
+    const outcome = await sendMessage.send(messageText);
     if (outcome.ok) saveDraft(draftKey, removeSentText(readDraft(draftKey), messageText));
   }
 

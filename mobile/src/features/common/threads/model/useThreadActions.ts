@@ -1,7 +1,6 @@
 import type { Load, Thread } from '@camelbell/domain';
 import { useState } from 'react';
 import { useCall, useErrorMessage } from '@/shared/api';
-import { useAppNavigation } from '@/shared/navigation';
 import { useRole } from '@/shared/session';
 import { useToast } from '@/shared/ui';
 import { listThreadActions, type ThreadAction } from '../lib/threadActions';
@@ -16,7 +15,6 @@ export interface OfferSheetRequest {
 /** The actions on the threads of `load`, and the state of the offer sheet that some of them open. */
 export function useThreadActions(load: Load, now: number) {
   const role = useRole();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const offerActions = useOfferActions(load);
@@ -35,7 +33,7 @@ export function useThreadActions(load: Load, now: number) {
   }
 
   function runAction(thread: Thread, action: ThreadAction): void {
-    const { offer, order_id: orderId } = thread;
+    const { offer } = thread;
     switch (action) {
       case 'quote':
       case 'counter':
@@ -57,9 +55,6 @@ export function useThreadActions(load: Load, now: number) {
         break;
       case 'declineInvitation':
         void declineInvitation();
-        break;
-      case 'openOrder':
-        if (orderId) navigation.navigate('Order', { orderId });
         break;
     }
   }

@@ -1,10 +1,10 @@
 import type { Load, Thread } from '@camelbell/domain';
-import { useIsOffline } from '@/shared/api';
-import { useTranslation } from '@/shared/i18n';
-import { BottomBar, IconButton, Row, Stack, TextField } from '@/shared/ui';
+import { callIdempotently, useIsOffline } from '@/shared/api';
+import { BottomBar } from '@/shared/ui';
 import { useComposer } from '../model/useComposer';
 import { useIsKeyboardVisible } from '../model/useIsKeyboardVisible';
 import type { ThreadActions } from '../model/useThreadActions';
+import { MessageInput } from './MessageInput';
 import { QuickReplies } from './QuickReplies';
 import { ThreadActionBar } from './ThreadActionBar';
 
@@ -15,8 +15,10 @@ interface ComposerProps {
 }
 
 export function Composer({ load, thread, threadActions }: ComposerProps) {
-  const { t } = useTranslation(['threads', 'common']);
-  const composer = useComposer(thread);
+  const { load_id, driver_id } = thread;
+  const composer = useComposer(`text/${thread.id}`, (text) =>
+    callIdempotently('sendMessage', { load_id, driver_id, text }),
+  );
   const isOffline = useIsOffline();
   // With the keyboard open, a small phone has room for only one row above the input.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -32,29 +34,7 @@ export function Composer({ load, thread, threadActions }: ComposerProps) {
           onSendPhrase={composer.sendPhrase}
         />
       )}
-      <Row align="flex-start">
-        <Stack flex>
-          <TextField
-            hideLabel
-            label={t('composer.label')}
-            placeholder={t('composer.placeholder')}
-            value={composer.text}
-            onChangeText={composer.setText}
-            error={composer.errorMessage}
-            returnKeyType="send"
-            submitBehavior="submit"
-            onSubmitEditing={composer.sendDraft}
-          />
-        </Stack>
-        <IconButton
-          icon="send"
-          variant="primary"
-          label={t('common:actions.send')}
-          loading={composer.isPending}
-          disabled={!composer.canSend}
-          onPress={composer.sendDraft}
-        />
-      </Row>
+      <MessageInput composer={composer} />
     </BottomBar>
   );
 }

@@ -1,23 +1,19 @@
 import type { Load } from '@camelbell/domain';
-import { createStyles } from '@/shared/theme';
-import { Skeleton, Stack, ValueRow } from '@/shared/ui';
+import { Skeleton, ValuePanel } from '@/shared/ui';
 import { useDealRows } from '../model/useDealRows';
 
-/** What the user would pay or receive if the load were booked at `priceCny`. */
-export function DealAmounts({ load, priceCny }: { load: Load; priceCny: number }) {
-  const styles = useStyles();
-  const getDealRows = useDealRows(load);
-  return (
-    <Stack gap="xs" padding="md" style={styles.panel}>
-      {getDealRows ? (
-        getDealRows(priceCny).map((row) => <ValueRow key={row.label} {...row} />)
-      ) : (
-        <Skeleton />
-      )}
-    </Stack>
-  );
+interface DealAmountsProps {
+  load: Load;
+  /** Null while the input is invalid. The rows stay, so that the sheet keeps its height. */
+  priceCny: number | null;
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
-  panel: { borderRadius: radii.control, backgroundColor: colors.muted },
-}));
+/** What the user would pay or receive if the load were booked at `priceCny`. */
+export function DealAmounts({ load, priceCny }: DealAmountsProps) {
+  const getDealRows = useDealRows(load);
+  if (getDealRows === null) return <Skeleton />;
+  if (priceCny === null) {
+    return <ValuePanel rows={getDealRows(0).map((row) => ({ ...row, value: '–' }))} />;
+  }
+  return <ValuePanel rows={getDealRows(priceCny)} />;
+}

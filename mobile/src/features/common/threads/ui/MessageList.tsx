@@ -1,18 +1,18 @@
 import type { Load, Thread } from '@camelbell/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef } from 'react';
+import { FlatList, View } from 'react-native';
 import { QueryFailure, StaleNotice, useLiveList } from '@/shared/api';
 import { selectMessages } from '@/shared/api/queries/threads';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
-import { Button, Notice, Spinner, Stack } from '@/shared/ui';
+import { createStyles } from '@/shared/theme';
+import { Notice, RouteCard, Spinner, Stack } from '@/shared/ui';
 import { buildHistoryRows, type HistoryRow } from '../lib/history';
 import { useCargoValue } from '../model/useCargoValue';
 import { MessageRow } from './MessageRow';
 
-/** The threshold is a fraction of the list's height. */
-const FOLLOW_NEW_MESSAGES = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.5 };
+/** The list is inverted, so its top is the newest message. The threshold is in points. */
+const FOLLOW_NEW_MESSAGES = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 interface MessageListProps {
   load: Load;
@@ -23,10 +23,16 @@ interface MessageListProps {
 export function MessageList({ load, thread, now }: MessageListProps) {
   const { t } = useTranslation('threads');
   const role = useRole();
+  const styles = useStyles();
   const cargoValue = useCargoValue(load);
   const state = useLiveList(selectMessages(thread.id));
   const rows = useMemo(() => buildHistoryRows(state.data ?? []), [state.data]);
-  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  const listRef = useRef<FlatList<HistoryRow>>(null);
+
+  const ownLastMessageId = thread.last_message.from_role === role ? thread.last_message.id : null;
+  useEffect(() => {
+    if (ownLastMessageId !== null) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [ownLastMessageId]);
 
   if (state.status === 'failed') return <QueryFailure state={state} />;
   if (state.status === 'loading') {
@@ -37,42 +43,44 @@ export function MessageList({ load, thread, now }: MessageListProps) {
     );
   }
 
-  const header = (
+  const historyStart = (
     <Stack padding="lg">
-      {state.hasMore ? (
-        <Button
-          variant="ghost"
-          size="small"
-          label={t('history.loadEarlier')}
-          disabled={state.status === 'stale'}
-          onPress={state.loadMore}
-        />
-      ) : (
+      {state.hasMore && state.status === 'ready' && <Spinner />}
+      {!state.hasMore && (
         <Notice tone="neutral" icon="shield-checkmark" message={t(`history.safety.${role}`)} />
       )}
     </Stack>
   );
+  const invitationCard = (
+    <View style={styles.invitation}>
+      <RouteCard load={load} now={now} priceCny={load.target_price_cny} />
+    </View>
+  );
 
-  // The keyboard and the composer resize the list, which would hide the newest message.
   return (
-    <View style={styles.fill} onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
+    <>
       <StaleNotice banner state={state} />
-      <FlashList
+      <FlatList
         ref={listRef}
+        inverted
         data={rows}
         keyExtractor={(row) => row.message.id}
-        getItemType={(row) => row.message.content.kind}
         renderItem={({ item }) => (
           <MessageRow row={item} thread={thread} cargoValue={cargoValue} now={now} />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={thread.status === 'invited' ? invitationCard : null}
+        ListFooterComponent={historyStart}
+        onEndReached={state.loadMore}
+        onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={FOLLOW_NEW_MESSAGES}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         testID="message-list"
       />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const useStyles = createStyles(({ spacing }) => ({
+  invitation: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));

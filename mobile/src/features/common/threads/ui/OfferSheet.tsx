@@ -52,7 +52,7 @@ export function OfferSheet(props: OfferFormOptions) {
             />
           )}
         </form.AppField>
-        {priceCny !== null && <PriceSteps priceCny={priceCny} onChange={setPrice} />}
+        <PriceSteps priceCny={priceCny} onChange={setPrice} />
         {midpointCny !== null && (
           <Chip
             icon="swap-horizontal"
@@ -67,7 +67,7 @@ export function OfferSheet(props: OfferFormOptions) {
           <field.TextField hideLabel label={t('sheet.message')} placeholder={t('sheet.message')} />
         )}
       </form.AppField>
-      {priceCny !== null && <DealAmounts load={load} priceCny={priceCny} />}
+      <DealAmounts load={load} priceCny={priceCny} />
       {offerForm.isOffline && <Notice tone="warning" message={t('errors:offline')} />}
       {offerForm.errorMessage !== null && <Notice tone="danger" message={offerForm.errorMessage} />}
       <Stack gap="sm">

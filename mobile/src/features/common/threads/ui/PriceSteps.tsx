@@ -1,24 +1,27 @@
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/shared/format';
 import { Chip, ChipRow } from '@/shared/ui';
-import { StyleSheet, View } from 'react-native';
 import { getPriceSteps, isPriceInRange } from '../lib/prices';
 
 interface PriceStepsProps {
-  priceCny: number;
+  /** Null while the input is invalid, which disables the steps. */
+  priceCny: number | null;
   onChange: (priceCny: number) => void;
 }
 
 export function PriceSteps({ priceCny, onChange }: PriceStepsProps) {
   const { formatSignedYuan } = useFormat();
-  const { smallCny, largeCny } = getPriceSteps(priceCny);
+  const baseCny = priceCny ?? 0;
+  const { smallCny, largeCny } = getPriceSteps(baseCny);
   return (
     <ChipRow>
       {[-largeCny, -smallCny, smallCny, largeCny].map((stepCny, index) => (
         <View key={index} style={styles.step}>
           <Chip
-            label={formatSignedYuan(stepCny)}
-            disabled={!isPriceInRange(priceCny + stepCny)}
-            onPress={() => onChange(priceCny + stepCny)}
+            label={stepCny > 0 ? `+${stepCny}` : String(stepCny)}
+            aria-label={formatSignedYuan(stepCny)}
+            disabled={priceCny === null || !isPriceInRange(baseCny + stepCny)}
+            onPress={() => onChange(baseCny + stepCny)}
           />
         </View>
       ))}

@@ -3,12 +3,12 @@ import { useTranslation } from '@/shared/i18n';
 import { Button, Row, type ButtonProps } from '@/shared/ui';
 import type { ThreadAction } from '../lib/threadActions';
 import type { ThreadActions } from '../model/useThreadActions';
+import { OpenOrderButton } from './OpenOrderButton';
 
 const ACTION_VARIANTS: Record<ThreadAction, ButtonProps['variant']> = {
   accept: 'primary',
   quote: 'primary',
   propose: 'primary',
-  openOrder: 'primary',
   counter: 'secondary',
   revise: 'secondary',
   invite: 'secondary',
@@ -26,6 +26,7 @@ export function ThreadActionBar({ thread, threadActions }: ThreadActionBarProps)
   const { t } = useTranslation('offers');
   const { listActions, runAction, isDisabled, acceptingOfferId } = threadActions;
   const actions = listActions(thread);
+  if (thread.order_id !== null) return <OpenOrderButton size="small" orderId={thread.order_id} />;
   if (actions.length === 0) return null;
 
   return (
@@ -38,7 +39,7 @@ export function ThreadActionBar({ thread, threadActions }: ThreadActionBarProps)
           variant={ACTION_VARIANTS[action]}
           label={t(`action.${action}`)}
           loading={action === 'accept' && acceptingOfferId === thread.offer?.id}
-          disabled={isDisabled && action !== 'openOrder'}
+          disabled={isDisabled}
           onPress={() => runAction(thread, action)}
         />
       ))}

@@ -35,7 +35,7 @@ export function useShipperHome() {
     indicators,
     nearbyTrucks,
     unansweredQuotes,
-    hasPostedBefore: Boolean(latestLoadState.data),
+    hasNeverPosted: latestLoadState.data === null,
     feedState: mapQueryState(decidingState, () => rankFeed([...loadItems, ...orderItems])),
   };
 }

@@ -1,5 +1,6 @@
 import { OrderCard } from '@/features/common/order';
 import { MessagesButton } from '@/features/common/threads';
+import { VerificationNotice } from '@/features/common/verification';
 import { LoadCard } from '@/features/shipper/shipments';
 import { QueryView } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
@@ -18,7 +19,6 @@ import type { FeedItem } from '../lib/feed';
 import { useShipperHome } from '../model/useShipperHome';
 import { NearbyTrucksCard } from './NearbyTrucksCard';
 import { PointsButton } from './PointsButton';
-import { VerificationNotice } from './VerificationNotice';
 
 const TILES = [
   { tab: 'open', icon: 'search', tone: 'warning' },
@@ -29,9 +29,9 @@ const TILES = [
 export function ShipperHomeScreen() {
   const { t } = useTranslation(['shipperHome', 'shipments', 'common']);
   const navigation = useAppNavigation();
-  const { now, indicators, nearbyTrucks, unansweredQuotes, hasPostedBefore, feedState } =
+  const { now, indicators, nearbyTrucks, unansweredQuotes, hasNeverPosted, feedState } =
     useShipperHome();
-  const emptyKey = hasPostedBefore ? 'idle' : 'empty';
+  const emptyKey = hasNeverPosted ? 'empty' : 'idle';
 
   function openShipments(tab: ShipmentsTab): void {
     navigation.navigate('Tabs', { screen: 'Shipments', params: { tab } });
@@ -70,7 +70,7 @@ export function ShipperHomeScreen() {
     >
       <VerificationNotice />
       <NearbyTrucksCard nearby={nearbyTrucks} now={now} />
-      <CountTiles tiles={tiles} />
+      {!hasNeverPosted && <CountTiles tiles={tiles} />}
       <Button icon="add" label={t('postLoad')} onPress={() => navigation.navigate('PostLoad')} />
       <QueryView
         state={feedState}

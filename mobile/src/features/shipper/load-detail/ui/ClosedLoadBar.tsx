@@ -1,11 +1,12 @@
 import type { Load } from '@camelbell/domain';
+import { OpenOrderButton } from '@/features/common/threads';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { BottomBar, Button, type Action } from '@/shared/ui';
 
 /** The bottom bar of a booked, cancelled or expired load. */
 export function ClosedLoadBar({ load }: { load: Load }) {
-  const { t } = useTranslation(['shipments', 'offers']);
+  const { t } = useTranslation('shipments');
   const navigation = useAppNavigation();
   const orderId = load.order_id;
   const repostAction: Action = {
@@ -22,10 +23,7 @@ export function ClosedLoadBar({ load }: { load: Load }) {
   }
   return (
     <BottomBar leading={<Button variant="outline" {...repostAction} />}>
-      <Button
-        label={t('offers:action.openOrder')}
-        onPress={() => navigation.navigate('Order', { orderId })}
-      />
+      <OpenOrderButton orderId={orderId} />
     </BottomBar>
   );
 }

@@ -35,9 +35,9 @@ export function TargetPriceSheet({ load, onClose }: { load: Load; onClose: () =>
             />
           )}
         </form.AppField>
-        {priceCny !== null && <PriceSteps priceCny={priceCny} onChange={setPrice} />}
+        <PriceSteps priceCny={priceCny} onChange={setPrice} />
       </Stack>
-      {priceCny !== null && <DealAmounts load={load} priceCny={priceCny} />}
+      <DealAmounts load={load} priceCny={priceCny} />
       {load.instant_booking && <Notice message={t('price.binding')} />}
       {saveCall.errorMessage !== null && <Notice tone="danger" message={saveCall.errorMessage} />}
       <form.AppForm>

@@ -1,3 +1,4 @@
+import { joinFacts } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import type { ShipmentsTab } from '@/shared/navigation';
 import { createStyles } from '@/shared/theme';
@@ -20,10 +21,10 @@ export function ShipmentsScreen() {
     label: t(`tabs.${value}`),
     ...shipments.indicators[value],
   }));
-  const cancelledOptions = CANCELLED_LISTS.map((value) => ({
-    value,
-    label: t(`cancelledFilter.${value}`, { total: String(shipments.cancelledCounts[value]) }),
-  }));
+  const cancelledOptions = CANCELLED_LISTS.map((value) => {
+    const count = shipments.cancelledCounts[value];
+    return { value, label: joinFacts(t(`cancelledFilter.${value}`), count > 0 && String(count)) };
+  });
 
   return (
     <Screen
