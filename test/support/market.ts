@@ -1,6 +1,8 @@
 import type { Load, Offer } from '@camelbell/domain';
 import type { Account, DriverAccount, StaffAccount, UserAccount } from '../../dev/scenario';
+import { createServiceTransport } from '../../dev/scenario/serviceTransport';
 import { dumpDatabase, writeDocuments } from './databaseDump';
+import { enforceDeclaredRefusals } from './declaredRefusals';
 import { test as worldTest } from './index';
 import type { TestWorld } from './testWorld';
 import { createTestWorld } from './testWorld';
@@ -22,8 +24,14 @@ async function buildTemplate() {
 
 let templatePromise: ReturnType<typeof buildTemplate> | undefined;
 
-function bindAccount<Bound extends Account>(world: TestWorld, account: Bound): Bound {
-  const call: Account['call'] = (name, input) => world.service.callApp(account.id, name, input);
+/**
+ * Sends the account's calls to a server instance of its own. One instance queues the offers on a
+ * load, so only calls from different instances race in Firestore.
+ */
+export function bindToNewInstance<Bound extends Account>(world: TestWorld, account: Bound): Bound {
+  const { service } = createServiceTransport(world.firestore, world);
+  enforceDeclaredRefusals(service);
+  const call: Account['call'] = (name, input) => service.callApp(account.id, name, input);
   return { ...account, call };
 }
 
@@ -54,11 +62,11 @@ export const test = worldTest.extend<MarketFixtures>({
       ...template.staff,
       call: (name, input) => world.service.callSupport(template.staff.id, name, input),
     }),
-  shipper: ({ world, template }, provide) => provide(bindAccount(world, template.shipper)),
+  shipper: ({ world, template }, provide) => provide(bindToNewInstance(world, template.shipper)),
   otherShipper: ({ world, template }, provide) =>
-    provide(bindAccount(world, template.otherShipper)),
-  driver: ({ world, template }, provide) => provide(bindAccount(world, template.driver)),
-  rival: ({ world, template }, provide) => provide(bindAccount(world, template.rival)),
+    provide(bindToNewInstance(world, template.otherShipper)),
+  driver: ({ world, template }, provide) => provide(bindToNewInstance(world, template.driver)),
+  rival: ({ world, template }, provide) => provide(bindToNewInstance(world, template.rival)),
   load: async ({ world, shipper }, provide) => provide(await world.postLoad(shipper)),
   offer: async ({ world, driver, load }, provide) => provide(await world.quoteLoad(driver, load)),
 });

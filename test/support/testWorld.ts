@@ -7,6 +7,7 @@ import { createServiceTransport } from '../../dev/scenario/serviceTransport';
 import type { Settings } from '../../functions/src/ports/types';
 import { enforceDeclaredRefusals } from './declaredRefusals';
 import { createTestProjectId, getEmulatorHost } from './testProject';
+import { retryClosedTransactions } from './transactionRetries';
 
 /** A Monday morning in China. */
 export const TEST_START_TIME = toEpochMs({ year: 2027, month: 3, day: 1, hour: 9, minute: 0 });
@@ -15,6 +16,7 @@ export const TEST_START_TIME = toEpochMs({ year: 2027, month: 3, day: 1, hour: 9
 export async function createTestWorld(settings: Partial<Settings> = {}) {
   const projectId = createTestProjectId();
   const firestore = await connectFirestore(getEmulatorHost(), projectId);
+  retryClosedTransactions(firestore);
   const ports = createFakePorts(createMemoryStore(), { getBaseTime: () => TEST_START_TIME });
   const { transport, service, deletedAuthUserIds } = createServiceTransport(firestore, ports, {
     ...DEV_SETTINGS,

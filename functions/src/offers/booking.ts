@@ -26,6 +26,7 @@ import {
   hasConflictingTrip,
   prepareNegotiation,
   requireActiveOffer,
+  transactOnLoad,
 } from './negotiation';
 import {
   closeThreads,
@@ -93,8 +94,9 @@ async function bookLoad(
   return order;
 }
 
-export const acceptOffer = defineHandler('acceptOffer', (input, { transactOnce, user, now }) =>
-  transactOnce(async (tx) => {
+export const acceptOffer = defineHandler('acceptOffer', (input, context) =>
+  transactOnLoad(context, input.load_id, async (tx) => {
+    const { user, now } = context;
     await prepareNegotiation(tx, input, now);
     const thread = await getOwnThread(tx, user, input);
     if (thread.offer?.id === input.offer_id) {
@@ -128,8 +130,9 @@ function assertInstantBookingTerms({ load, vehicle }: Negotiation, priceCny: num
   if (!fits) throw new RefusalError({ code: 'truck_mismatch', mismatches });
 }
 
-export const bookInstantly = defineHandler('bookInstantly', (input, { transactOnce, user, now }) =>
-  transactOnce(async (tx) => {
+export const bookInstantly = defineHandler('bookInstantly', (input, context) =>
+  transactOnLoad(context, input.load_id, async (tx) => {
+    const { user, now } = context;
     const key = { load_id: input.load_id, driver_id: user.id };
     await prepareNegotiation(tx, key, now);
     const stored = await tx.get(tx.doc(collections.threads, getThreadId(input.load_id, user.id)));

@@ -11,12 +11,14 @@ import {
   getOwnThread,
   hasConflictingTrip,
   requireActiveOffer,
+  transactOnLoad,
 } from './negotiation';
 import { recordThreadEvent } from './threadEvents';
 import { countUserMessage, saveThread } from './threadStore';
 
-const makeOffer = defineHandler('makeOffer', (input, { transactOnce, user, now }) =>
-  transactOnce(async (tx) => {
+const makeOffer = defineHandler('makeOffer', (input, context) =>
+  transactOnLoad(context, input.load_id, async (tx) => {
+    const { user, now } = context;
     const negotiation = await getNegotiation(tx, user, input, now);
     // The driver names the first price. Otherwise shippers could use up his active offers.
     if (user.role === 'shipper' && negotiation.thread.offer === null) {

@@ -16,7 +16,8 @@ import { driverActivities } from '../accounts/activity';
 import { applyOrderDeadline } from '../loads/currentLoad';
 import { assertLoadOpen } from '../loads/store';
 import { isActiveUser } from '../platform/access';
-import type { UserWithRole } from '../platform/handler';
+import type { TransactionBody } from '../platform/database';
+import type { BaseCallContext, UserWithRole } from '../platform/handler';
 import type { Transaction } from '../platform/transaction';
 import type { ThreadDraft } from './threadStore';
 
@@ -32,6 +33,15 @@ export interface Negotiation {
   thread: ThreadDraft;
   vehicle: Vehicle;
   activity: DriverActivity;
+}
+
+/** `transactOnce` for the calls that many drivers make on one load at the same moment. */
+export function transactOnLoad<Result>(
+  { mutex, transactOnce }: BaseCallContext<Result>,
+  loadId: string,
+  body: TransactionBody<Result>,
+): Promise<Result> {
+  return mutex.runExclusive(loadId, () => transactOnce(body));
 }
 
 /** The documents that `getNegotiation` reads first, for callers that add to the round trip. */

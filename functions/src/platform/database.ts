@@ -5,7 +5,7 @@ import { Reader } from './reader';
 import { Transaction } from './transaction';
 
 /**
- * The default of 5 can run out when 20 calls contend for one load. The backoff between 8 attempts
+ * The default of 5 can run out when calls contend for one document. The backoff between 8 attempts
  * averages 32 s in all, which fits the function's timeout of 60 s.
  */
 const MAX_TRANSACTION_ATTEMPTS = 8;

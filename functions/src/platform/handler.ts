@@ -10,6 +10,7 @@ import type {
 } from '@camelbell/domain';
 import type { ServerContext } from './context';
 import type { TransactionBody } from './database';
+import type { KeyedMutex } from './keyedMutex';
 import type { StaffCaller } from './staff';
 
 export type UserWithRole = User & { role: Role };
@@ -28,6 +29,7 @@ type Caller<Name extends CallName> = Name extends AppCallName
 
 export interface BaseCallContext<Result> extends ServerContext {
   now: number;
+  mutex: KeyedMutex;
   /** `db.transact` that also stores the result under the input's `request_id`. */
   transactOnce: (body: TransactionBody<Result>) => Promise<Result>;
 }

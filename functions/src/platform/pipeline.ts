@@ -6,6 +6,7 @@ import type { ServerContext } from './context';
 import type { BaseCallContext, Handler } from './handler';
 import { computeKeyedHash } from './hash';
 import { parseInput } from './input';
+import { KeyedMutex } from './keyedMutex';
 import type { IdempotentRequest, Receipt } from './receipts';
 import { receipts, recoverFirstResult, replayReceipt, transactWithReceipt } from './receipts';
 import { createStaffCaller, staffMembers } from './staff';
@@ -29,6 +30,7 @@ interface AuthorizedCall {
 /** Does the live-user check, access control, parsing and idempotency, once for all calls. */
 export function createPipeline(server: ServerContext, handlers: readonly Handler[]) {
   const { db, ports, settings } = server;
+  const mutex = new KeyedMutex();
   const handlersByName = new Map(handlers.map((handler) => [handler.name, handler]));
 
   /** Returns no reference or one, so that the receipt shares a round trip with the user. */
@@ -43,7 +45,7 @@ export function createPipeline(server: ServerContext, handlers: readonly Handler
     const input = parseInput<unknown>(allCalls[name].input, rawInput);
     const now = ports.clock.now();
     const runWith = (transactOnce: BaseCallContext<unknown>['transactOnce']) =>
-      handler.run(input, { ...server, ...caller, now, transactOnce });
+      handler.run(input, { ...server, ...caller, now, mutex, transactOnce });
 
     const requestId = findRequestId(input);
     if (requestId === null) return runWith((body) => db.transact(body));

@@ -1,7 +1,8 @@
 import type { Offer } from '@camelbell/domain';
 import { collections } from '@camelbell/domain';
 import { describe, expect, vi } from 'vitest';
-import { test } from '../../support/market';
+import type { TestWorld } from '../../support';
+import { bindToNewInstance, test } from '../../support/market';
 import {
   advanceClockTo,
   bookInstantly,
@@ -14,20 +15,34 @@ import { RACE_TIMEOUT_MS, raceCalls, repeatCall } from '../../support/raceCalls'
 
 const BOOKED = { code: 'load_not_open', status: 'booked' };
 
+/** These drivers share one server instance. Each fixture account has its own. */
+function createDrivers(world: TestWorld, count: number) {
+  return Promise.all(repeatCall(count, () => world.createDriver()));
+}
+
 describe.concurrent('races', { timeout: RACE_TIMEOUT_MS }, () => {
   test('20 accepts of different offers make one order', async ({ world, shipper, load }) => {
-    const drivers = await Promise.all(repeatCall(20, () => world.createDriver()));
+    const drivers = await createDrivers(world, 20);
     const offers: Offer[] = [];
     for (const driver of drivers) offers.push(await world.quoteLoad(driver, load));
+    const secondSession = bindToNewInstance(world, shipper);
 
-    const { refusals } = await raceCalls(offers.map((offer) => world.acceptOffer(shipper, offer)));
+    const { refusals } = await raceCalls([
+      ...offers.slice(0, 10).map((offer) => world.acceptOffer(shipper, offer)),
+      ...offers.slice(10).map((offer) => world.acceptOffer(secondSession, offer)),
+    ]);
 
     expect(refusals).toEqual(Array(19).fill(BOOKED));
     await assertMarketConsistent(world);
   });
 
   test('20 accepts of one offer all return one order', async ({ world, shipper, offer }) => {
-    const orders = await Promise.all(repeatCall(20, () => world.acceptOffer(shipper, offer)));
+    const secondSession = bindToNewInstance(world, shipper);
+
+    const orders = await Promise.all([
+      ...repeatCall(10, () => world.acceptOffer(shipper, offer)),
+      ...repeatCall(10, () => world.acceptOffer(secondSession, offer)),
+    ]);
 
     expect(new Set(orders.map(({ id }) => id)).size).toBe(1);
     await assertMarketConsistent(world);
@@ -167,9 +182,9 @@ describe.concurrent('races', { timeout: RACE_TIMEOUT_MS }, () => {
     await assertMarketConsistent(world);
   });
 
-  test('one of ten drivers takes a fixed price', async ({ world, shipper }) => {
+  test('one of ten drivers takes a fixed price', async ({ world, shipper, rival }) => {
     const load = await world.postLoad(shipper, INSTANT_BOOKING_TERMS);
-    const drivers = await Promise.all(repeatCall(10, () => world.createDriver()));
+    const drivers = [rival, ...(await createDrivers(world, 9))];
 
     const { refusals } = await raceCalls(drivers.map((driver) => bookInstantly(driver, load)));
 
@@ -177,8 +192,8 @@ describe.concurrent('races', { timeout: RACE_TIMEOUT_MS }, () => {
     await assertMarketConsistent(world);
   });
 
-  test('ten simultaneous quotes all arrive', async ({ world, load }) => {
-    const drivers = await Promise.all(repeatCall(10, () => world.createDriver()));
+  test('ten simultaneous quotes all arrive', async ({ world, rival, load }) => {
+    const drivers = [rival, ...(await createDrivers(world, 9))];
 
     await Promise.all(drivers.map((driver) => world.quoteLoad(driver, load)));
 

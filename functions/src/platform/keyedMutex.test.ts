@@ -1,0 +1,34 @@
+import { setImmediate } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { KeyedMutex } from './keyedMutex';
+
+async function listTaskEvents(keys: string[]): Promise<string[]> {
+  const mutex = new KeyedMutex();
+  const events: string[] = [];
+  async function runTask() {
+    events.push('start');
+    await setImmediate();
+    events.push('end');
+  }
+  await Promise.all(keys.map((key) => mutex.runExclusive(key, runTask)));
+  return events;
+}
+
+test('tasks with one key run in sequence', async () => {
+  expect(await listTaskEvents(['a', 'a'])).toEqual(['start', 'end', 'start', 'end']);
+});
+
+test('tasks with different keys overlap', async () => {
+  expect(await listTaskEvents(['a', 'b'])).toEqual(['start', 'start', 'end', 'end']);
+});
+
+test('a failed task does not fail the next', async () => {
+  const mutex = new KeyedMutex();
+
+  const outcomes = await Promise.allSettled([
+    mutex.runExclusive('a', () => Promise.reject(new Error('refused'))),
+    mutex.runExclusive('a', () => Promise.resolve()),
+  ]);
+
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+});
