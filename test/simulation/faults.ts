@@ -77,8 +77,13 @@ export function installFaults({ paymentGateway, firestore }: TestWorld) {
     try {
       invocation.result = await invocations.run(invocation, operation.callService);
     } catch (error) {
-      if (error instanceof RefusalError) invocation.outcome = error.refusal.code;
-      else if (!(error instanceof InjectedCrash)) throw error;
+      if (error instanceof RefusalError) {
+        invocation.outcome = error.refusal.code;
+      } else if (!(error instanceof InjectedCrash)) {
+        throw new Error(`Operation "${operation.label}" threw with fault=${fault}`, {
+          cause: error,
+        });
+      }
     }
     return invocation;
   };
