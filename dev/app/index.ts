@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { expoPhotoPicker } from '@/adapters/photoPicker';
 import { App, type AppProps } from '@/app/App';
 import { version } from '../../mobile/package.json';
@@ -12,6 +13,7 @@ import { emulatorServices, signInFromUrl } from './src/emulators';
 import { fakeLocation } from './src/fakeLocation';
 import { restrictPageToLoopback } from './src/loopbackPolicy';
 import { LazyMap } from './src/map/LazyMap';
+import { localPushChannel } from './src/push/localPushChannel';
 import { addSampleCamera } from './src/sampleCamera';
 
 const appProps: AppProps = {
@@ -24,12 +26,15 @@ const appProps: AppProps = {
     location: fakeLocation,
     photoPicker: addSampleCamera(expoPhotoPicker),
     networkMonitor: browserNetworkMonitor,
+    pushChannel: localPushChannel,
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
   },
 };
 
 async function startDevApp(): Promise<void> {
   restrictPageToLoopback();
+  // Off by default on the web, where a hidden tab's controls would stay focusable.
+  enableScreens();
   await followDesk();
   await signInFromUrl();
   registerRootComponent(() => createElement(App, appProps));

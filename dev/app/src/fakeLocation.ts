@@ -27,6 +27,7 @@ export const fakeLocation: LocationService = {
     );
     return 'foreground';
   },
+  openSettings: () => Promise.resolve(alert('A phone opens its system settings here.')),
   getCurrentPosition() {
     const { location_permission: permission, position } = readLocationState();
     const isGranted = permission === 'foreground' || permission === 'background';

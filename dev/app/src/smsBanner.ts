@@ -1,7 +1,8 @@
-import { collections, SECOND_MS, type User } from '@camelbell/domain';
+import { SECOND_MS } from '@camelbell/domain';
 import * as v from 'valibot';
 import { queryClient } from '@/shared/api/queryClient';
 import { getSessionUserId, useSessionStore } from '@/shared/session/sessionStore';
+import { findSignedInUser } from './signedInUser';
 
 const BANNER_DURATION_MS = 15 * SECOND_MS;
 const BANNER_STYLE = `position: fixed; inset: 8px 8px auto; z-index: 9999; padding: 12px 16px;
@@ -24,10 +25,7 @@ export function watchSignIn(): void {
 }
 
 function getOwnPhone(): string | undefined {
-  const userId = getSessionUserId();
-  if (userId === null) return requestedPhone;
-  return queryClient.getQueryData<User>(['document', userId, collections.users.path, userId])
-    ?.phone;
+  return getSessionUserId() === null ? requestedPhone : findSignedInUser()?.phone;
 }
 
 /** Shows an SMS sent to this phone. Inside the desk, the desk's inbox shows it. */

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS, type Coordinates } from '@camelbell/domain';
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
+import { Linking } from 'react-native';
 import type { LocationPermission, LocationService } from '@/shared/device';
 
 /** Without Google Play services, Android never delivers a fix. */
@@ -37,5 +38,6 @@ function getCurrentPosition(): Promise<Coordinates | null> {
 export const expoLocation: LocationService = {
   getPermission,
   requestForegroundPermission,
+  openSettings: () => Linking.openSettings(),
   getCurrentPosition,
 };

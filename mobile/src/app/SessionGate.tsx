@@ -1,8 +1,9 @@
 import { collections } from '@camelbell/domain';
 import { useEffect } from 'react';
+import { useDeletedAccountSignOut } from '@/features/common/delete-account';
 import { useLiveDocument } from '@/shared/api';
 import { useDevice } from '@/shared/device';
-import { CurrentUserContext, signOut, useSessionUserId } from '@/shared/session';
+import { CurrentUserContext, useSessionUserId } from '@/shared/session';
 import { AccountLoadingScreen } from './AccountLoadingScreen';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { SignedInApp } from './SignedInApp';
@@ -13,15 +14,11 @@ export function SessionGate() {
   const userId = useSessionUserId();
   const userState = useLiveDocument(collections.users, userId);
   const user = userState.data;
-  const isAccountDeleted = userState.isConfirmed && (user === null || Boolean(user?.deleted_at));
+  useDeletedAccountSignOut(userState);
 
   useEffect(() => {
     crashReporter.setUserId(userId);
   }, [crashReporter, userId]);
-
-  useEffect(() => {
-    if (isAccountDeleted) void signOut();
-  }, [isAccountDeleted]);
 
   if (userId === null) return <AuthNavigator step="SignIn" />;
   if (!user) return <AccountLoadingScreen state={userState} />;

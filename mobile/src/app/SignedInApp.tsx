@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { PushBanner } from '@/features/common/push';
 import { useCurrentUser, useLanguageSync } from '@/shared/session';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { DriverNavigator } from './navigation/DriverNavigator';
+import { getInitialState } from './navigation/initialState';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { ShipperNavigator } from './navigation/ShipperNavigator';
-
-const NEW_USER_ROUTES = { routes: [{ name: 'Tabs' }, { name: 'Verification' }] };
 
 /** Hooks that run for as long as a user with a role is signed in, whatever the screen. */
 function SessionServices(): null {
@@ -15,12 +15,13 @@ function SessionServices(): null {
 
 export function SignedInApp() {
   const { role } = useCurrentUser();
-  const [isNewUser] = useState(role === null);
+  const [initialState] = useState(() => getInitialState(role === null));
   if (role === null) return <AuthNavigator step="RoleChoice" />;
   return (
-    <NavigationRoot initialState={isNewUser ? NEW_USER_ROUTES : undefined}>
+    <NavigationRoot initialState={initialState}>
       {role === 'shipper' ? <ShipperNavigator /> : <DriverNavigator />}
       <SessionServices />
+      <PushBanner />
     </NavigationRoot>
   );
 }

@@ -20,6 +20,8 @@ interface PageOptions extends BrowserContextOptions {
 interface PhoneOptions extends PageOptions {
   /** The name for `updateDeviceState`. Defaults to a unique one. */
   device?: string;
+  /** Delivers push messages, whose banners cover part of the screen. Defaults to false. */
+  push?: boolean;
 }
 
 interface TestFixtures {
@@ -72,12 +74,13 @@ export const test = baseTest.extend<TestFixtures, { scenario: Scenario }>({
   },
 
   openPhone: ({ openPage }, provide) =>
-    provide((account, { device = `test-${randomUUID()}`, ...options } = {}) =>
-      openPage(getPhoneUrl(stackPorts, device, account?.token), {
+    provide(async (account, { device = `test-${randomUUID()}`, push = false, ...options } = {}) => {
+      await callControl('updateDeviceState', { device, patch: { push_delivery: push } });
+      return openPage(getPhoneUrl(stackPorts, device, account?.token), {
         viewport: PHONE_VIEWPORT,
         ...options,
-      }),
-    ),
+      });
+    }),
 
   openConsole: ({ openPage }, provide) =>
     provide((staff, options) => openPage(getConsoleUrl(stackPorts, staff?.token), options)),

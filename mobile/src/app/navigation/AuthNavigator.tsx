@@ -1,3 +1,4 @@
+import { DeletionToast } from '@/features/common/delete-account';
 import { RoleChoiceScreen } from '@/features/common/sign-in/ui/RoleChoiceScreen';
 import { SignInScreen } from '@/features/common/sign-in/ui/SignInScreen';
 import { NavigationRoot } from './NavigationRoot';
@@ -13,6 +14,7 @@ export function AuthNavigator({ step }: { step: 'SignIn' | 'RoleChoice' }) {
           <Stack.Screen name="RoleChoice" getComponent={() => RoleChoiceScreen} />
         )}
       </Stack.Navigator>
+      <DeletionToast />
     </NavigationRoot>
   );
 }

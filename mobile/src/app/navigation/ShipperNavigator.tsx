@@ -3,6 +3,7 @@ import { ShipperHomeScreen } from '@/features/shipper/home/ui/ShipperHomeScreen'
 import { LoadDetailScreen } from '@/features/shipper/load-detail/ui/LoadDetailScreen';
 import { OrderScreen } from '@/features/shipper/order/ui/OrderScreen';
 import { PostLoadScreen } from '@/features/shipper/post-load/ui/PostLoadScreen';
+import { RewardsScreen } from '@/features/shipper/rewards/ui/RewardsScreen';
 import { SavedPlacesScreen } from '@/features/shipper/saved-places/ui/SavedPlacesScreen';
 import { ShipmentsScreen } from '@/features/shipper/shipments/ui/ShipmentsScreen';
 import { commonScreens, commonTabs } from './commonScreens';
@@ -28,6 +29,7 @@ export function ShipperNavigator() {
       <Stack.Screen name="SavedPlaces" getComponent={() => SavedPlacesScreen} />
       <Stack.Screen name="FamiliarTrucks" getComponent={() => FamiliarTrucksScreen} />
       <Stack.Screen name="Order" getComponent={() => OrderScreen} />
+      <Stack.Screen name="Rewards" getComponent={() => RewardsScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

@@ -41,6 +41,8 @@ export interface LocationService {
   getPermission(): Promise<LocationPermission>;
   /** Asks for while-using permission and returns the resulting one. */
   requestForegroundPermission(): Promise<LocationPermission>;
+  /** Opens the app's page in the system's settings, where the permission can be changed. */
+  openSettings(): Promise<void>;
   /** Never prompts or rejects. Returns null without permission or without a timely fix. */
   getCurrentPosition(): Promise<Coordinates | null>;
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@camelbell/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type ShipmentsTab = 'open' | 'under_way' | 'done' | 'cancelled';
@@ -20,7 +21,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PostLoad: { repostLoadId?: string; editLoadId?: string } | undefined;
   LoadDetail: { loadId: string };
-  DriverLoad: { loadId: string };
+  /** `emptyLegStart` defaults to the driver's position. */
+  DriverLoad: { loadId: string; openQuote?: boolean; emptyLegStart?: Coordinates | null };
   ReturnLoads: { orderId: string };
   Threads: undefined;
   Thread: { loadId: string; driverId: string };
@@ -33,6 +35,7 @@ export type StackParamList = {
   Rewards: undefined;
   Verification: undefined;
   Vehicle: undefined;
+  VehicleChange: undefined;
   Settings: undefined;
   SupportChat: undefined;
   Credits: undefined;

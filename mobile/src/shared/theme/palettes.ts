@@ -2,6 +2,7 @@ export const lightColors = {
   /** A fill. Text and icons in the brand colour use `brandText`, which differs in dark mode. */
   brand: '#4E46E5',
   brandPressed: '#423BC0',
+  brandGradientEnd: '#7C3AED',
   brandSoft: '#EDECFC',
   brandText: '#4E46E5',
   onBrand: '#FFFFFF',

@@ -38,7 +38,7 @@ describe.each([
       colors.alertPressed,
     ]),
     ...Object.values(tones).flatMap((tone) => pairWith(tone.text, [...surfaces, tone.fill])),
-    [colors.onBrandSecondary, colors.brand],
+    ...pairWith(colors.onBrandSecondary, [colors.brand, colors.brandGradientEnd]),
     [colors.onInverse, colors.inverse],
   ])('text %s on %s meets WCAG AA', (foreground, background) => {
     expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);

@@ -11,7 +11,7 @@ import {
 import { fieldContext, formContext } from './formContexts';
 import { SubmitButton } from './SubmitButton';
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm, withForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

@@ -1,5 +1,0 @@
-import { Screen } from '@/shared/ui';
-
-export function EmptyScreen() {
-  return <Screen>{null}</Screen>;
-}

@@ -1,0 +1,2 @@
+export { useDeletedAccountSignOut } from './model/useDeletedAccountSignOut';
+export { DeletionToast } from './ui/DeletionToast';

@@ -1,0 +1,3 @@
+export { useHotline } from './model/useHotline';
+export { SignOutRow } from './ui/SignOutRow';
+export { SupportGroup } from './ui/SupportGroup';

@@ -1,0 +1,33 @@
+import { useTranslation } from '@/shared/i18n';
+import { PhotoField, useFieldContext, useFieldError, type IconName } from '@/shared/ui';
+import type { CaptureRoute } from '../model/captureStore';
+import { usePhotoCapture } from '../model/usePhotoCapture';
+
+interface DocumentPhotoFieldProps {
+  /** The enclosing screen, which reopens if the app is killed while the camera is open. */
+  route: CaptureRoute;
+  label: string;
+  hint: string;
+  icon: IconName;
+}
+
+/** Binds to the enclosing `form.AppField`, whose value is a base64 JPEG or the empty string. */
+export function DocumentPhotoField({ route, ...fieldProps }: DocumentPhotoFieldProps) {
+  const { t } = useTranslation('verification');
+  const field = useFieldContext<string>();
+  const fieldError = useFieldError();
+  const { pickPhoto, isPicking, failure } = usePhotoCapture(route, field.handleChange);
+  const base64 = field.state.value;
+
+  return (
+    <PhotoField
+      {...fieldProps}
+      uri={base64 === '' ? null : `data:image/jpeg;base64,${base64}`}
+      error={failure === null ? fieldError : t(`camera.${failure}`)}
+      loading={isPicking}
+      onTakePhoto={() => void pickPhoto('camera')}
+      onChoosePhoto={() => void pickPhoto('gallery')}
+      onRemove={() => field.handleChange('')}
+    />
+  );
+}

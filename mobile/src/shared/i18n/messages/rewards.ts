@@ -1,0 +1,70 @@
+import { defineMessages } from '@camelbell/domain';
+
+export const rewards = defineMessages({
+  en: {
+    title: 'Rewards',
+    balance: 'Your points',
+    rule: '1 point per {{amount}} of freight on completed orders',
+    points_one: '{{points}} point',
+    points_other: '{{points}} points',
+    tabs: { gifts: 'Gifts', history: 'History', redemptions: 'Redeemed' },
+    gifts: {
+      stock: '{{stock}} left',
+      outOfStock: 'Out of stock',
+      shortfall: '{{points}} to go',
+      redeem: 'Redeem',
+      redeemNamed: 'Redeem {{gift}}',
+      emptyTitle: 'No gifts right now',
+      emptyBody: 'Your points keep their value. Check again later.',
+    },
+    sheet: {
+      cost: 'Cost',
+      address: 'Shipping address',
+      addressPlaceholder: 'City, district, street and number',
+      addressHint: 'We ship to {{name}}, with your account’s phone number.',
+      submit: 'Redeem for {{points}}',
+      redeemed: 'Redeemed. We will ship your gift.',
+    },
+    history: {
+      order_completed: 'Order completed',
+      gift_redeemed: 'Gift redeemed',
+      emptyTitle: 'No points yet',
+      emptyBody: 'Complete an order to earn your first points.',
+    },
+    redemptions: {
+      emptyTitle: 'Nothing redeemed yet',
+      emptyBody: 'Choose a gift, and follow its shipment here.',
+    },
+  },
+  zh: {
+    title: '积分好礼',
+    balance: '我的积分',
+    rule: '订单完成后，每 {{amount}} 运费得 1 积分',
+    points_other: '{{points}} 积分',
+    tabs: { gifts: '礼品', history: '积分明细', redemptions: '兑换记录' },
+    gifts: {
+      stock: '剩余 {{stock}} 件',
+      outOfStock: '已兑完',
+      shortfall: '还差 {{points}}',
+      redeem: '兑换',
+      redeemNamed: '兑换{{gift}}',
+      emptyTitle: '暂时没有礼品',
+      emptyBody: '积分会一直保留，请稍后再来看看。',
+    },
+    sheet: {
+      cost: '所需积分',
+      address: '收货地址',
+      addressPlaceholder: '省市区、街道和门牌号',
+      addressHint: '收件人为{{name}}，联系电话为本账号手机号。',
+      submit: '用 {{points}}兑换',
+      redeemed: '兑换成功，礼品将为您寄出',
+    },
+    history: {
+      order_completed: '完成订单',
+      gift_redeemed: '兑换礼品',
+      emptyTitle: '还没有积分',
+      emptyBody: '完成一笔订单即可获得积分。',
+    },
+    redemptions: { emptyTitle: '还没有兑换记录', emptyBody: '兑换礼品后，可在这里查看是否寄出。' },
+  },
+});
