@@ -4,6 +4,7 @@ import {
   collections,
   getCoveringCells,
   getDistanceKm,
+  getMaxFilterValues,
   MAX_INVITATIONS_PER_CALL,
 } from '@camelbell/domain';
 import type { Query } from 'firebase-admin/firestore';
@@ -14,8 +15,9 @@ import { defineHandler } from '../platform/handler';
 import { haulCounts } from './haulCounts';
 
 const MATCH_RADIUS_KM = 100;
-/** Firestore's limit on the values of one `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
+/** Each query has this many filters, which bounds the values of its list filter. */
+const FILTER_COUNT = 5;
+const MAX_IDS_PER_QUERY = getMaxFilterValues(FILTER_COUNT);
 /** With the haul counts and three other documents, these stay within MAX_RANKED_CANDIDATES reads. */
 const NEARBY_READ_BUDGET = 85;
 const FAMILIAR_READ_BUDGET = 40;
@@ -69,7 +71,7 @@ export const listMatchingTrucks = defineHandler(
       db.getRequired(db.doc(shipperActivities, user.id)),
     ]);
     const query = selectAvailableTrucks(db, load, now);
-    const cells = getCoveringCells(load.origin, MATCH_RADIUS_KM);
+    const cells = getCoveringCells(load.origin, MATCH_RADIUS_KM, FILTER_COUNT);
     const nearby = await db.list(
       query.where('geo_cells', 'array-contains-any', cells).limit(NEARBY_READ_BUDGET),
     );
