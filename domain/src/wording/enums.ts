@@ -59,7 +59,7 @@ export const enumMessages = defineMessages({
       void: 'Void',
     },
     walletTxnType: {
-      top_up: 'Payment received',
+      top_up: 'From your bank',
       escrow_in: 'Paid into escrow',
       release: 'Freight received',
       refund: 'Refund',
@@ -139,7 +139,7 @@ export const enumMessages = defineMessages({
     },
     policyStatus: { quoted: '支付后生效', active: '保障中', claimed: '已报案', void: '已失效' },
     walletTxnType: {
-      top_up: '付款入账',
+      top_up: '银行转入',
       escrow_in: '运费托管',
       release: '运费到账',
       refund: '退款',

@@ -10,7 +10,10 @@ import { QueryFailure, StaleNotice } from './QueryView';
 /** FlashList holds its scroll position, so without this a new first row arrives out of sight. */
 const FOLLOW_NEW_ROWS = { autoscrollToTopThreshold: 80 };
 
-interface LiveListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'testID'> {
+interface LiveListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'maintainVisibleContentPosition' | 'testID'
+> {
   /** The result of `useLiveList` or `useLiveQuery`. */
   state: QueryState<Item[]> & Partial<Pagination>;
   getKey: (item: Item) => string;
@@ -32,6 +35,7 @@ export function LiveList<Item>({
   header,
   footer,
   gap = 'md',
+  maintainVisibleContentPosition = FOLLOW_NEW_ROWS,
   ...listProps
 }: LiveListProps<Item>) {
   const styles = useStyles();
@@ -56,7 +60,7 @@ export function LiveList<Item>({
         ListEmptyComponent={placeholders[state.status]}
         ListFooterComponent={isLoadingMore ? <Spinner /> : footer}
         onEndReached={state.loadMore}
-        maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+        maintainVisibleContentPosition={maintainVisibleContentPosition}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

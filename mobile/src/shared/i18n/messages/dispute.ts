@@ -22,7 +22,7 @@ export const dispute = defineMessages({
       damaged: 'Cargo damaged',
       missing: 'Cargo missing',
       late: 'Driver is late',
-      surcharge: 'Asked for more money',
+      surcharge: 'Price raised',
       unreachable: 'No answer to calls',
       noCargo: 'No cargo to load',
       differentCargo: 'Cargo not as posted',

@@ -3,7 +3,8 @@ import { defineMessages } from '@camelbell/domain';
 export const order = defineMessages({
   en: {
     route: 'Route',
-    number: { title: 'Order number', copy: 'Copy order number', copied: 'Order number copied' },
+    number: { title: 'Order number', copy: 'Copy order number' },
+    copied: 'Copied',
     money: {
       title: 'Where the money is',
       unpaid: 'Nothing has been paid into escrow.',
@@ -44,6 +45,7 @@ export const order = defineMessages({
     timeline: {
       title: 'Progress',
       booked: 'Booked',
+      next: 'Next: {{step}}',
       decision: 'Support’s decision',
       transfer: '{{label}}: {{amount}}',
       remote: 'Marked {{distance}} from the stop',
@@ -109,7 +111,8 @@ export const order = defineMessages({
   },
   zh: {
     route: '路线',
-    number: { title: '订单号', copy: '复制订单号', copied: '订单号已复制' },
+    number: { title: '订单号', copy: '复制订单号' },
+    copied: '已复制',
     money: {
       title: '资金去向',
       unpaid: '没有款项进入托管。',
@@ -150,6 +153,7 @@ export const order = defineMessages({
     timeline: {
       title: '订单进度',
       booked: '已成交',
+      next: '下一步：{{step}}',
       decision: '客服裁定',
       transfer: '{{label}}：{{amount}}',
       remote: '标记时距该地点{{distance}}',

@@ -19,6 +19,7 @@ export function ResponseForm({ order }: { order: Order }) {
         {(field) => (
           <field.TextField
             multiline
+            hideLabel
             label={t('response.label')}
             placeholder={t('placeholder')}
             hint={t('response.hint')}

@@ -1,13 +1,14 @@
 import { getOrderDistribution, type OrderStep } from '@camelbell/domain';
 import { useState } from 'react';
-import { useCall } from '@/shared/api';
+import { useCall, useErrorMessage } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useToast } from '@/shared/ui';
 
 /** @param liveStep The cancellation of the order as it stands now. */
-export function useCancelOrder(liveStep: OrderStep, onCancelled: () => void) {
+export function useCancelOrder(liveStep: OrderStep, onClose: () => void) {
   const { t } = useTranslation('order');
   const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
   const { send, isPending, isOffline, errorMessage } = useCall('cancelOrder');
   const [shouldCancelLoad, setShouldCancelLoad] = useState(false);
 
@@ -23,9 +24,12 @@ export function useCancelOrder(liveStep: OrderStep, onCancelled: () => void) {
     });
     if (outcome.ok) {
       showToast(t('cancel.done'));
-      onCancelled();
+      onClose();
     } else if (outcome.error.refusal?.code === 'refund_changed') {
       setInitialStep(null);
+    } else if (outcome.error.refusal?.code === 'order_state_changed') {
+      showToast(getErrorMessage(outcome.error), 'danger');
+      onClose();
     }
   }
 

@@ -29,10 +29,13 @@ export function useTimelineSteps(order: Order, now: number): TimelineStep[] {
       state: 'done',
       time: formatDateTime(entry.at, now),
     })),
-    ...listUpcomingEntries(order).map((entry, index): TimelineStep => ({
-      ...describeEntry(entry),
-      state: index === 0 ? 'current' : 'upcoming',
-    })),
+    ...listUpcomingEntries(order)
+      .map(describeEntry)
+      .map(({ title, detail }, index): TimelineStep =>
+        index === 0
+          ? { title: t('timeline.next', { step: title }), detail, state: 'current' }
+          : { title, detail, state: 'upcoming' },
+      ),
   ];
   if (order.status === 'disputed') steps.push({ title: t('timeline.decision'), state: 'current' });
   return steps;

@@ -2,13 +2,13 @@ import { MINUTE_MS, type Order } from '@camelbell/domain';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { createStyles, useTheme } from '@/shared/theme';
-import { Icon, Row, Text } from '@/shared/ui';
+import { Icon, Row, Stack, Text } from '@/shared/ui';
 import { getOrderDeadline } from '../lib/stage';
 
 /** The countdown to the payment deadline or to the automatic release, if either is running. */
 export function DeadlineRow({ order, now }: { order: Order; now: number }) {
   const { t } = useTranslation('orderStage');
-  const { formatCountdown, formatDuration } = useFormat();
+  const { formatCountdown, formatDateTime, formatDuration } = useFormat();
   const { tones } = useTheme();
   const styles = useStyles();
   const deadline = getOrderDeadline(order);
@@ -20,9 +20,16 @@ export function DeadlineRow({ order, now }: { order: Order; now: number }) {
   return (
     <Row accessible role="timer" style={[styles.row, { backgroundColor: tones[tone].fill }]}>
       <Icon name="time-outline" size="sm" tone={tone} />
-      <Text flex variant="label" tone={tone}>
-        {t(`countdown.${deadline.kind}`)}
-      </Text>
+      <Stack flex gap="none">
+        <Text variant="label" tone={tone}>
+          {t(`countdown.${deadline.kind}`)}
+        </Text>
+        {!isPayment && (
+          <Text variant="meta" tone={tone}>
+            {formatDateTime(deadline.at, now)}
+          </Text>
+        )}
+      </Stack>
       <Text variant="section" tone={tone} style={styles.time}>
         {isPayment ? formatCountdown(remainingMs) : formatDuration(remainingMs / MINUTE_MS)}
       </Text>

@@ -1,37 +1,33 @@
-import { canAddOrderPhoto, getOtherRole, type Order } from '@camelbell/domain';
+import type { Order } from '@camelbell/domain';
+import type { ReactNode } from 'react';
 import { CargoFacts, RouteSummary } from '@/features/common/load-facts';
 import { useTranslation } from '@/shared/i18n';
-import { useRole } from '@/shared/session';
-import { Card, PartyRow, Section, Text, Timeline } from '@/shared/ui';
+import { Card, ListGroup, ListRow, Section, Timeline } from '@/shared/ui';
 import { useTimelineSteps } from '../model/useTimelineSteps';
+import { CopyButton } from './CopyButton';
+import { CounterpartyCard } from './CounterpartyCard';
+import { DeliveryPhotosCard } from './DeliveryPhotosCard';
 import { MoneySection } from './MoneySection';
-import { OrderPhotos } from './OrderPhotos';
 import { RatingCard } from './RatingCard';
 
-/** The sections that both roles see below the hero card and the map. */
-export function OrderDetails({ order, now }: { order: Order; now: number }) {
+interface OrderDetailsProps {
+  order: Order;
+  now: number;
+  /** The role's own sections, such as its map, shown above the other party. */
+  children: ReactNode;
+}
+
+/** The sections below the hero card, for both roles. */
+export function OrderDetails({ order, now, children }: OrderDetailsProps) {
   const { t } = useTranslation('order');
-  const role = useRole();
   const timelineSteps = useTimelineSteps(order, now);
-  const hasDeliveryPhotos = order.photos.some((photo) => photo.kind === 'delivery');
 
   return (
     <>
       <RatingCard order={order} now={now} />
-      {(hasDeliveryPhotos || canAddOrderPhoto(order, role, 'delivery')) && (
-        <Card testID="delivery-photos">
-          <Text role="heading" variant="title">
-            {t('photos.delivery')}
-          </Text>
-          <OrderPhotos order={order} kind="delivery" author="driver" />
-        </Card>
-      )}
-      <Card>
-        <PartyRow
-          profile={order[getOtherRole(role)]}
-          truck={role === 'shipper' ? order.truck : undefined}
-        />
-      </Card>
+      <DeliveryPhotosCard order={order} />
+      {children}
+      <CounterpartyCard order={order} now={now} />
       <MoneySection order={order} />
       <Section title={t('timeline.title')}>
         <Card testID="order-timeline">
@@ -42,6 +38,13 @@ export function OrderDetails({ order, now }: { order: Order; now: number }) {
         <RouteSummary load={order.load} />
       </Section>
       <CargoFacts load={order.load} />
+      <ListGroup>
+        <ListRow
+          title={t('number.title')}
+          subtitle={order.id}
+          accessory={<CopyButton label={t('number.copy')} text={order.id} />}
+        />
+      </ListGroup>
     </>
   );
 }

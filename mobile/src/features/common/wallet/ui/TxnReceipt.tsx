@@ -29,7 +29,9 @@ export function TxnReceipt({ txn }: { txn: WalletTxn }) {
     <>
       <Receipt
         caption={t(`common:walletTxnType.${txn.type}`)}
-        amount={formatSignedYuan(txn.amount_cny)}
+        amount={
+          txn.status === 'failed' ? Math.abs(txn.amount_cny) : formatSignedYuan(txn.amount_cny)
+        }
         badge={<TxnStatusBadge status={txn.status} />}
         rows={rows}
       />

@@ -16,6 +16,9 @@ import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
 import { ReceiptSheet } from './ReceiptSheet';
 
+/** Anchoring to a row would scroll the balance away on each new transaction or filter. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
 export function WalletScreen() {
   const { t } = useTranslation(['wallet', 'common', 'navigation']);
   const role = useRole();
@@ -67,6 +70,7 @@ export function WalletScreen() {
       <LiveList
         state={entriesState}
         gap="sm"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         header={header}
         getKey={({ txn }) => txn.id}
         renderItem={(entry) => (

@@ -1,23 +1,17 @@
 import type { Order, TripStep } from '@camelbell/domain';
-import { setStringAsync } from 'expo-clipboard';
-import { getEventStop } from '@/features/common/order';
+import { CopyButton, getEventStop } from '@/features/common/order';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { createStyles } from '@/shared/theme';
-import { IconButton, Row, Stack, Text, useToast } from '@/shared/ui';
+import { Row, Stack, Text } from '@/shared/ui';
 
 /** The address of the next step, ready to be pasted into the driver's own navigation app. */
 export function NextStopBox({ order, step, now }: { order: Order; step: TripStep; now: number }) {
   const { t } = useTranslation('trip');
   const { formatAddress, formatWindow } = useFormat();
   const styles = useStyles();
-  const showToast = useToast();
   const isPickup = step !== 'deliver';
   const address = formatAddress(getEventStop(order, step));
-
-  async function copyAddress(): Promise<void> {
-    if (await setStringAsync(address)) showToast(t('addressCopied'));
-  }
 
   return (
     <Row style={styles.box}>
@@ -32,12 +26,7 @@ export function NextStopBox({ order, step, now }: { order: Order; step: TripStep
           </Text>
         )}
       </Stack>
-      <IconButton
-        icon="copy-outline"
-        tone="brand"
-        label={t('copyAddress')}
-        onPress={() => void copyAddress()}
-      />
+      <CopyButton label={t('copyAddress')} text={address} />
     </Row>
   );
 }

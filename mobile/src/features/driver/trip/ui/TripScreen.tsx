@@ -5,16 +5,16 @@ import {
   OrderDetails,
   OrderHero,
   OrderLoader,
-  OrderMenu,
   type LoadedOrderProps,
 } from '@/features/common/order';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, ListRow, Screen } from '@/shared/ui';
+import { Button, ListGroup, ListRow, Screen } from '@/shared/ui';
 import { listTripSteps } from '../lib/tripSteps';
 import { useTripStep } from '../model/useTripStep';
 import { EarningsRow } from './EarningsRow';
 import { NextStopBox } from './NextStopBox';
+import { StepProgress } from './StepProgress';
 
 export function TripScreen() {
   const { t } = useTranslation('trip');
@@ -65,23 +65,25 @@ function TripContent({ order, now, screenProps }: LoadedOrderProps) {
       testID="trip-screen"
     >
       <OrderHero order={order} now={now}>
+        {nextStep && <StepProgress order={order} nextStep={nextStep} />}
         {nextStep && <NextStopBox order={order} step={nextStep} now={now} />}
         <EarningsRow order={order} />
       </OrderHero>
-      {isOrderTrackable(order) && <RouteMap load={order.load} />}
-      <OrderDetails order={order} now={now} />
-      <OrderMenu order={order} now={now}>
+      <OrderDetails order={order} now={now}>
+        {isOrderTrackable(order) && <RouteMap load={order.load} />}
         {nextStep && (
-          <ListRow icon="swap-horizontal" title={t('returnLoads')} onPress={openReturnLoads} />
+          <ListGroup>
+            <ListRow icon="swap-horizontal" title={t('returnLoads')} onPress={openReturnLoads} />
+            {nextStep === 'arrive' && (
+              <ListRow
+                icon="cube-outline"
+                title={t('alreadyLoaded')}
+                onPress={() => void markStep('load')}
+              />
+            )}
+          </ListGroup>
         )}
-        {nextStep === 'arrive' && (
-          <ListRow
-            icon="cube-outline"
-            title={t('alreadyLoaded')}
-            onPress={() => void markStep('load')}
-          />
-        )}
-      </OrderMenu>
+      </OrderDetails>
     </Screen>
   );
 }

@@ -9,10 +9,9 @@ interface MainButtonProps {
   order: Order;
   action: MainAction;
   onPay: () => void;
-  onRepost: () => void;
 }
 
-export function MainButton({ order, action, onPay, onRepost }: MainButtonProps) {
+export function MainButton({ order, action, onPay }: MainButtonProps) {
   const { t } = useTranslation('shipperOrder');
   const navigation = useAppNavigation();
   const { confirmDelivery, isPending, isOffline } = useConfirmDelivery(order);
@@ -40,6 +39,13 @@ export function MainButton({ order, action, onPay, onRepost }: MainButtonProps) 
         />
       );
     case 'repost':
-      return <Button variant="secondary" icon="repeat" label={label} onPress={onRepost} />;
+      return (
+        <Button
+          variant="secondary"
+          icon="repeat"
+          label={label}
+          onPress={() => navigation.navigate('PostLoad', { repostLoadId: order.load_id })}
+        />
+      );
   }
 }

@@ -5,7 +5,6 @@ import {
   OrderDetails,
   OrderHero,
   OrderLoader,
-  OrderMenu,
   type LoadedOrderProps,
 } from '@/features/common/order';
 import {
@@ -16,7 +15,7 @@ import {
 } from '@/features/shipper/payment';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, ListRow, Notice, Screen } from '@/shared/ui';
+import { Button, Notice, Screen } from '@/shared/ui';
 import { getMainAction } from '../lib/mainAction';
 import { MainButton } from './MainButton';
 
@@ -31,16 +30,10 @@ function OrderContent({ order, now, screenProps }: LoadedOrderProps) {
   const payment = usePayment(order);
   const paymentSheet = usePaymentSheet(order, payment.phase);
   const mainAction = getMainAction(order, now);
-  const repostLoad = () => navigation.navigate('PostLoad', { repostLoadId: order.load_id });
 
   const bottomBar = (
     <OrderBottomBar order={order}>
-      <MainButton
-        order={order}
-        action={mainAction}
-        onPay={paymentSheet.open}
-        onRepost={repostLoad}
-      />
+      <MainButton order={order} action={mainAction} onPay={paymentSheet.open} />
     </OrderBottomBar>
   );
 
@@ -64,13 +57,9 @@ function OrderContent({ order, now, screenProps }: LoadedOrderProps) {
           />
         )}
       </OrderHero>
-      {isOrderTrackable(order) && <RouteMap load={order.load} />}
-      <OrderDetails order={order} now={now} />
-      <OrderMenu order={order} now={now}>
-        {mainAction === 'confirm' && (
-          <ListRow icon="repeat" title={t('action.repost')} onPress={repostLoad} />
-        )}
-      </OrderMenu>
+      <OrderDetails order={order} now={now}>
+        {isOrderTrackable(order) && <RouteMap load={order.load} />}
+      </OrderDetails>
       {paymentSheet.isOpen && (
         <PaymentSheet order={order} now={now} payment={payment} onClose={paymentSheet.close} />
       )}

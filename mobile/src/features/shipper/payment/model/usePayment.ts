@@ -14,6 +14,7 @@ interface PaymentAttempt {
   orderAtLostReply: Order | null;
 }
 
+const REFRESH_RETRY_COUNT = 4;
 const NO_ATTEMPT: PaymentAttempt = { sequence: 0, outcome: null, orderAtLostReply: null };
 
 export type Payment = ReturnType<typeof usePayment>;
@@ -41,6 +42,7 @@ export function usePayment(order: Order) {
     ],
     queryFn: () => call('refreshPayment', { order_id: order.id }),
     enabled: isScreenActive && mayHaveStarted && !isOrderPaid(order) && !payOrder.isPending,
+    retry: REFRESH_RETRY_COUNT,
     gcTime: 0,
   });
 
