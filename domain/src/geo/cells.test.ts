@@ -59,6 +59,15 @@ it("stays within Firestore's 30 values per filter", () => {
   );
 });
 
+it("stays within Firestore's 100 expanded filters in a query with five filters", () => {
+  fc.assert(
+    fc.property(centerInChina, fc.integer({ min: 1, max: 400 }), (center, radiusKm) => {
+      expect(getCoveringCells(center, radiusKm, 5).length * 5).toBeLessThan(100);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 it('throws if no grid covers the circle in one query', () => {
   expect(() => getCoveringCells({ lat: 35, lng: 105 }, 3000)).toThrow(RangeError);
 });

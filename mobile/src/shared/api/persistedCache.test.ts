@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MAX_CACHE_LENGTH, serializeCache } from './persistedCache';
+import { MAX_CACHE_LENGTH, MAX_SAVED_LIST_ROWS, serializeCache } from './persistedCache';
 
 /** Two of these exceed MAX_CACHE_LENGTH. */
 function createLargeQuery(queryKey, dataUpdatedAt) {
@@ -12,13 +12,25 @@ function listSavedKeys(queries) {
 }
 
 test('the oldest query is dropped when the cache is too large', () => {
-  const older = createLargeQuery(['list', 'user-1', 'orders'], 1);
-  const newer = createLargeQuery(['list', 'user-1', 'loads'], 2);
+  const older = createLargeQuery(['query', 'user-1', 'orders'], 1);
+  const newer = createLargeQuery(['query', 'user-1', 'loads'], 2);
   expect(listSavedKeys([older, newer])).toEqual([newer.queryKey]);
 });
 
 test('the user document is kept in preference to a newer list', () => {
   const user = createLargeQuery(['document', 'user-1', 'users', 'user-1'], 1);
-  const list = createLargeQuery(['list', 'user-1', 'loads'], 2);
+  const list = createLargeQuery(['query', 'user-1', 'loads'], 2);
   expect(listSavedKeys([list, user])).toEqual([user.queryKey]);
+});
+
+test('a long list is saved with its first rows only', () => {
+  const documents = Array.from({ length: 1000 }, (_, index) => index);
+  const list = { queryKey: ['list', 'user-1'], state: { data: { documents, hasMore: false } } };
+
+  const saved = JSON.parse(serializeCache({ clientState: { queries: [list] } }));
+
+  expect(saved.clientState.queries[0].state.data).toEqual({
+    documents: documents.slice(0, MAX_SAVED_LIST_ROWS),
+    hasMore: true,
+  });
 });

@@ -6,6 +6,7 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../storage';
+import type { PagedData } from './live/pagedSource';
 import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 
 /** Increment when a cached document's shape changes. The server refills a discarded cache. */
@@ -13,6 +14,8 @@ const CACHE_FORMAT_VERSION = '1';
 
 /** Android cannot read back a value over 2 MB, and a Chinese character takes three bytes. */
 export const MAX_CACHE_LENGTH = 600_000;
+
+export const MAX_SAVED_LIST_ROWS = 60;
 
 /** Query keys have the form `[kind, userId, ...]`. Call results, such as photos, are not saved. */
 const PERSISTED_KINDS: unknown[] = ['document', 'query', 'list', 'count'];
@@ -33,11 +36,20 @@ function compareByPriority(first: PersistedQuery, second: PersistedQuery): numbe
   );
 }
 
+/** Without this, a long list would be serialized at every change and then dropped for its size. */
+function truncateList(query: PersistedQuery): PersistedQuery {
+  if (query.queryKey[0] !== 'list') return query;
+  const { documents } = query.state.data as PagedData<unknown>;
+  if (documents.length <= MAX_SAVED_LIST_ROWS) return query;
+  const data = { documents: documents.slice(0, MAX_SAVED_LIST_ROWS), hasMore: true };
+  return { ...query, state: { ...query.state, data } };
+}
+
 /** Serializes the user's own documents, then the newest queries that fit in MAX_CACHE_LENGTH. */
 export function serializeCache(client: PersistedClient): string {
   const queries: PersistedQuery[] = [];
   let totalLength = 0;
-  for (const query of [...client.clientState.queries].sort(compareByPriority)) {
+  for (const query of client.clientState.queries.map(truncateList).sort(compareByPriority)) {
     const queryLength = JSON.stringify(query).length;
     if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
     totalLength += queryLength;

@@ -11,7 +11,7 @@ import { buildQuery } from './firestoreSources';
 /** Firestore bills a count of up to 1,000 documents as one read. */
 export const MAX_COUNT = 1000;
 
-async function fetchCount<Document>(spec: QuerySpec<Document>): Promise<number> {
+export async function fetchCount<Document>(spec: QuerySpec<Document>): Promise<number> {
   const snapshot = await getCountFromServer(buildQuery({ ...spec, limit: MAX_COUNT }));
   return snapshot.data().count;
 }

@@ -45,9 +45,11 @@ export function useLiveList<Document>(spec: ListSpec<Document> | null): ListStat
       ...mapQueryState(state, (data) => data.documents),
       hasMore,
       loadMore: () => {
-        if (hasMore) setLastRequest({ specHash, rowCount });
+        // FlashList repeats the request whenever its data is a new array, so a repeat must not render.
+        if (hasMore && rowCount !== lastRequest.rowCount) setLastRequest({ specHash, rowCount });
+        else if (needsNextPage) findListener(keyHash)?.loadMore();
       },
     }),
-    [hasMore, rowCount, specHash, state],
+    [hasMore, keyHash, lastRequest.rowCount, needsNextPage, rowCount, specHash, state],
   );
 }

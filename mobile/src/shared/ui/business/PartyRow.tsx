@@ -1,9 +1,8 @@
 import type { Profile, Truck } from '@camelbell/domain';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../format';
-import { useTranslation } from '../../i18n';
-import { Avatar, Icon, Row, Stack, Text } from '../base';
-import { Badge } from '../feedback';
+import { Avatar, Row, Stack, Text } from '../base';
+import { PartyName } from './PartyName';
 
 interface PartyRowProps {
   profile: Profile;
@@ -13,26 +12,14 @@ interface PartyRowProps {
 }
 
 export function PartyRow({ profile, truck, trailing }: PartyRowProps) {
-  const { t } = useTranslation();
-  const { formatPartyName, formatRating, formatTripCounts, formatTruck } = useFormat();
-  const rating = formatRating(profile);
+  const { formatTripCounts, formatTruck } = useFormat();
   return (
     <Row gap="md" align="flex-start">
       <Avatar name={profile.surname} />
       <Stack flex gap="xxs">
         <Row align="flex-start">
           <Stack flex gap="xxs">
-            <Row wrap gap="xs">
-              <Text variant="title">{formatPartyName(profile)}</Text>
-              {profile.rating_count === 0 ? (
-                <Badge label={rating} tone="info" />
-              ) : (
-                <Row gap="xxs" accessible role="img" aria-label={t('party.rating', { rating })}>
-                  <Icon name="star" size="xs" tone="star" />
-                  <Text variant="label">{rating}</Text>
-                </Row>
-              )}
-            </Row>
+            <PartyName profile={profile} />
             <Text variant="meta" tone="secondary">
               {formatTripCounts(profile)}
             </Text>

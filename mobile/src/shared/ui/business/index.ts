@@ -1,6 +1,7 @@
 export { CountTiles, type CountTile } from './CountTiles';
 export { FitLine } from './FitLine';
 export { MoneyCard } from './MoneyCard';
+export { PartyName } from './PartyName';
 export { PartyRow } from './PartyRow';
 export { Receipt } from './Receipt';
 export { RouteCard } from './RouteCard';

@@ -1,0 +1,10 @@
+export { DEFAULT_FILTERS, type BoardFilters } from './lib/filters';
+export type { CandidatePlan } from './lib/candidates';
+export { getEmptyDistanceKm, getRatePerKm } from './lib/ranking';
+export { saveFilters } from './model/filterStore';
+export { useCandidates } from './model/useCandidates';
+export { useDriverContext, type DriverContext } from './model/useDriverContext';
+export { useLoadSearch } from './model/useLoadSearch';
+export { BoardCard } from './ui/BoardCard';
+export { LoadBadges } from './ui/LoadBadges';
+export { LoadFit } from './ui/LoadFit';
