@@ -5,7 +5,7 @@ export const PROJECT_ID = 'demo-camelbell';
 export const FUNCTIONS_REGION = 'asia-east2';
 
 /** The first port of each block. The blocks differ, so that tests can run beside `npm run dev`. */
-export const DEFAULT_PORTS = { devStack: 5100, testStack: 5200, firestoreOnly: 5300 };
+export const DEFAULT_PORTS = { devStack: 5100, testStack: 5200, firestoreOnly: 5300, bench: 5400 };
 
 const PORT_BLOCK_SIZE = 100;
 

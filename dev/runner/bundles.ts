@@ -18,7 +18,11 @@ async function runBundler(supervisor: Supervisor, options: BuildOptions, watch: 
 }
 
 /** The emulator reloads the functions whenever the bundle changes. */
-export function bundleFunctions(supervisor: Supervisor, watch: boolean): Promise<void> {
+export function bundleFunctions(
+  supervisor: Supervisor,
+  watch: boolean,
+  entryPoint = path.join(ROOT_DIRECTORY, 'dev/functions/index.ts'),
+): Promise<void> {
   const { ports, paths } = supervisor;
   const config: DevFunctionsConfig = {
     fakeDataDirectory: paths.fakeData,
@@ -29,7 +33,6 @@ export function bundleFunctions(supervisor: Supervisor, watch: boolean): Promise
     path.join(ROOT_DIRECTORY, 'functions/package.json'),
     path.join(paths.functions, 'package.json'),
   );
-  const entryPoint = path.join(ROOT_DIRECTORY, 'dev/functions/index.ts');
   const options = getBundleOptions(entryPoint, path.join(paths.functions, 'lib'));
   const define = { DEV_FUNCTIONS_CONFIG: JSON.stringify(config) };
   return runBundler(supervisor, { ...options, define, logLevel: 'warning' }, watch);
