@@ -1,4 +1,5 @@
-import type { PhotoPicker } from '@/shared/device';
+import type { PhotoPicker, PhotoResult } from '@/shared/device';
+import { deviceStateStore } from './desk';
 
 const WIDTH_PX = 856;
 const HEIGHT_PX = 540;
@@ -19,13 +20,21 @@ function drawSamplePhoto(): string {
   return canvas.toDataURL('image/jpeg').replace('data:image/jpeg;base64,', '');
 }
 
-/** Returns `picker` with a camera that takes a placeholder photo marked SAMPLE. */
+function takeSamplePhoto(): Promise<PhotoResult> {
+  return Promise.resolve({ status: 'picked', base64: drawSamplePhoto() });
+}
+
+/**
+ * Returns `picker` with a camera that takes a placeholder photo marked SAMPLE. The device state
+ * `has_pending_photo: true` stands for a photo taken while Android had killed the app.
+ */
 export function addSampleCamera(picker: PhotoPicker): PhotoPicker {
   return {
     ...picker,
-    pickPhoto: (source) =>
-      source === 'camera'
-        ? Promise.resolve({ status: 'picked', base64: drawSamplePhoto() })
-        : picker.pickPhoto(source),
+    pickPhoto: (source) => (source === 'camera' ? takeSamplePhoto() : picker.pickPhoto(source)),
+    recoverPhoto: () =>
+      deviceStateStore.getState().has_pending_photo === true
+        ? takeSamplePhoto()
+        : picker.recoverPhoto(),
   };
 }

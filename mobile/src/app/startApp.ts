@@ -3,7 +3,7 @@ import { watchConnectivity } from '@/shared/api/connectivity';
 import { restoreCache } from '@/shared/api/persistedCache';
 import type { AppSettings, DeviceAdapters } from '@/shared/device';
 import { restoreLanguage } from '@/shared/i18n';
-import { restoreSession, watchAuthState } from '@/shared/session';
+import { restoreSession, watchAuthState, watchSessionUserId } from '@/shared/session';
 import type { KeyValueStorage } from '@/shared/storage';
 
 /** Everything that an entry point supplies. */
@@ -18,6 +18,8 @@ let startup: Promise<void> | null = null;
 
 async function runStartup({ firebase, storage, device }: AppProps): Promise<void> {
   await Promise.all([restoreSession(firebase, storage), restoreCache(storage)]);
+  // Precedes the first render, so that the report of a crash at launch has the user id.
+  watchSessionUserId(device.crashReporter.setUserId);
   await restoreLanguage();
   watchConnectivity(device.networkMonitor);
   watchAuthState();

@@ -1,5 +1,5 @@
 export * from './currentUser';
 export * from './preferences';
 export * from './sessionLifecycle';
-export { getSessionUserId, useSessionUserId } from './sessionStore';
+export { getSessionUserId, useSessionUserId, watchSessionUserId } from './sessionStore';
 export * from './useVerificationGate';

@@ -21,3 +21,9 @@ export function useSessionUserId(): string | null {
 export function getSessionUserId(): string | null {
   return useSessionStore.getState().userId;
 }
+
+/** Reports the current user id and each change. */
+export function watchSessionUserId(onChange: (userId: string | null) => void): void {
+  onChange(getSessionUserId());
+  useSessionStore.subscribe(({ userId }) => onChange(userId));
+}

@@ -20,7 +20,7 @@ function PointsEntryRow({ entry, now }: { entry: PointsEntry; now: number }) {
         subtitle={formatDateTime(entry.created_at, now)}
         trailing={
           <Text variant="section" tone={isDebit ? 'default' : 'success'}>
-            {`${isDebit ? '−' : '+'}${formatInteger(Math.abs(delta))}`}
+            {`${isDebit ? '-' : '+'}${formatInteger(Math.abs(delta))}`}
           </Text>
         }
         onPress={orderId === null ? undefined : () => navigation.navigate('Order', { orderId })}
