@@ -1,8 +1,7 @@
+import { VerificationNotice } from '@/features/common/verification';
 import { getNow } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { useAppNavigation } from '@/shared/navigation';
-import { useCurrentUser } from '@/shared/session';
 import { BottomBar, Button, Notice } from '@/shared/ui';
 import { listAutoFilledFields } from '../lib/draft';
 import { createBlankValues, isBlankForm, toRepostValues } from '../lib/formValues';
@@ -16,18 +15,6 @@ import { PasteBox } from './PasteBox';
 import { PostedLoadDialog } from './PostedLoadDialog';
 import { RecentRoutes } from './RecentRoutes';
 import { SubmitBar } from './SubmitBar';
-
-function VerificationNotice() {
-  const { t } = useTranslation(['errors', 'navigation']);
-  const navigation = useAppNavigation();
-  const { verify_status: status } = useCurrentUser();
-  if (status === 'verified') return null;
-  const action = {
-    label: t(`navigation:verificationGate.open.${status}`),
-    onPress: () => navigation.navigate('Verification'),
-  };
-  return <Notice tone="warning" message={t(`notVerified.${status}`)} action={action} />;
-}
 
 /** @param source the load to post again. It gets a draft of its own, beside the blank form's. */
 export function NewLoadForm({ title, source }: { title: string; source?: SourceLoad }) {
