@@ -73,7 +73,7 @@ const useStyles = createStyles(({ colors, opacity, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget + spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
