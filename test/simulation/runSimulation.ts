@@ -23,6 +23,7 @@ const FAULTS: Weighted<Fault> = [
   [3, 'crash'],
   [1, 'lost_commit_reply'],
 ];
+const NO_FAULTS: Weighted<Fault> = [[1, 'none']];
 
 export interface SimulationOptions {
   seed: number;
@@ -64,11 +65,11 @@ export async function runSimulation(
   const steps: Invocation[][] = [];
   const entries: JournalEntry[] = [];
 
-  async function runStep(operations: Operation[]): Promise<void> {
+  async function runStep(operations: Operation[], faults: Weighted<Fault>): Promise<void> {
     const before = context.model;
     const invocations = await Promise.all(
       operations.map((operation) =>
-        invokeOperation(operation, context.random.pickWeighted(FAULTS)),
+        invokeOperation(operation, context.random.pickWeighted(faults)),
       ),
     );
     steps.push(invocations);
@@ -87,10 +88,10 @@ export async function runSimulation(
   let stepNumber = 1;
   try {
     for (; stepNumber <= stepCount; stepNumber += 1) {
-      await runStep(await generateStep(context));
+      await runStep(await generateStep(context), FAULTS);
       if (stepNumber % AUDIT_INTERVAL_STEPS === 0) await auditDatabase(context, entries);
     }
-    await runStep(generateFinalStep(context));
+    await runStep(generateFinalStep(context), NO_FAULTS);
     await auditDatabase(context, entries);
     checkNothingPending(context.model);
   } catch (cause) {
