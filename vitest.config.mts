@@ -10,6 +10,8 @@ function defineEmulatorProject(name: string) {
       name,
       include: [`test/${name}/**/*.test.ts`],
       globalSetup: 'test/support/globalSetup.ts',
+      // Each test has a Firestore project of its own, so files can share their loaded modules.
+      isolate: false,
       testTimeout: EMULATOR_TEST_TIMEOUT_MS,
       hookTimeout: EMULATOR_TEST_TIMEOUT_MS,
     },
@@ -18,6 +20,7 @@ function defineEmulatorProject(name: string) {
 
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       {
         resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },

@@ -8,6 +8,7 @@ import { FUNCTIONS_REGION } from '../control/addresses';
 import { createFakePorts, DEV_SETTINGS } from '../fakes';
 import { createFileStore } from '../fakes/fileStore';
 import type { DevFunctionsConfig, MaintenanceRequest } from './contract';
+import { retryClosedTransactions } from './transactionRetries';
 
 declare const DEV_FUNCTIONS_CONFIG: DevFunctionsConfig;
 const { fakeDataDirectory, consoleDirectory, checkoutOrigin } = DEV_FUNCTIONS_CONFIG;
@@ -17,6 +18,7 @@ function getPorts() {
 }
 
 initializeApp();
+retryClosedTransactions(getFirestore());
 
 export const { requestCode, verifyCode, app, support } = createBackend({
   getPorts,

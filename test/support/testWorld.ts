@@ -1,13 +1,13 @@
 import { toEpochMs } from '@camelbell/domain';
 import { createFakePorts, DEV_SETTINGS } from '../../dev/fakes';
 import { createMemoryStore } from '../../dev/fakes/store';
+import { retryClosedTransactions } from '../../dev/functions/transactionRetries';
 import { clearFirestore, connectFirestore } from '../../dev/runner/firestore';
 import { createScenario } from '../../dev/scenario';
 import { createServiceTransport } from '../../dev/scenario/serviceTransport';
 import type { Settings } from '../../functions/src/ports/types';
 import { enforceDeclaredRefusals } from './declaredRefusals';
 import { createTestProjectId, getEmulatorHost } from './testProject';
-import { retryClosedTransactions } from './transactionRetries';
 
 /** A Monday morning in China. */
 export const TEST_START_TIME = toEpochMs({ year: 2027, month: 3, day: 1, hour: 9, minute: 0 });

@@ -32,6 +32,7 @@ export function useErrorText(fallback: 'unreachable' | 'outcomeUnknown') {
       case 'unauthenticated':
         return t('errors.unauthenticated');
       case 'already_decided':
+      case 'own_case':
       case 'code_expired':
       case 'forbidden':
       case 'id_number_in_use':

@@ -82,6 +82,7 @@ export interface ErrorDetails {
 
   // Support
   already_decided: NoDetails;
+  own_case: NoDetails;
   id_number_mismatch: NoDetails;
   id_number_in_use: NoDetails;
   plate_in_use: NoDetails;

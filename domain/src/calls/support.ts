@@ -61,7 +61,13 @@ export const supportCalls = {
   approveReview: {
     input: v.object({ review_id: idSchema, id_number: v.nullable(idNumberSchema) }),
     result: NO_RESULT,
-    errors: ['already_decided', 'id_number_mismatch', 'id_number_in_use', 'plate_in_use'],
+    errors: [
+      'already_decided',
+      'own_case',
+      'id_number_mismatch',
+      'id_number_in_use',
+      'plate_in_use',
+    ],
   },
   rejectReview: {
     input: v.object({ review_id: idSchema, reason: reasonSchema }),
@@ -84,7 +90,7 @@ export const supportCalls = {
   setSuspension: {
     input: v.object({ user_id: idSchema, suspended: v.boolean(), reason: reasonSchema }),
     result: NO_RESULT,
-    errors: [],
+    errors: ['own_case'],
   },
 
   listDisputedOrders: defineListCall<Order>(),
@@ -112,7 +118,7 @@ export const supportCalls = {
       ]),
     }),
     result: NO_RESULT,
-    errors: ['order_state_changed'],
+    errors: ['order_state_changed', 'own_case'],
   },
   /** See `canRecordClaim`. */
   recordClaim: { input: orderActionSchema, result: NO_RESULT, errors: ['policy_not_claimable'] },
@@ -131,7 +137,7 @@ export const supportCalls = {
       reason: reasonSchema,
     }),
     result: NO_RESULT,
-    errors: ['already_decided', 'payout_still_retrying'],
+    errors: ['already_decided', 'own_case', 'payout_still_retrying'],
   },
 
   runReconciliation: {

@@ -7,8 +7,8 @@ import type { BaseCallContext, Handler } from './handler';
 import { computeKeyedHash } from './hash';
 import { parseInput } from './input';
 import { KeyedMutex } from './keyedMutex';
-import type { IdempotentRequest, Receipt } from './receipts';
-import { receipts, recoverFirstResult, replayReceipt, transactWithReceipt } from './receipts';
+import type { IdempotentRequest } from './receipts';
+import { recoverFirstResult, transactWithReceipt } from './receipts';
 import { createStaffCaller, staffMembers } from './staff';
 
 const requestIdSchema = v.object({ request_id: idSchema });
@@ -24,7 +24,6 @@ interface AuthorizedCall {
   userId: string | null;
   /** The properties that the handler's context gains: `user`, or those of `StaffCaller`. */
   caller: object;
-  receipt?: Receipt | null;
 }
 
 /** Does the live-user check, access control, parsing and idempotency, once for all calls. */
@@ -33,13 +32,7 @@ export function createPipeline(server: ServerContext, handlers: readonly Handler
   const mutex = new KeyedMutex();
   const handlersByName = new Map(handlers.map((handler) => [handler.name, handler]));
 
-  /** Returns no reference or one, so that the receipt shares a round trip with the user. */
-  function listReceiptRefs(rawInput: unknown) {
-    const requestId = findRequestId(rawInput);
-    return requestId === null ? [] : [db.doc(receipts, requestId)];
-  }
-
-  async function runHandler({ name, rawInput, userId, caller, receipt }: AuthorizedCall) {
+  async function runHandler({ name, rawInput, userId, caller }: AuthorizedCall) {
     const handler = handlersByName.get(name);
     if (!handler) throw new Error(`No handler is registered for call name=${name}`);
     const input = parseInput<unknown>(allCalls[name].input, rawInput);
@@ -54,7 +47,6 @@ export function createPipeline(server: ServerContext, handlers: readonly Handler
       id: requestId,
       fingerprint: computeKeyedHash(settings, 'request', JSON.stringify([userId, name, input])),
     };
-    if (receipt) return replayReceipt(receipt, request);
     try {
       return await runWith((body) => transactWithReceipt(db, request, now, body));
     } catch (error) {
@@ -68,25 +60,20 @@ export function createPipeline(server: ServerContext, handlers: readonly Handler
     },
 
     async callApp(userId: string, name: AppCallName, rawInput: unknown): Promise<unknown> {
-      const [userDocument, receipt] = await db.getAll([
-        db.doc(collections.users, userId),
-        ...listReceiptRefs(rawInput),
-      ]);
-      const user = requireLiveUser(userDocument);
+      const user = requireLiveUser(await db.get(db.doc(collections.users, userId)));
       assertAccess(user, appCalls[name].access);
-      return runHandler({ name, rawInput, userId, caller: { user }, receipt });
+      return runHandler({ name, rawInput, userId, caller: { user } });
     },
 
     async callSupport(userId: string, name: SupportCallName, rawInput: unknown): Promise<unknown> {
-      const [userDocument, staff, receipt] = await db.getAll([
+      const [userDocument, staff] = await db.getAll([
         db.doc(collections.users, userId),
         db.doc(staffMembers, userId),
-        ...listReceiptRefs(rawInput),
       ]);
       requireLiveUser(userDocument);
       if (!staff) throw new RefusalError({ code: 'forbidden' });
       const caller = createStaffCaller(staff, name, ports.clock.now());
-      return runHandler({ name, rawInput, userId, caller, receipt });
+      return runHandler({ name, rawInput, userId, caller });
     },
   };
 }

@@ -20,13 +20,7 @@ export interface IdempotentRequest {
   fingerprint: string;
 }
 
-export function replayReceipt(receipt: Receipt, request: IdempotentRequest): unknown {
-  if (receipt.fingerprint !== request.fingerprint) {
-    throw new RefusalError({ code: 'request_id_reused' });
-  }
-  return receipt.result;
-}
-
+/** Commits only if no receipt exists under the request's id, so a repeat changes nothing. */
 export function transactWithReceipt<Result>(
   db: Database,
   request: IdempotentRequest,
@@ -47,8 +41,8 @@ export function transactWithReceipt<Result>(
 }
 
 /**
- * A concurrent duplicate, or a rerun after a commit whose reply was lost, fails on the first
- * attempt's writes. This returns that attempt's result, or rethrows `error` if there was none.
+ * A repeated request is refused by its handler or fails to commit. This returns the first attempt's
+ * result, or rethrows `error` if there was none. A first attempt therefore reads no receipt.
  */
 export async function recoverFirstResult(
   db: Database,
@@ -56,8 +50,8 @@ export async function recoverFirstResult(
   error: unknown,
 ): Promise<unknown> {
   const receipt = await db.get(db.doc(receipts, request.id));
-  if (receipt) return replayReceipt(receipt, request);
+  if (receipt?.fingerprint === request.fingerprint) return receipt.result;
   const isIdTaken =
     error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
-  throw isIdTaken ? new RefusalError({ code: 'request_id_reused' }) : error;
+  throw receipt || isIdTaken ? new RefusalError({ code: 'request_id_reused' }) : error;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { StaffActionOutcome, StaffLogEntry, SupportCallName } from '@camelbell/domain';
-import { defineCollection } from '@camelbell/domain';
+import { defineCollection, RefusalError } from '@camelbell/domain';
 import type { Transaction } from './transaction';
 
 /** Stored under the user's id by the operator's script. No call writes it. */
@@ -21,6 +21,11 @@ export interface StaffCaller {
     reason: string | null,
     outcome?: StaffActionOutcome,
   ) => void;
+}
+
+/** A staff member's account can also ship or drive. A colleague must handle its cases. */
+export function assertNotOwnCase(staff: StaffMember, userIds: string[]): void {
+  if (userIds.includes(staff.id)) throw new RefusalError({ code: 'own_case' });
 }
 
 export function createStaffCaller(

@@ -13,6 +13,7 @@ import { saveSuspension } from '../accounts/suspension';
 import type { Database } from '../platform/database';
 import { defineHandler } from '../platform/handler';
 import { requireFound } from '../platform/reader';
+import { assertNotOwnCase } from '../platform/staff';
 
 const RECENT_ORDER_COUNT = 20;
 
@@ -50,7 +51,8 @@ const findUser = defineHandler('findUser', async ({ query }, { db, logAction }) 
 });
 
 const setSuspension = defineHandler('setSuspension', async (input, context) => {
-  const { db, logAction, now } = context;
+  const { db, staff, logAction, now } = context;
+  assertNotOwnCase(staff, [input.user_id]);
   const { suspended } = input;
   const users = await db.transact(async (tx) => {
     const subject = await tx.getRequired(tx.doc(collections.users, input.user_id));

@@ -15,6 +15,7 @@ export const errors = defineMessages({
     code_wrong: 'Wrong code. Attempts left: {{attempts}}.',
     code_expired: 'This code can no longer be used. Send a new one.',
     already_decided: 'This has already been decided.',
+    own_case: 'This concerns your own account. Ask a colleague to handle it.',
     id_number_mismatch:
       'This is not the number that the user submitted. Check your typing; if it is right, reject.',
     id_number_in_use: 'Another verified account with the same role has this ID number.',
@@ -40,6 +41,7 @@ export const errors = defineMessages({
     code_wrong: '验证码错误，剩余 {{attempts}} 次机会。',
     code_expired: '验证码已不可用，请重新发送。',
     already_decided: '该事项已处理完毕。',
+    own_case: '该事项涉及你本人的账号，请交给同事处理。',
     id_number_mismatch: '与用户提交的号码不一致。请核对输入；如输入无误，请驳回。',
     id_number_in_use: '该身份证号已被另一个同身份的账号认证。',
     plate_in_use: '该车牌已被另一位司机认证。',

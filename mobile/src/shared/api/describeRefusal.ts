@@ -11,6 +11,7 @@ interface Wording {
 /** Refusals that only the support console can receive. */
 type SupportErrorCode =
   | 'already_decided'
+  | 'own_case'
   | 'id_number_mismatch'
   | 'id_number_in_use'
   | 'plate_in_use'
