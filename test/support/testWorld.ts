@@ -15,6 +15,8 @@ export const TEST_START_TIME = toEpochMs({ year: 2027, month: 3, day: 1, hour: 9
 /** The real service on an empty Firestore project, with in-memory fakes and a frozen clock. */
 export async function createTestWorld(settings: Partial<Settings> = {}) {
   const projectId = createTestProjectId();
+  // An emulator that imported data, as the dev stack's does, copies it into every new project.
+  await clearFirestore(getEmulatorHost(), projectId);
   const firestore = await connectFirestore(getEmulatorHost(), projectId);
   retryClosedTransactions(firestore);
   const ports = createFakePorts(createMemoryStore(), { getBaseTime: () => TEST_START_TIME });
