@@ -1,14 +1,18 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createStyles, useTheme, type Spacing } from '../../theme';
 import { LoadingState, Spinner } from '../../ui';
 import type { Pagination } from '../live/useLiveList';
 import type { QueryState } from '../queryState';
 import { QueryFailure, StaleNotice } from './QueryView';
 
-/** FlashList holds its scroll position, so without this a new first row arrives out of sight. */
-const FOLLOW_NEW_ROWS = { autoscrollToTopThreshold: 80 };
+/**
+ * FlashList holds its scroll position, so without this a new first row arrives out of sight. Only
+ * the native scroll views implement the threshold.
+ */
+const FOLLOW_NEW_ROWS =
+  Platform.OS === 'web' ? { disabled: true } : { autoscrollToTopThreshold: 80 };
 
 interface LiveListProps<Item> extends Pick<
   FlashListProps<Item>,

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactNode, Ref } from 'react';
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme';
 
@@ -58,6 +58,8 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a keyboard scroll content that has no control. Native scroll views already do.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           style={styles.fill}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, padded && styles.padded]}
