@@ -41,7 +41,7 @@ export function transactOnLoad<Result>(
   loadId: string,
   body: TransactionBody<Result>,
 ): Promise<Result> {
-  return mutex.runExclusive(loadId, () => transactOnce(body));
+  return mutex.runExclusive([loadId], () => transactOnce(body));
 }
 
 /** The documents that `getNegotiation` reads first, for callers that add to the round trip. */

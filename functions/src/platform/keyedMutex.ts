@@ -5,13 +5,16 @@
 export class KeyedMutex {
   private readonly lastRunByKey = new Map<string, Promise<unknown>>();
 
-  async runExclusive<Result>(key: string, task: () => Promise<Result>): Promise<Result> {
-    const run = Promise.allSettled([this.lastRunByKey.get(key)]).then(task);
-    this.lastRunByKey.set(key, run);
+  async runExclusive<Result>(keys: string[], task: () => Promise<Result>): Promise<Result> {
+    const predecessors = keys.flatMap((key) => this.lastRunByKey.get(key) ?? []);
+    const run = Promise.allSettled(predecessors).then(task);
+    for (const key of keys) this.lastRunByKey.set(key, run);
     try {
       return await run;
     } finally {
-      if (this.lastRunByKey.get(key) === run) this.lastRunByKey.delete(key);
+      for (const key of keys) {
+        if (this.lastRunByKey.get(key) === run) this.lastRunByKey.delete(key);
+      }
     }
   }
 }

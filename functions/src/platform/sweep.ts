@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { ServerContext } from './context';
 import type { Database } from './database';
+import { KeyedMutex } from './keyedMutex';
 import { scanPages } from './paging';
 
 const CONCURRENCY = 10;
@@ -30,6 +31,7 @@ export function defineSweepTask<Document>(definition: SweepTaskDefinition<Docume
 
   return async (context) => {
     const result: SweepResult = { task: name, processedCount: 0, failedCount: 0 };
+    const mutex = new KeyedMutex();
 
     function recordFailure(subject: string, error: unknown): void {
       result.failedCount += 1;
@@ -37,29 +39,21 @@ export function defineSweepTask<Document>(definition: SweepTaskDefinition<Docume
     }
 
     /** An item that fails stops no other. */
-    async function processPage(page: QueryDocumentSnapshot<Document>[]): Promise<void> {
-      const lastRunByKey = new Map<string, Promise<unknown>>();
-
-      async function processSnapshot(snapshot: QueryDocumentSnapshot<Document>): Promise<void> {
-        try {
-          const keys = getLockKeys(snapshot.data());
-          const predecessors = keys.flatMap((key) => lastRunByKey.get(key) ?? []);
-          const run = Promise.allSettled(predecessors).then(() =>
-            processItem(context, snapshot.id),
-          );
-          for (const key of keys) lastRunByKey.set(key, run);
-          await run;
-          result.processedCount += 1;
-        } catch (error) {
-          recordFailure(`id=${snapshot.id}`, error);
-        }
+    async function processSnapshot(snapshot: QueryDocumentSnapshot<Document>): Promise<void> {
+      try {
+        const lockKeys = getLockKeys(snapshot.data());
+        await mutex.runExclusive(lockKeys, () => processItem(context, snapshot.id));
+        result.processedCount += 1;
+      } catch (error) {
+        recordFailure(`id=${snapshot.id}`, error);
       }
-      await pMap(page, processSnapshot, { concurrency: CONCURRENCY });
     }
 
     try {
       const dueItems = selectDue(context.db, context.ports.clock.now());
-      for await (const page of scanPages(dueItems)) await processPage(page);
+      for await (const page of scanPages(dueItems)) {
+        await pMap(page, processSnapshot, { concurrency: CONCURRENCY });
+      }
     } catch (error) {
       recordFailure('its query', error);
     }
