@@ -110,8 +110,8 @@ export function toPlace(division: Division, address = '', pin: Coordinates | nul
 }
 
 /** Returns the 337 prefecture-level cities and the counties that a province administers directly. */
-export function listCities(): Place[] {
-  return listDivisions()
+export const listCities = createLazyGetter((): readonly Place[] =>
+  listDivisions()
     .filter(({ level }) => level === 'city')
-    .map((city) => toPlace(city));
-}
+    .map((city) => toPlace(city)),
+);

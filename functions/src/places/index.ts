@@ -1,7 +1,6 @@
 export { listCities } from './divisions';
 export { resolvePlace, reverseGeocode } from './locate';
 export { estimateRoute } from './route/estimateRoute';
-export type { PlaceMention } from './search/findPlaceMention';
-export { findPlaceMention } from './search/findPlaceMention';
+export { findPlaceMention, hasPlaceStemAt } from './search/findPlaceMention';
 export { searchPlaces } from './search/searchPlaces';
 export { toSimplified } from './search/simplified';

@@ -1,5 +1,5 @@
 import type { Place } from '@camelbell/domain';
-import { findPlaceMention } from '../../places';
+import { findPlaceMention, hasPlaceStemAt } from '../../places';
 import { findCityByEnglishName, NON_PLACE_WORDS } from './placeNames';
 import type { TextRange } from './scanner';
 
@@ -20,6 +20,9 @@ const LOCALITY =
   /^(?:(?![到至去有货要装卸服包袋桶散])[\u4E00-\u9FFF]){2,5}(?=[装卸][货车]?(?![\u4E00-\u9FFF]))/;
 const NAME_START = /[\u4E00-\u9FFF](?=[\u4E00-\u9FFF])|\b[a-z]/gi;
 const LEVEL_SEPARATOR = /(?<=[\u4E00-\u9FFF])[-/,.](?=[\u4E00-\u9FFF])/g;
+
+/** Bounds the work on a text full of names such as 城关, which over 100 places share. */
+export const MAX_NAME_LOOKUPS = 80;
 
 function findStopAt(text: string, startIndex: number): Stop | null {
   const mention = findPlaceMention(text, startIndex);
@@ -44,8 +47,11 @@ function appendStreetLine(stop: Stop, text: string): Stop {
 
 function scanStops(text: string): Stop[] {
   const stops: Stop[] = [];
+  let lookupCount = 0;
   for (const { index } of text.matchAll(NAME_START)) {
-    if (index < (stops.at(-1)?.endIndex ?? 0)) continue;
+    if (index < (stops.at(-1)?.endIndex ?? 0) || !hasPlaceStemAt(text, index)) continue;
+    if (lookupCount === MAX_NAME_LOOKUPS) break;
+    lookupCount += 1;
     const stop = findStopAt(text, index);
     if (stop) stops.push(appendStreetLine(stop, text));
   }

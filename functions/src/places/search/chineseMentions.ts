@@ -119,6 +119,11 @@ function toMentions(text: string, { start, stem, entries, isHomophone }: StemMat
   });
 }
 
+/** Returns every reading of the place names that start at the index `start`. */
+export function findChineseMentionsAt(text: string, start: number): Mention[] {
+  return findStemMatchesAt(text, start).flatMap((match) => toMentions(text, match));
+}
+
 /** Returns every reading of every place name in `text`, which must be in simplified characters. */
 export function findChineseMentions(text: string): Mention[] {
   const isWithinLimit = createOccurrenceLimiter();

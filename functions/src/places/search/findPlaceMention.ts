@@ -1,11 +1,12 @@
 import type { Place } from '@camelbell/domain';
 import { groupBy } from '../collections';
 import { getCity, isProvincialCapital, listLineage, toPlace } from '../divisions';
-import { findStemMatchesAt } from './chineseMentions';
+import { findChineseMentionsAt, findStemMatchesAt } from './chineseMentions';
 import type { Interpretation } from './interpret';
-import { findMentions, interpretMentions } from './interpret';
+import { interpretMentions } from './interpret';
+import { findLatinMentions } from './latinMentions';
 import type { Mention } from './mention';
-import { isBelowCounty, PLACEHOLDER_LEVEL } from './mention';
+import { isBelowCounty, listAncestors, PLACEHOLDER_LEVEL } from './mention';
 import { toSimplified } from './simplified';
 
 export interface PlaceMention {
@@ -27,25 +28,30 @@ const COMMON_WORDS = new Set(
   ),
 );
 
-function isContiguous(text: string, first: Mention, second: Mention): boolean {
-  return first.end <= second.start && LEVEL_GAP.test(text.slice(first.end, second.start));
+/** True if a name of a lower level than `mention` may start at the index `start`. */
+function canContinueAt(text: string, mention: Mention, start: number): boolean {
+  return (
+    !isBelowCounty(mention) &&
+    mention.end <= start &&
+    LEVEL_GAP.test(text.slice(mention.end, start))
+  );
 }
 
-/** Keeps the mentions that start the text or continue one that does. */
+/** Returns the mentions that start the text or continue one that does. */
 function listLeadingMentions(text: string): Mention[] {
-  const mentions = [...findMentions(text).values()]
-    .flat()
-    .sort((first, second) => first.start - second.start);
-  const leadingMentions: Mention[] = [];
-  for (const mention of mentions) {
-    const ancestors = listLineage(mention.division).slice(isBelowCounty(mention) ? 0 : 1);
-    const isContinuation = leadingMentions.some(
-      (previous) =>
-        !isBelowCounty(previous) &&
-        ancestors.includes(previous.division) &&
-        isContiguous(text, previous, mention),
+  const latinMentionsByStart = groupBy(findLatinMentions(text), ({ start }) => start);
+  function findMentionsAt(start: number): Mention[] {
+    return [...findChineseMentionsAt(text, start), ...(latinMentionsByStart.get(start) ?? [])];
+  }
+
+  const leadingMentions = findMentionsAt(0);
+  for (let start = 1; start < text.length; start++) {
+    const parents = leadingMentions.filter((mention) => canContinueAt(text, mention, start));
+    if (parents.length === 0) continue;
+    const continuations = findMentionsAt(start).filter((mention) =>
+      parents.some(({ division }) => listAncestors(mention).includes(division)),
     );
-    if (mention.start === 0 || isContinuation) leadingMentions.push(mention);
+    leadingMentions.push(...continuations);
   }
   return leadingMentions;
 }
@@ -74,16 +80,25 @@ function isRival(best: Interpretation, other: Interpretation): boolean {
   return otherLeaf.level === leaf.level || isCapitalDistrict;
 }
 
+function getSearchWindow(text: string, startIndex: number): string {
+  const [words = ''] = LEADING_WORDS.exec(text.slice(startIndex, startIndex + WINDOW_LENGTH)) ?? [];
+  return toSimplified(words);
+}
+
+/** A cheap precondition of `findPlaceMention`: some name's stem starts at `startIndex`. */
+export function hasPlaceStemAt(text: string, startIndex: number): boolean {
+  const window = getSearchWindow(text, startIndex);
+  return /^\p{Script=Latin}/u.test(window)
+    ? findLatinMentions(window).some(({ start }) => start === 0)
+    : findStemMatchesAt(window, 0).length > 0;
+}
+
 /**
  * Returns the longest place name that starts exactly at `startIndex`, such as 南海狮山. A province
  * alone, a township without its suffix or county, and a name inside a road's name give null.
  */
 export function findPlaceMention(text: string, startIndex: number): PlaceMention | null {
-  const [words = ''] = LEADING_WORDS.exec(text.slice(startIndex, startIndex + WINDOW_LENGTH)) ?? [];
-  const window = toSimplified(words);
-  // Callers try every index of a text, and at most of them no name starts.
-  if (!/^\p{Script=Latin}/u.test(window) && findStemMatchesAt(window, 0).length === 0) return null;
-
+  const window = getSearchWindow(text, startIndex);
   const mentions = groupBy(listLeadingMentions(window), ({ division }) => division);
   const interpretations = interpretMentions(window, mentions);
   // 河南 and 海南 are also the stems of small divisions.

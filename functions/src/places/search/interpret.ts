@@ -1,11 +1,11 @@
 import { getDistanceKm } from '@camelbell/domain';
 import { createLazyGetter, findMinimum, groupBy } from '../collections';
 import type { Division } from '../divisions';
-import { getDivisionsByCode, getProvince, listLineage } from '../divisions';
+import { getDivisionsByCode, getProvince } from '../divisions';
 import { findChineseMentions } from './chineseMentions';
 import { findLatinMentions } from './latinMentions';
 import type { Mention } from './mention';
-import { areAdjacent, areOverlapping, isBelowCounty, isFragment } from './mention';
+import { areAdjacent, areOverlapping, isBelowCounty, isFragment, listAncestors } from './mention';
 import { getChainScore } from './scoring';
 
 /** One way to read a text as an address. */
@@ -50,9 +50,8 @@ function listFormerCityMentions(
 
 /** Adds to `leaf` the best mention of each of its ancestors. */
 function buildChain(text: string, leaf: Mention, mentions: MentionsByDivision): Mention[] {
-  const ancestors = listLineage(leaf.division).slice(isBelowCounty(leaf) ? 0 : 1);
   const chain = [leaf];
-  for (const ancestor of ancestors) {
+  for (const ancestor of listAncestors(leaf)) {
     const [child = leaf] = chain;
     const candidates =
       mentions.get(ancestor) ??

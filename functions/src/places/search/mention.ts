@@ -1,4 +1,5 @@
 import type { Division, DivisionLevel } from '../divisions';
+import { listLineage } from '../divisions';
 
 /**
  * The longer name that a mention is part of: a road for the 南京 of 南京路, or a word for the
@@ -38,6 +39,11 @@ export function createOccurrenceLimiter(): (name: string) => boolean {
 
 export function isBelowCounty({ level }: Mention): boolean {
   return level === 'township' || level === 'zone';
+}
+
+/** Returns the divisions that contain the mentioned place, the most specific first. */
+export function listAncestors(mention: Mention): Division[] {
+  return listLineage(mention.division).slice(isBelowCounty(mention) ? 0 : 1);
 }
 
 /** A fragment names its place only if a more specific name follows directly, as in 唐山路北区. */
