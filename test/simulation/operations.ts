@@ -1,6 +1,12 @@
 import type { Operation, SimulationContext } from './context';
 import type { Command } from './model/orders';
-import { bookOrder, getCancellationRefund, recordPing, runCommand } from './model/orders';
+import {
+  bookOrder,
+  getCancellationRefund,
+  getNeverLoadedRefund,
+  recordPing,
+  runCommand,
+} from './model/orders';
 import { setInsurance, startPayment } from './model/payments';
 import type { Actor } from './model/state';
 import { getEntry, getTotal } from './model/state';
@@ -169,6 +175,13 @@ export function createOrderOperation(
         [3, 'arrival_upheld'],
         [2, 'never_loaded'],
       ] as const);
+      if (finding === 'never_loaded') {
+        const decision = { event: 'decide_for_shipper', finding } as const;
+        const expectedRefund = getNeverLoadedRefund(model, order);
+        return pairCommand('support', { ...decision, expectedRefund }, () =>
+          staff.call('decideDispute', { ...input, decision, refund_cny: expectedRefund }),
+        );
+      }
       const decision = { event: 'decide_for_shipper', finding } as const;
       return pairCommand('support', decision, () =>
         staff.call('decideDispute', { ...input, decision }),

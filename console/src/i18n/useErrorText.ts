@@ -1,4 +1,4 @@
-import { formatChinaTimestamp } from '@camelbell/domain';
+import { formatChinaTimestamp, formatYuan } from '@camelbell/domain';
 import { useTranslation } from '.';
 import { findRefusal } from '../api/client';
 
@@ -23,6 +23,8 @@ export function useErrorText(fallback: 'unreachable' | 'outcomeUnknown') {
         return t('errors.order_state_changed', {
           status: t(`enums.orderStatus.${refusal.status}`),
         });
+      case 'refund_changed':
+        return t('errors.refund_changed', { amount: formatYuan(refusal.refund_cny) });
       case 'payout_too_recent':
         return t('errors.payout_too_recent', { time: formatChinaTimestamp(refusal.resolvable_at) });
       case 'sign_in_busy':

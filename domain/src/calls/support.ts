@@ -116,12 +116,21 @@ export const supportCalls = {
         }),
         v.object({ event: v.literal('decide_for_shipper'), finding: v.picklist(REFUND_FINDINGS) }),
       ]),
+      /**
+       * The shipper's refund in the preview. Required with `never_loaded`, the only decision whose
+       * refund depends on the driver's balance.
+       */
+      refund_cny: v.optional(amountSchema),
     }),
     result: NO_RESULT,
-    errors: ['order_state_changed', 'own_case'],
+    errors: ['order_state_changed', 'refund_changed', 'own_case'],
   },
   /** See `canRecordClaim`. */
-  recordClaim: { input: orderActionSchema, result: NO_RESULT, errors: ['policy_not_claimable'] },
+  recordClaim: {
+    input: orderActionSchema,
+    result: NO_RESULT,
+    errors: ['policy_not_claimable', 'own_case'],
+  },
 
   listPendingPayouts: defineListCall<PayoutSummary>(),
   /** Stops the retries, so that the bank's answer cannot change while support asks for it. */
@@ -185,6 +194,6 @@ export const supportCalls = {
   shipRedemption: {
     input: v.object({ redemption_id: idSchema, reason: reasonSchema }),
     result: NO_RESULT,
-    errors: [],
+    errors: ['own_case'],
   },
 } satisfies CallTable;

@@ -3,7 +3,6 @@ import {
   canRateOrder,
   collections,
   getOrderAt,
-  getOrderDistribution,
   getOtherRole,
   getPartyId,
   isOrderEnded,
@@ -16,6 +15,7 @@ import { addOrderPhoto, getOrderPhoto, respondToDispute } from './evidence';
 import { updateProfile } from './reputation';
 import {
   applyStep,
+  assertRefundUnchanged,
   createStateRefusal,
   getOwnCurrentOrder,
   getOwnOrder,
@@ -31,9 +31,7 @@ const cancelOrder = defineHandler('cancelOrder', (input, { db, user, now }) =>
     const step = requireStep(order, { event: 'cancel', by: user.role, now });
     if (!step) return null;
 
-    const refund_cny = getOrderDistribution(step.after).shipper;
-    if (refund_cny !== input.refund_cny)
-      throw new RefusalError({ code: 'refund_changed', refund_cny });
+    assertRefundUnchanged(step, input.refund_cny);
     await applyStep(tx, step, { cancelLoad: input.cancel_load });
     return null;
   }),

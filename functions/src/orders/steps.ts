@@ -2,6 +2,7 @@ import type { Order, OrderCommand, OrderStep } from '@camelbell/domain';
 import {
   collections,
   findDueStep,
+  getOrderDistribution,
   getPartyId,
   planOrderCommand,
   RefusalError,
@@ -73,6 +74,13 @@ export function requireStep(order: Order, command: OrderCommand): OrderStep | nu
   const plan = planOrderCommand(order, command);
   if (plan.kind === 'refusal') throw createStateRefusal(order);
   return plan.kind === 'step' ? plan : null;
+}
+
+export function assertRefundUnchanged(step: OrderStep, expectedRefundCny: number): void {
+  const refund_cny = getOrderDistribution(step.after).shipper;
+  if (refund_cny !== expectedRefundCny) {
+    throw new RefusalError({ code: 'refund_changed', refund_cny });
+  }
 }
 
 export async function runCommand(tx: Transaction, order: Order, command: OrderCommand) {

@@ -79,6 +79,28 @@ describe('evidence', () => {
 });
 
 describe('decisions', () => {
+  const NEVER_LOADED = { event: 'decide_for_shipper', finding: 'never_loaded' } as const;
+
+  test('"never loaded" is refused if the refund differs from the preview', async ({ deal }) => {
+    await deal.advanceTo('picked_up');
+    await deal.openDispute();
+    await withdrawToNewCard(deal.driver, 60);
+
+    const refusal = await getRefusal(deal.decideDispute(NEVER_LOADED, 2130));
+
+    expect(refusal).toEqual({ code: 'refund_changed', refund_cny: 2070 });
+    expect((await deal.getOrder()).status).toBe('disputed');
+  });
+
+  test('"never loaded" requires the previewed refund', async ({ deal }) => {
+    await deal.advanceTo('picked_up');
+    await deal.openDispute();
+
+    const refusal = await getRefusal(deal.decideDispute(NEVER_LOADED));
+
+    expect(refusal).toEqual({ code: 'invalid_input', field: 'refund_cny', issue: 'required' });
+  });
+
   test('"never loaded" takes back only the part of the fee that the driver still has', async ({
     world,
     deal,
@@ -87,7 +109,7 @@ describe('decisions', () => {
     await withdrawToNewCard(deal.driver, 60);
     await deal.openDispute();
 
-    await deal.decideDispute({ event: 'decide_for_shipper', finding: 'never_loaded' });
+    await deal.decideDispute(NEVER_LOADED, 2070);
 
     expect(await getAvailableBalance(world, deal.shipper)).toBe(2070);
     expect(await getAvailableBalance(world, deal.driver)).toBe(0);

@@ -21,9 +21,9 @@ interface Ending {
   driverTxns: string[];
 }
 
-async function decideForShipper(deal: BoundDeal, finding: RefundFinding) {
+async function decideForShipper(deal: BoundDeal, finding: RefundFinding, refundCny?: number) {
   await deal.openDispute();
-  await deal.decideDispute({ event: 'decide_for_shipper', finding });
+  await deal.decideDispute({ event: 'decide_for_shipper', finding }, refundCny);
 }
 
 async function decideForDriver(deal: BoundDeal, deduction_cny: number) {
@@ -111,7 +111,7 @@ const ENDINGS: Ending[] = [
   {
     name: 'refunded as never loaded',
     stage: 'picked_up',
-    endOrder: (deal) => decideForShipper(deal, 'never_loaded'),
+    endOrder: (deal) => decideForShipper(deal, 'never_loaded', 2130),
     status: 'refunded',
     ...FULL_REFUND,
     entries: [

@@ -25,8 +25,8 @@ function bindDeal(world: TestWorld, staff: StaffAccount, deal: Deal) {
     confirmDelivery: () => shipper.call('confirmDelivery', { order_id }),
     openDispute: (party: Account = shipper) =>
       party.call('openDispute', { order_id, reason: REASON }),
-    decideDispute: (decision: DisputeDecision) =>
-      staff.call('decideDispute', { order_id, decision, reason: REASON }),
+    decideDispute: (decision: DisputeDecision, refund_cny?: number) =>
+      staff.call('decideDispute', { order_id, decision, refund_cny, reason: REASON }),
   };
 }
 

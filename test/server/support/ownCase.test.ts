@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { generateCardNumber, getRefusal, test } from '../../support';
+import { createGift, redeemGift, seedPoints } from '../../support/gifts';
 
 describe('a staff member whose account also ships or drives', () => {
   test('cannot approve his own verification', async ({ world }) => {
@@ -29,6 +30,25 @@ describe('a staff member whose account also ships or drives', () => {
     );
 
     expect(refusal).toEqual({ code: 'own_case' });
+  });
+
+  test('cannot record an insurance claim on her own order', async ({ world }) => {
+    const load = { cargo_value_cny: 100_000 };
+    const { shipper, order } = await world.createDeal({ stage: 'picked_up', load });
+    const staff = await world.createStaff(shipper.phone);
+    const input = { order_id: order.id, reason: '货损' };
+
+    expect(await getRefusal(staff.call('recordClaim', input))).toEqual({ code: 'own_case' });
+  });
+
+  test('cannot ship her own redemption', async ({ world }) => {
+    const shipper = await world.createShipper();
+    const staff = await world.createStaff(shipper.phone);
+    await seedPoints(world, shipper, 100);
+    const gift = await createGift(staff, { points_cost: 100, stock: 1 });
+    const input = { ...(await redeemGift(shipper, gift)), reason: '已寄出' };
+
+    expect(await getRefusal(staff.call('shipRedemption', input))).toEqual({ code: 'own_case' });
   });
 
   test('cannot record the outcome of his own payout', async ({ world }) => {

@@ -9,7 +9,8 @@ export type Command =
   | { event: 'arrive' | 'load' | 'deliver' | 'confirm' | 'dispute' }
   | { event: 'cancel'; expectedRefund: number }
   | { event: 'decide_for_driver'; deduction: number }
-  | { event: 'decide_for_shipper'; finding: 'none' | 'arrival_upheld' | 'never_loaded' };
+  | { event: 'decide_for_shipper'; finding: 'none' | 'arrival_upheld' }
+  | { event: 'decide_for_shipper'; finding: 'never_loaded'; expectedRefund: number };
 
 export interface Booking {
   shipperId: string;
@@ -68,10 +69,13 @@ function refundOrder(state: ModelState, order: ModelOrder, status: string, drive
   order.status = status;
 }
 
+function getRecoverableFee(state: ModelState, order: ModelOrder): number {
+  return Math.min(order.fee, getEntry(state.users, order.driverId).available);
+}
+
 function reversePickup(state: ModelState, order: ModelOrder): void {
-  const driver = getEntry(state.users, order.driverId);
-  const recoveredFee = Math.min(order.fee, driver.available);
-  driver.available -= recoveredFee;
+  const recoveredFee = getRecoverableFee(state, order);
+  getEntry(state.users, order.driverId).available -= recoveredFee;
   state.insurer -= order.premium;
   order.escrow += recoveredFee + order.premium;
   order.isPickupSettled = false;
@@ -79,6 +83,10 @@ function reversePickup(state: ModelState, order: ModelOrder): void {
 
 export function getCancellationRefund(order: ModelOrder): number {
   return order.escrow - (order.hasArrived ? Math.min(order.fee, order.escrow) : 0);
+}
+
+export function getNeverLoadedRefund(state: ModelState, order: ModelOrder): number {
+  return order.escrow + order.premium + getRecoverableFee(state, order);
 }
 
 export function isDeadlineDue(order: ModelOrder, now: number): boolean {
@@ -177,7 +185,7 @@ export function runCommand(
   command: Command,
 ): Outcome {
   const order = getEntry(state.orders, orderId);
-  const key = `${actor}:${command.event === 'cancel' ? 'cancel' : JSON.stringify(command)}`;
+  const key = `${actor}:${JSON.stringify({ ...command, expectedRefund: undefined })}`;
   if (order.appliedKeys.includes(key)) return 'ok';
   if (command.event === 'arrive' && order.hasArrived) return 'ok';
   if (isDeadlineDue(order, state.now)) return 'order_state_changed';
@@ -186,8 +194,12 @@ export function runCommand(
   const nextOrder = getEntry(nextState.orders, orderId);
   const row = applyRow(nextState, nextOrder, actor, command);
   if (row === null) return 'order_state_changed';
-  if (command.event === 'cancel' && command.expectedRefund !== getCancellationRefund(order)) {
-    return 'refund_changed';
+  if ('expectedRefund' in command) {
+    const refund =
+      command.event === 'cancel'
+        ? getCancellationRefund(order)
+        : getNeverLoadedRefund(state, order);
+    if (command.expectedRefund !== refund) return 'refund_changed';
   }
   nextOrder.appliedKeys.push(key);
   nextState.reachedRows.push(row);

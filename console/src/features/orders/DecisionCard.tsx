@@ -35,7 +35,7 @@ export function DecisionCard({ orderCase }: { orderCase: OrderCase }) {
   const { t } = useTranslation();
   const api = useApi();
   const { order } = orderCase;
-  const decisionSchema = createDecisionSchema(order);
+  const decisionSchema = createDecisionSchema(orderCase, api.getServerTime());
   const form = useActionForm({
     draftKey: `decideDispute:${order.id}`,
     defaultValues: { outcome: '', deduction: '', reason: '' },

@@ -1,14 +1,19 @@
 import type { DisputeDecision, Order, OrderCase } from '@camelbell/domain';
 import {
   allowBlank,
+  getOrderDistribution,
   listRefundFindings,
   planOrderCommand,
   typedAmountSchema,
 } from '@camelbell/domain';
 import * as v from 'valibot';
 
-/** `outcome` is `release`, for the driver, or the finding of a decision for the shipper. */
-export function createDecisionSchema(order: Order) {
+/**
+ * `outcome` is `release`, for the driver, or the finding of a decision for the shipper. The output
+ * has the previewed refund, so that a refresh during the confirmation cannot change it.
+ */
+export function createDecisionSchema(orderCase: OrderCase, now: number) {
+  const { order } = orderCase;
   const deductionSchema = v.pipe(
     typedAmountSchema,
     v.minValue(0, 'deduction_out_of_range'),
@@ -19,12 +24,15 @@ export function createDecisionSchema(order: Order) {
       v.object({ outcome: v.literal('release'), deduction: allowBlank(deductionSchema) }),
       v.object({ outcome: v.picklist(listRefundFindings(order)), deduction: v.string() }),
     ]),
-    v.transform((values): { decision: DisputeDecision } => ({
-      decision:
-        values.outcome === 'release'
-          ? { event: 'decide_for_driver', deduction_cny: values.deduction ?? 0 }
-          : { event: 'decide_for_shipper', finding: values.outcome },
-    })),
+    v.transform((values): DisputeDecision =>
+      values.outcome === 'release'
+        ? { event: 'decide_for_driver', deduction_cny: values.deduction ?? 0 }
+        : { event: 'decide_for_shipper', finding: values.outcome },
+    ),
+    v.transform((decision) => {
+      const decidedOrder = previewDecision(orderCase, decision, now) ?? order;
+      return { decision, refund_cny: getOrderDistribution(decidedOrder).shipper };
+    }),
   );
 }
 

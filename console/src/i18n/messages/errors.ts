@@ -21,6 +21,8 @@ export const errors = defineMessages({
     id_number_in_use: 'Another verified account with the same role has this ID number.',
     plate_in_use: 'Another verified driver has this plate.',
     order_state_changed: 'Nothing was changed, because the order is now “{{status}}”.',
+    refund_changed:
+      'Nothing was decided. The driver’s balance changed, so the refund is now {{amount}}.',
     policy_not_claimable: 'A claim needs an active policy whose premium has reached the insurer.',
     payout_too_recent: 'Retries can be stopped from {{time}}.',
     payout_still_retrying:
@@ -46,6 +48,7 @@ export const errors = defineMessages({
     id_number_in_use: '该身份证号已被另一个同身份的账号认证。',
     plate_in_use: '该车牌已被另一位司机认证。',
     order_state_changed: '订单已变为“{{status}}”，本次未做任何更改。',
+    refund_changed: '司机余额有变动，退款金额现为 {{amount}}，本次未作裁定。',
     policy_not_claimable: '保单生效且保费已付给保险公司后，才能登记理赔。',
     payout_too_recent: '{{time}} 起可以停止重试。',
     payout_still_retrying: '最后一次打款可能仍在银行处理，请过几分钟再试。',
