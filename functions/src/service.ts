@@ -20,6 +20,7 @@ import type { Ports, Settings } from './ports/types';
 import { pollPendingCollections } from './payments/collections';
 import { grantStaffRole } from './support/staffRole';
 import { expireAvailability } from './trucks/availability';
+import { reportOverdueTransfers } from './wallet/overdueTransfers';
 import { retryPendingPayouts } from './wallet/payouts';
 import { runReconciliation } from './wallet/reconciliation';
 
@@ -77,7 +78,11 @@ export function createService({ firestore, ...dependencies }: ServiceDependencie
   return {
     ...pipeline,
     runSweep: () => runSweep(context),
-    runReconciliation: () => runReconciliation(context),
+    async runReconciliation() {
+      // First, so that a failed scan of the journal does not suppress this alert.
+      await reportOverdueTransfers(context);
+      return runReconciliation(context);
+    },
     grantStaffRole: (phone, name) =>
       grantStaffRole(context.db, { phone, name }, context.ports.clock.now()),
   };
