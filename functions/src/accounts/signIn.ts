@@ -35,7 +35,9 @@ interface SignInCode {
 
 const signInCodes = defineCollection<SignInCode>('signInCodes');
 /** Codes requested by everyone, stored under the hour's index since the epoch. */
-const hourlyCodeCounts = defineCollection<{ count: number }>('hourlyCodeCounts');
+const hourlyCodeCounts = defineCollection<{ count: number; ttl_at?: Timestamp }>(
+  'hourlyCodeCounts',
+);
 
 const DAILY_RATE_LIMIT: RateLimit = {
   name: 'sign_in_codes_per_day',
@@ -86,15 +88,24 @@ function reserveCode(context: ServerContext, phone: string, now: number) {
   });
 }
 
+async function assertWithinHourlyLimit(context: ServerContext, now: number): Promise<void> {
+  const ref = getHourlyCountRef(context, now);
+  const { count, ttl_at } = await context.db.getRequired(ref);
+  // The hour's first increment creates the counter without a TTL.
+  if (!ttl_at) await ref.update({ ttl_at: Timestamp.fromMillis(now + DAY_MS) });
+  if (count > context.settings.maxSignInCodesPerHour) {
+    throw new RefusalError({ code: 'sign_in_busy' });
+  }
+}
+
 export const requestCode = defineHandler('requestCode', async ({ phone, language }, context) => {
-  const { db, ports, settings, now } = context;
+  const { ports, now } = context;
   const ref = getCodeRef(context, phone);
   const previous = await reserveCode(context, phone, now);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 
   try {
-    const { count } = await db.getRequired(getHourlyCountRef(context, now));
-    if (count > settings.maxSignInCodesPerHour) throw new RefusalError({ code: 'sign_in_busy' });
+    await assertWithinHourlyLimit(context, now);
     const sms = { reference: `code_${randomUUID()}`, phone, text: composeCodeSms(code, language) };
     await callGateway(() => ports.smsGateway.sendSms(sms));
   } catch (error) {

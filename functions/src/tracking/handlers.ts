@@ -69,12 +69,16 @@ const reportTrackingMode = defineHandler('reportTrackingMode', ({ order_id, mode
   }),
 );
 
+function getPingExpiry({ recorded_at }: LocationPing): Timestamp {
+  return Timestamp.fromMillis(recorded_at + PING_TTL_MS);
+}
+
 function savePing(tx: Transaction, order: Order, ping: LocationPing): void {
   const document = {
     ...ping,
     shipper_id: order.shipper_id,
     driver_id: order.driver_id,
-    ttl_at: Timestamp.fromMillis(ping.recorded_at + PING_TTL_MS),
+    ttl_at: getPingExpiry(ping),
   };
   tx.set(tx.doc(collections.pings(order.id), String(ping.recorded_at)), document);
 }
@@ -97,7 +101,8 @@ const uploadPings = defineHandler('uploadPings', (input, context) =>
 
     for (const ping of pings) savePing(tx, order, ping);
     if (newestPing.recorded_at > (tracking.latest_ping?.recorded_at ?? 0)) {
-      tx.set(trip.trackingRef, { ...tracking, latest_ping: newestPing });
+      const document = { ...tracking, latest_ping: newestPing, ttl_at: getPingExpiry(newestPing) };
+      tx.set(trip.trackingRef, document);
     }
     const loadedAt = findTimelineEntry(order, 'load')?.at ?? Infinity;
     if (order.status === 'picked_up' && newestPing.recorded_at >= loadedAt) {
