@@ -18,7 +18,7 @@ export interface BackendConfig {
   /** Both are called on an instance's first request, because secrets are not readable earlier. */
   getPorts: () => Ports;
   getSettings: () => Settings;
-  options: Pick<GlobalOptions, 'region' | 'secrets' | 'maxInstances'>;
+  options: Pick<GlobalOptions, 'region' | 'secrets' | 'memory' | 'maxInstances'>;
   /** The directory that holds the built support console. */
   consoleDirectory: string;
 }

@@ -7,6 +7,8 @@ import type { Ports, Settings } from './ports/types';
 import { readSettings, region, secrets } from './settings';
 
 const MAX_INSTANCES = 100;
+/** The default of 256 MiB cannot hold the place data and 80 concurrent requests with photos. */
+const INSTANCE_MEMORY = '1GiB';
 
 function getPorts(): Ports {
   const settings = readSettings();
@@ -38,6 +40,6 @@ initializeApp();
 export const { requestCode, verifyCode, app, support, console, sweep, reconcile } = createBackend({
   getPorts,
   getSettings,
-  options: { region, secrets, maxInstances: MAX_INSTANCES },
+  options: { region, secrets, memory: INSTANCE_MEMORY, maxInstances: MAX_INSTANCES },
   consoleDirectory: path.join(__dirname, 'console'),
 });
