@@ -4,8 +4,11 @@ import { defineConfig } from 'vitest/config';
 /** A lock conflict costs about 3 s on the emulator, and race tests cause several. */
 const EMULATOR_TEST_TIMEOUT_MS = 60_000;
 
+const MOBILE_ALIAS = { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) };
+
 function defineEmulatorProject(name: string) {
   return {
+    resolve: { alias: MOBILE_ALIAS },
     test: {
       name,
       include: [`test/${name}/**/*.test.ts`],
@@ -23,7 +26,7 @@ export default defineConfig({
     silent: 'passed-only',
     projects: [
       {
-        resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
+        resolve: { alias: MOBILE_ALIAS },
         test: {
           name: 'unit',
           include: ['{domain,functions,mobile,console,dev,test/support}/**/*.test.ts'],

@@ -13,6 +13,7 @@ import { PositionList } from '@/adapters/map/PositionList';
 import { createNetworkMonitor } from '@/adapters/networkMonitor';
 import { expoPhotoPicker } from '@/adapters/photoPicker';
 import { App, type AppProps } from '@/app/App';
+import { defineTrackingTask } from '@/features/driver/tracking';
 
 const { hotline, appVersion, hasMapKey, bugsnagApiKey } = getBuildSettings();
 
@@ -33,4 +34,5 @@ const appProps: AppProps = {
   },
 };
 
+defineTrackingTask(appProps);
 registerRootComponent(() => createElement(App, appProps));

@@ -4,13 +4,15 @@ import { createElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { expoPhotoPicker } from '@/adapters/photoPicker';
 import { App, type AppProps } from '@/app/App';
+import { defineTrackingTask } from '@/features/driver/tracking';
 import { version } from '../../mobile/package.json';
 import { BrowserDateTimePicker } from './src/BrowserDateTimePicker';
 import { browserNetworkMonitor } from './src/browserNetworkMonitor';
 import { followDesk } from './src/desk';
 import { deviceStorage } from './src/deviceStorage';
 import { emulatorServices, signInFromUrl } from './src/emulators';
-import { fakeLocation } from './src/fakeLocation';
+import { followAppState } from './src/location/fakeAppState';
+import { createFakeLocation } from './src/location/fakeLocation';
 import { restrictPageToLoopback } from './src/loopbackPolicy';
 import { LazyMap } from './src/map/LazyMap';
 import { localPushChannel } from './src/push/localPushChannel';
@@ -23,7 +25,7 @@ const appProps: AppProps = {
   device: {
     Map: LazyMap,
     DateTimePicker: BrowserDateTimePicker,
-    location: fakeLocation,
+    location: createFakeLocation(),
     photoPicker: addSampleCamera(expoPhotoPicker),
     networkMonitor: browserNetworkMonitor,
     pushChannel: localPushChannel,
@@ -37,6 +39,8 @@ async function startDevApp(): Promise<void> {
   enableScreens();
   await followDesk();
   await signInFromUrl();
+  followAppState();
+  defineTrackingTask(appProps);
   registerRootComponent(() => createElement(App, appProps));
 }
 

@@ -6,6 +6,7 @@ import { BankPanel } from './panels/BankPanel';
 import { ClockPanel } from './panels/ClockPanel';
 import { InboxPanel } from './panels/InboxPanel';
 import { SignUpPanel } from './panels/SignUpPanel';
+import { TruckPanel } from './panels/TruckPanel';
 import { PhoneFrame } from './PhoneFrame';
 import { renderPage } from './renderPage';
 import './desk.css';
@@ -26,6 +27,7 @@ function Desk() {
         <PhoneFrame device="driver" title="Driver’s phone" token={tokens.driver} />
         <div className="column">
           <ClockPanel />
+          <TruckPanel />
           <BankPanel />
           <InboxPanel />
         </div>

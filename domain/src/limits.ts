@@ -33,6 +33,7 @@ export const MAX_SIGN_IN_CODES_PER_DAY = 10;
 
 // Location
 export const AVAILABILITY_TTL_MS = 12 * HOUR_MS;
+export const MIN_MOVING_SPEED_KMH = 5;
 export const MOVING_PING_INTERVAL_MS = 30 * SECOND_MS;
 export const STOPPED_PING_INTERVAL_MS = 5 * MINUTE_MS;
 export const STALE_LOCATION_MS = 10 * MINUTE_MS;

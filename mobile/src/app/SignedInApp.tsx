@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { PushBanner } from '@/features/common/push';
+import { TrackingService } from '@/features/driver/tracking';
 import { useCurrentUser, useLanguageSync } from '@/shared/session';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { DriverNavigator } from './navigation/DriverNavigator';
@@ -21,6 +22,7 @@ export function SignedInApp() {
     <NavigationRoot initialState={initialState}>
       {role === 'shipper' ? <ShipperNavigator /> : <DriverNavigator />}
       <SessionServices />
+      {role === 'driver' && <TrackingService />}
       <PushBanner />
     </NavigationRoot>
   );

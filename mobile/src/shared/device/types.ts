@@ -1,5 +1,6 @@
 import type { Coordinates } from '@camelbell/domain';
 import type { ComponentType } from 'react';
+import type { LocationService } from './locationService';
 
 export type MarkerKind = 'origin' | 'dest' | 'truck';
 
@@ -32,19 +33,6 @@ export interface DateTimePickerProps {
   maximum?: number;
   onConfirm: (value: number) => void;
   onCancel: () => void;
-}
-
-/** `foreground` is "while using the app"; `background` is "always". */
-export type LocationPermission = 'undetermined' | 'denied' | 'foreground' | 'background';
-
-export interface LocationService {
-  getPermission(): Promise<LocationPermission>;
-  /** Asks for while-using permission and returns the resulting one. */
-  requestForegroundPermission(): Promise<LocationPermission>;
-  /** Opens the app's page in the system's settings, where the permission can be changed. */
-  openSettings(): Promise<void>;
-  /** Never prompts or rejects. Returns null without permission or without a timely fix. */
-  getCurrentPosition(): Promise<Coordinates | null>;
 }
 
 export type PhotoSource = 'camera' | 'gallery';

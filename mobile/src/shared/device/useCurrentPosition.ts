@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsScreenActive } from '../hooks';
 import { useDevice } from './context';
+import { refreshLocationAccess } from './locationAccess';
 
 /**
  * Reads the permission and the position each time the screen becomes active, without prompting.
@@ -20,6 +21,7 @@ export function useCurrentPosition() {
 
   async function requestPosition() {
     await location.requestForegroundPermission();
+    void refreshLocationAccess();
     const result = await refetch();
     return result.data?.position ?? null;
   }

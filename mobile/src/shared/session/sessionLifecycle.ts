@@ -13,6 +13,7 @@ import { getSessionUserId, useSessionStore } from './sessionStore';
 type Cleanup = () => void | Promise<void>;
 
 const signOutCleanups = new Set<Cleanup>();
+let isSessionRestored = false;
 
 /** Runs `cleanup` at each sign-out, before the user's data is deleted. Returns its remover. */
 export function registerSignOutCleanup(cleanup: Cleanup): () => void {
@@ -43,7 +44,9 @@ export async function restoreSession(
 ): Promise<void> {
   setFirebaseServices(firebase);
   await openStorage(storage);
-  setStorageUser(getSessionUserId());
+  // Hydrating again would re-render every subscriber of a user store at each location fix.
+  if (!isSessionRestored) setStorageUser(getSessionUserId());
+  isSessionRestored = true;
 }
 
 export function watchAuthState(): void {

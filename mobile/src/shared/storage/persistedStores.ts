@@ -29,13 +29,22 @@ let opening: Promise<void> | null = null;
 
 const toUserKey = (name: string) => `${USER_KEY_PREFIX}${storageUserId}/${name}`;
 
-const userStorage: StateStorage = {
+/** The signed-in user's raw values, for data too large for one store. Deleted at sign-out. */
+export const userStorage: StateStorage = {
   getItem: (name) => writeThroughStorage.getItem(toUserKey(name)),
   setItem(name, value) {
     if (storageUserId !== null) writeThroughStorage.setItem(toUserKey(name), value);
   },
   removeItem: (name) => writeThroughStorage.removeItem(toUserKey(name)),
 };
+
+/** Lists the keys of `userStorage`. */
+export function listUserKeys(): string[] {
+  const prefix = toUserKey('');
+  return listStoredKeys()
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => key.slice(prefix.length));
+}
 
 function createPersistedStore<State extends object>(
   { initialState, ...options }: PersistedStoreOptions<State>,

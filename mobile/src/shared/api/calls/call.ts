@@ -30,21 +30,25 @@ const READ_ONLY_CALL_NAMES = [
 export type ReadOnlyCallName = (typeof READ_ONLY_CALL_NAMES)[number];
 
 async function invokeFunction<Response>(functionName: string, body: unknown): Promise<Response> {
-  assertOnline();
   const { functions } = getFirebaseServices();
   const options = { timeout: CALL_TIMEOUT_MS };
   const response = await httpsCallable<unknown, Response>(functions, functionName, options)(body);
   return response.data;
 }
 
-/** Sends one call of the signed-in user. Rejects with an ApiError. */
+/**
+ * Sends one call of the signed-in user. Rejects with an ApiError. With `skipOnlineCheck`, the
+ * request is attempted even while the device is believed to be offline.
+ */
 export async function call<Name extends AppCallName>(
   name: Name,
   input: CallInput<Name>,
+  { skipOnlineCheck = false } = {},
 ): Promise<CallResult<Name>> {
   const request: CallRequest<Name> = { name, input };
   const sentAt = Date.now();
   try {
+    if (!skipOnlineCheck) assertOnline();
     // The SDK encodes an undefined property as null, which an optional field's schema refuses.
     const body: unknown = JSON.parse(JSON.stringify(request));
     const response = await invokeFunction<CallResponse<Name>>('app', body);
@@ -66,6 +70,7 @@ export async function callSignIn<Name extends SignInCallName>(
   input: CallInput<Name>,
 ): Promise<CallResult<Name>> {
   try {
+    assertOnline();
     return await invokeFunction<CallResult<Name>>(name, input);
   } catch (cause) {
     throw toApiError(cause);

@@ -18,6 +18,7 @@ export { orderStage } from './orderStage';
 export { order } from './order';
 export { payment } from './payment';
 export { shipperOrder } from './shipperOrder';
+export { tracking } from './tracking';
 export { trip } from './trip';
 export { dispute } from './dispute';
 export { wallet } from './wallet';

@@ -9,6 +9,7 @@ import {
 } from '@camelbell/domain';
 import { useState } from 'react';
 import { getRemoteDistanceKm, useTransferRows } from '@/features/common/order';
+import { useStartSharing } from '@/features/driver/tracking';
 import { getNow, useCall, useErrorMessage } from '@/shared/api';
 import { useDevice } from '@/shared/device';
 import { useFormat } from '@/shared/format';
@@ -27,6 +28,7 @@ export function useTripStep(order: Order) {
   const getErrorMessage = useErrorMessage();
   const getTransferRows = useTransferRows();
   const { send, isPending, isOffline } = useCall('markTripStep');
+  const { ensureSharingStarted } = useStartSharing(order.id);
   const [isLocating, setIsLocating] = useState(false);
 
   function buildConfirmation(step: TripStep, { entry, after }: OrderStep): ConfirmOptions {
@@ -57,8 +59,9 @@ export function useTripStep(order: Order) {
     if (plan.kind !== 'step' || !(await confirm(buildConfirmation(step, plan)))) return;
 
     const outcome = await send({ order_id: order.id, step, position });
-    if (outcome.ok) showToast(t(`step.${step}.done`));
-    else showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) return showToast(getErrorMessage(outcome.error), 'danger');
+    showToast(t(`step.${step}.done`));
+    await ensureSharingStarted();
   }
 
   return { markStep, isPending: isLocating || isPending, isOffline };

@@ -7,6 +7,7 @@ import {
   OrderLoader,
   type LoadedOrderProps,
 } from '@/features/common/order';
+import { SharingCard } from '@/features/driver/tracking';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, ListGroup, ListRow, Screen } from '@/shared/ui';
@@ -70,6 +71,7 @@ function TripContent({ order, now, screenProps }: LoadedOrderProps) {
         <EarningsRow order={order} />
       </OrderHero>
       <OrderDetails order={order} now={now}>
+        {isOrderTrackable(order) && <SharingCard order={order} now={now} />}
         {isOrderTrackable(order) && <RouteMap load={order.load} />}
         {nextStep && (
           <ListGroup>

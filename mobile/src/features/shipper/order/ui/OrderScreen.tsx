@@ -1,5 +1,4 @@
 import { formatInteger, isOrderTrackable } from '@camelbell/domain';
-import { RouteMap } from '@/features/common/load-facts';
 import {
   OrderBottomBar,
   OrderDetails,
@@ -13,6 +12,7 @@ import {
   usePayment,
   usePaymentSheet,
 } from '@/features/shipper/payment';
+import { TrackingPanel } from '@/features/shipper/tracking';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, Notice, Screen } from '@/shared/ui';
@@ -58,7 +58,7 @@ function OrderContent({ order, now, screenProps }: LoadedOrderProps) {
         )}
       </OrderHero>
       <OrderDetails order={order} now={now}>
-        {isOrderTrackable(order) && <RouteMap load={order.load} />}
+        {isOrderTrackable(order) && <TrackingPanel order={order} />}
       </OrderDetails>
       {paymentSheet.isOpen && (
         <PaymentSheet order={order} now={now} payment={payment} onClose={paymentSheet.close} />
