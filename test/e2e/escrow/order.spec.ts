@@ -42,6 +42,9 @@ test('the driver confirms each trip step with its amounts', async ({ scenario, o
   }
 
   await expect(screen.getByTestId('order-hero')).toContainText('You get ¥2,000');
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('trips-screen')).toContainText('Waiting for the shipper');
+  await expectAccessible(page);
 });
 
 test('cancelling after arrival shows the refund less the information fee first', async ({

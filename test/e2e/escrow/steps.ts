@@ -34,6 +34,13 @@ export async function openWithdrawForm(page: Page): Promise<Locator> {
   return page.getByTestId('withdraw-screen');
 }
 
+/** Withdraws to the first saved card. */
+export async function submitWithdrawal(page: Page, amountCny: number): Promise<void> {
+  const form = await openWithdrawForm(page);
+  await form.getByLabel('Amount').fill(String(amountCny));
+  await form.getByTestId('withdraw-submit').click();
+}
+
 /** A driver with ¥500 available: ¥476 of freight and its ¥24 information fee. */
 export async function createFundedDriver(scenario: Scenario): Promise<UserAccount> {
   const { driver } = await scenario.createDeal({ stage: 'completed', price_cny: 476 });

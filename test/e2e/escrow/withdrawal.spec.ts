@@ -1,7 +1,14 @@
 import { collections } from '@camelbell/domain';
 import { getButton } from '../bargaining/steps';
-import { dropNextReply, expect, expectAccessible, generateCardNumber, test } from '../support';
-import { createFundedDriver, openWithdrawForm, saveCard } from './steps';
+import {
+  dropNextReply,
+  dropNextRequest,
+  expect,
+  expectAccessible,
+  generateCardNumber,
+  test,
+} from '../support';
+import { createFundedDriver, openWithdrawForm, saveCard, submitWithdrawal } from './steps';
 
 test(
   'check 9: withdrawing ¥500 costs nothing and empties the balance',
@@ -30,12 +37,37 @@ test('a withdrawal whose reply is lost shows its result instead of a retry', asy
   const driver = await createFundedDriver(scenario);
   await saveCard(driver);
   const page = await openPhone(driver);
-  const form = await openWithdrawForm(page);
-  await form.getByLabel('Amount').fill('200');
   await dropNextReply(page, 'withdrawBalance');
 
-  await getButton(form, 'Withdraw ¥200').click();
+  await submitWithdrawal(page, 200);
 
   await expect(page.getByTestId('withdrawal-result')).toContainText('-¥200Done');
   expect((await scenario.getDocument(collections.wallets, driver.id)).available_cny).toBe(300);
+});
+
+test('a delayed request and its retry after a restart withdraw once', async ({
+  scenario,
+  openPhone,
+}) => {
+  const driver = await createFundedDriver(scenario);
+  await saveCard(driver);
+  const page = await openPhone(driver);
+  await dropNextRequest(page, 'withdrawBalance');
+  const firstRequest = page.waitForRequest(
+    (request) => (request.postData() ?? '').includes('withdrawBalance'),
+    { timeout: 0 },
+  );
+  await submitWithdrawal(page, 200);
+  await expect(page.getByText('may or may not have gone through')).toBeVisible();
+  await page.reload();
+  await submitWithdrawal(page, 100);
+  await expect(page.getByTestId('withdrawal-result')).toContainText('-¥100Done');
+
+  const delayedCall = driver.call(
+    'withdrawBalance',
+    (await firstRequest).postDataJSON().data.input,
+  );
+
+  await expect(delayedCall).rejects.toThrow('request_id_reused');
+  expect((await scenario.getDocument(collections.wallets, driver.id)).available_cny).toBe(400);
 });

@@ -1,5 +1,5 @@
 export { toTruckValues, truckFormSchema, type TruckValues } from './lib/truckValues';
-export { getInterruptedCaptureRoute } from './model/captureStore';
+export { getInterruptedCaptureRoute } from './model/captureRoute';
 export { useDiscardPrompt } from './model/useDiscardPrompt';
 export { DocumentPhotoField } from './ui/DocumentPhotoField';
 export { ReviewSubmitBar } from './ui/ReviewSubmitBar';

@@ -115,7 +115,7 @@ export const order = defineMessages({
     copied: '已复制',
     money: {
       title: '资金去向',
-      unpaid: '没有款项进入托管。',
+      unpaid: '暂无托管款项。',
       total: { shipper: '合计', driver: '货主应付合计' },
     },
     holder: {
@@ -177,7 +177,7 @@ export const order = defineMessages({
     call: {
       shipper: '给货主打电话',
       driver: '给司机打电话',
-      failed: '隐私号码暂时无法接通，请重试或发消息',
+      failed: '隐私号未接通，请重试或发消息',
       noDialer: '未能拨出，您可手动拨打{{number}}',
     },
     dispute: { open: '发起纠纷', view: '查看纠纷', respond: '回应纠纷' },
@@ -186,7 +186,7 @@ export const order = defineMessages({
       keep: '保留订单',
       title: '确定取消订单？',
       body: {
-        unpaid: '支付前取消不收费，但会计入您的取消次数。',
+        unpaid: '支付前取消不收费，但会计入取消次数。',
         paid: '已付款项全额退还，本次会计入您的取消次数。',
         arrived: '司机已到场，信息费归司机。本次会计入您的取消次数。',
       },

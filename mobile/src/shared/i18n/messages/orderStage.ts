@@ -36,7 +36,7 @@ export const orderStage = defineMessages({
       },
       payment_expired: {
         title: 'Not paid in time',
-        body: 'The order was cancelled automatically, and the driver was told.',
+        body: 'The order was cancelled. Open the load to book a truck again.',
       },
       cancelled_by_shipper: {
         title: 'You cancelled this order',
@@ -109,7 +109,7 @@ export const orderStage = defineMessages({
       disputed: { title: '客服正在处理', body: '{{escrow}}已冻结，客服裁定前不会自动放款。' },
       completed: { title: '订单已完成', body: '司机已收到{{driverShare}}。' },
       refunded: { title: '客服已裁定退款', body: '{{refund}}已退回您的钱包。' },
-      payment_expired: { title: '超时未支付', body: '订单已自动取消，并已告知司机。' },
+      payment_expired: { title: '超时未支付', body: '订单已自动取消，可打开货源重新找车。' },
       cancelled_by_shipper: { title: '您已取消订单', body: '该司机不再承运这票货。' },
       cancelled_by_driver: { title: '司机已取消订单', body: '可打开货源，重新找车。' },
     },

@@ -82,7 +82,7 @@ export const payment = defineMessages({
     notice: {
       paid: { title: '支付成功', body: '订单状态稍后更新。' },
       checkout: { title: '请在银行页面完成支付', body: '完成后返回这里，我们会自动查询结果。' },
-      pending: { title: '等待银行确认', body: '银行暂未回复，我们会持续查询，不会重复扣款。' },
+      pending: { title: '等待银行确认', body: '我们会持续向银行查询，不会重复扣款。' },
       unconfirmed: {
         title: '正在核实支付结果',
         body: '网络中断，这笔支付可能已经成功，不会重复扣款。',

@@ -26,7 +26,7 @@ export const shipperOrder = defineMessages({
     pointsEarned: '本单获得{{points}}积分',
     confirm: {
       title: '货物已完好送达？',
-      body: '运费将立即付给司机，之后无法再发起纠纷。',
+      body: '运费将立即付给司机，之后不能发起纠纷。',
       points: '获得积分',
       release: '确认并放款',
       done: '运费已付给司机',

@@ -67,7 +67,7 @@ export const wallet = defineMessages({
     incoming: '待入账',
     legend: {
       shipper: '冻结金额包括托管中的款项和银行处理中的提现。',
-      driver: '待入账是平台为您托管的款项；冻结中是银行处理中的提现。',
+      driver: '待入账是为您托管的款项，冻结中是处理中的提现。',
     },
     transactions: '收支明细',
     filter: { label: '明细类型', all: '全部', clear: '查看全部' },

@@ -32,6 +32,7 @@ export function PhotoUploader({ orderId, kind }: { orderId: string; kind: OrderP
           variant="secondary"
           size="small"
           label={t('common:form.takePhoto')}
+          disabled={upload.isPicking}
           onPress={() => void upload.pickPhoto('camera')}
         />
         <Button
@@ -39,9 +40,11 @@ export function PhotoUploader({ orderId, kind }: { orderId: string; kind: OrderP
           variant="outline"
           size="small"
           label={t('common:form.choosePhoto')}
+          disabled={upload.isPicking}
           onPress={() => void upload.pickPhoto('gallery')}
         />
       </Row>
+      {upload.failure !== null && <Notice tone="danger" message={t(`photos.${upload.failure}`)} />}
       {upload.draft !== null && (
         <Dialog
           visible

@@ -1,7 +1,7 @@
+import { usePhotoCapture } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { PhotoField, useFieldContext, useFieldError, type IconName } from '@/shared/ui';
-import type { CaptureRoute } from '../model/captureStore';
-import { usePhotoCapture } from '../model/usePhotoCapture';
+import type { CaptureRoute } from '../model/captureRoute';
 
 interface DocumentPhotoFieldProps {
   /** The enclosing screen, which reopens if the app is killed while the camera is open. */
