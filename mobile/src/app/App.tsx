@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from '@/shared/api/queryClient';
 import { ConnectivityProvider } from '@/shared/api/ui/Connectivity';
 import { AppSettingsContext, DeviceContext } from '@/shared/device';
+import { ThemeProvider } from '@/shared/theme';
 import { CrashScreen } from './CrashScreen';
 import { SessionGate } from './SessionGate';
 import { startApp, type AppProps } from './startApp';
@@ -47,8 +48,10 @@ export function App(props: AppProps) {
     );
   }
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
-      <AppContent {...props} />
-    </ErrorBoundary>
+    <ThemeProvider>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
+        <AppContent {...props} />
+      </ErrorBoundary>
+    </ThemeProvider>
   );
 }

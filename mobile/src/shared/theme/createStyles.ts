@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from './theme';
-import { useTheme } from './useTheme';
+import { useTheme } from './ThemeProvider';
 
 /** Returns a `useStyles` hook. `buildStyles` runs once per theme, on first use. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
