@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { IconSize, TextTone } from '../../theme';
 import { useTheme } from '../../theme';
+import { TruckGlyph } from './TruckGlyph';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'truck';
 
@@ -17,6 +17,6 @@ interface IconProps {
 export function Icon({ name, size = 'md', tone = 'default', color }: IconProps) {
   const { iconSizes, textColors } = useTheme();
   const glyphProps = { size: iconSizes[size], color: color ?? textColors[tone] };
-  if (name === 'truck') return <MaterialIcons aria-hidden name="local-shipping" {...glyphProps} />;
+  if (name === 'truck') return <TruckGlyph {...glyphProps} />;
   return <Ionicons aria-hidden name={name} {...glyphProps} />;
 }
