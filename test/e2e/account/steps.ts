@@ -42,7 +42,7 @@ export async function fillIdDocument(page: Page, idNumber: string): Promise<void
 }
 
 export async function fillTruck(page: Page, truck: Truck): Promise<void> {
-  await page.getByRole('textbox', { name: 'Plate' }).fill(truck.plate);
+  await page.getByRole('textbox', { name: 'Plate number' }).fill(truck.plate);
   await page.getByRole('combobox', { name: 'Truck type' }).selectOption(truck.truck_type);
   await page.getByRole('radio', { name: String(truck.length_m) }).click();
   await page.getByRole('textbox', { name: 'Load capacity' }).fill(String(truck.capacity_t));

@@ -10,7 +10,7 @@ test('a rejected driver resubmits a prefilled form', async ({ scenario, openPhon
   const screen = await openVerification(page);
   await expect(screen).toContainText('证件照片模糊，请重新拍摄');
   await expect(getField(page, 'Legal name')).toHaveValue(driver.legal_name);
-  await expect(getField(page, 'Plate')).toHaveValue(driver.truck.plate);
+  await expect(getField(page, 'Plate number')).toHaveValue(driver.truck.plate);
 
   await fillIdDocument(page, driver.id_number);
   await expectAccessible(page);

@@ -84,7 +84,7 @@ test('a lost reply, a restart and an edit still make one load', async ({ openPho
   await pasteMessage(page, MESSAGE);
   await dropNextReply(page, 'postLoad');
   await getSubmitButton(page).click();
-  await expect(page.getByRole('button', { name: 'View the load' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'View load' })).toBeVisible();
 
   await page.reload();
   await openLoadForm(page);

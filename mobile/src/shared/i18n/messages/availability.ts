@@ -18,7 +18,7 @@ export const availability = defineMessages({
     switch: '空车接单',
     off: '打开“空车接单”，附近货主就能邀请您报价',
     publishing: '正在发布空车位置…',
-    on: '空车位置：{{place}}\n{{time}} 自动关闭',
+    on: '空车位置：{{place}}\n{{time}}自动关闭',
     change: '更改',
     search: {
       title: '您在哪里等货？',

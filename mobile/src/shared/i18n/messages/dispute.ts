@@ -54,8 +54,8 @@ export const dispute = defineMessages({
     unavailable: '该订单无法发起纠纷',
     placeholder: '发生了什么、什么时间、您的诉求',
     frozen: '{{amount}}已冻结',
-    process: '客服会查看双方说明、聊天记录、照片和车辆轨迹，再裁定款项归属。',
-    openedAt: '{{time}} 发起',
+    process: '客服会查看双方说明、对话记录、照片和车辆轨迹，再裁定款项归属。',
+    openedAt: '{{time}}发起',
     open: {
       label: '遇到了什么问题？',
       photosNext: '下一步可以上传照片。',

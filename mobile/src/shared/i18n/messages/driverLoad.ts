@@ -27,18 +27,18 @@ export const driverLoad = defineMessages({
     },
     gone: {
       title: 'This load is no longer available',
-      body: 'Another driver booked it, or it was taken down.',
+      body: 'It was booked or taken down.',
     },
     negotiate: 'Negotiate',
-    openThread: 'Open the conversation',
-    openTrip: 'View your trip',
+    openThread: 'Open conversation',
+    openTrip: 'View trip',
     otherLoads: 'See other loads',
   },
   zh: {
     title: '货源详情',
     shipper: '货主',
     price: {
-      noTarget: '请报出您的运费，信息费由货主另外付给您。',
+      noTarget: '请报出运费，信息费由货主另付给您。',
       rate: '每公里运费',
       emptyLeg: '已计入空驶{{distance}}',
       laneMedian: '本线路常见运费',

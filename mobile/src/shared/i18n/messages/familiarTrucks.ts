@@ -36,7 +36,7 @@ export const familiarTrucks = defineMessages({
     add: {
       title: '添加熟车',
       plate: '车牌号',
-      platePlaceholder: '如 粤B12345',
+      platePlaceholder: '如：粤B12345',
       fromOrders: '或从历史订单添加',
       named: '添加{{name}}',
       done: '已加入熟车',
@@ -46,7 +46,7 @@ export const familiarTrucks = defineMessages({
     remove: {
       action: '从熟车中移除',
       title: '移除{{name}}？',
-      body: '备注会一并删除，订单和沟通记录不受影响。',
+      body: '备注会一并删除，订单和对话记录不受影响。',
     },
     invite: {
       action: '邀请',

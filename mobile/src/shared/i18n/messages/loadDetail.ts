@@ -21,7 +21,7 @@ export const loadDetail = defineMessages({
       fits: 'Truck fits',
       ownOffer: 'Your offer, awaiting reply',
       infoFee: 'Information fee {{amount}}',
-      total: '{{amount}} in all',
+      total: 'Total {{amount}}',
       openThread: 'Open conversation',
     },
     trucks: {
@@ -57,11 +57,11 @@ export const loadDetail = defineMessages({
   zh: {
     title: '货源详情',
     showMore: '展开更多（{{total}}）',
-    threads: '沟通记录',
+    threads: '对话记录',
     status: {
-      booked: '这票货已成交，请到订单中付款和查看运输进度。',
-      cancelled: '货源已取消，可以换个装货时间再发一次。',
-      expired: '装货时间已过，未能成交，可以再发一次。',
+      booked: '这票货已成交，请到订单中支付运费、查看运输进度。',
+      cancelled: '货源已取消，可以换个装货时间再发一票。',
+      expired: '装货时间已过，未能成交，可以再发一票。',
     },
     quotes: {
       title: '司机报价',
@@ -74,7 +74,7 @@ export const loadDetail = defineMessages({
       ownOffer: '我的出价，等司机回复',
       infoFee: '信息费{{amount}}',
       total: '共需支付{{amount}}',
-      openThread: '和司机聊聊',
+      openThread: '查看对话',
     },
     trucks: {
       title: '合适的空车',
@@ -98,7 +98,7 @@ export const loadDetail = defineMessages({
     cancel: {
       short: '取消货源',
       action: '取消货源',
-      title: '取消这票货源？',
+      title: '取消这票货？',
       body: '取消后司机将看不到这票货，不收取任何费用。',
       quotesEnd_other: '已有的{{count}}个报价会一并失效。',
       keep: '继续找车',

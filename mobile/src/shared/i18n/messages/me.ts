@@ -11,6 +11,6 @@ export const me = defineMessages({
     title: '我的',
     workGroup: { shipper: '发货管理', driver: '接单管理' },
     accountGroup: '账号',
-    version: '驼铃 {{version}}',
+    version: '驼铃{{version}}',
   },
 });

@@ -41,7 +41,7 @@ export const offers = defineMessages({
     },
     midpoint: 'Meet in the middle: {{amount}}',
     amounts: {
-      total: { shipper: 'You pay in all', driver: 'You receive' },
+      total: { shipper: 'You pay', driver: 'You receive' },
       infoFeePayer: 'The shipper pays this to you. You pay nothing.',
     },
     partLoad: {
@@ -90,7 +90,7 @@ export const offers = defineMessages({
       invite: '再次邀请',
       declineInvitation: '婉拒',
     },
-    order: { view: '查看订单', pay: '去支付运费' },
+    order: { view: '查看订单', pay: '去支付' },
     sheet: {
       title: {
         quote: '向{{name}}报价',

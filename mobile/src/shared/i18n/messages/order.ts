@@ -110,7 +110,7 @@ export const order = defineMessages({
     },
   },
   zh: {
-    route: '路线',
+    route: '线路',
     number: { title: '订单号', copy: '复制订单号' },
     copied: '已复制',
     money: {

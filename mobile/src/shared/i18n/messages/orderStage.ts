@@ -115,10 +115,10 @@ export const orderStage = defineMessages({
     },
     driver: {
       awaiting_payment: {
-        title: '货主未付款，请勿出发',
+        title: '货主未支付，请勿出发',
         body: '请等货主把运费付到平台托管，逾期未付订单自动取消。',
       },
-      paid_escrow: { title: '已付款，请前往装货地', body: '到场后请点“到达装货地”。' },
+      paid_escrow: { title: '运费已托管，请前往装货地', body: '到场后请点“到达装货地”。' },
       arrived: { title: '请装货', body: '装完请点“装货完成”，信息费立即到账。' },
       in_transit: { title: '请送往卸货地', body: '卸完货请点“确认送达”。' },
       delivered: {
@@ -129,7 +129,7 @@ export const orderStage = defineMessages({
         title: '客服正在处理',
         body: '款项已冻结，等待客服裁定。您标记的运输进度会作为凭证。',
       },
-      completed: { title: '运单已完成', body: '{{driverShare}}已到您的钱包。' },
+      completed: { title: '行程已完成', body: '{{driverShare}}已到您的钱包。' },
       refunded: { title: '客服已裁定退款给货主', body: '可在纠纷详情中查看理由。' },
       payment_expired: { title: '货主超时未支付', body: '订单已自动取消，您可以继续找货。' },
       cancelled_by_shipper: { title: '货主已取消订单', body: '您可以继续找货。' },

@@ -60,8 +60,8 @@ export const payment = defineMessages({
     },
   },
   zh: {
-    title: '支付到平台托管',
-    timeLeft: '剩余支付时间 {{time}}',
+    title: '支付并托管运费',
+    timeLeft: '剩余支付时间{{time}}',
     fromWallet: '钱包余额抵扣',
     fromBank: '银行支付',
     pay: '支付{{amount}}',

@@ -39,13 +39,13 @@ export const rewards = defineMessages({
   zh: {
     title: '积分好礼',
     balance: '我的积分',
-    rule: '订单完成后，每 {{amount}} 运费得 1 积分',
-    points_other: '{{points}} 积分',
+    rule: '订单完成后，每{{amount}}运费得1积分',
+    points_other: '{{points}}积分',
     tabs: { gifts: '礼品', history: '积分明细', redemptions: '兑换记录' },
     gifts: {
-      stock: '剩余 {{stock}} 件',
+      stock: '剩余{{stock}}件',
       outOfStock: '已兑完',
-      shortfall: '还差 {{points}}',
+      shortfall: '还差{{points}}',
       redeem: '兑换',
       redeemNamed: '兑换{{gift}}',
       emptyTitle: '暂时没有礼品',
@@ -56,7 +56,7 @@ export const rewards = defineMessages({
       address: '收货地址',
       addressPlaceholder: '省市区、街道和门牌号',
       addressHint: '收件人为{{name}}，联系电话为本账号手机号。',
-      submit: '用 {{points}}兑换',
+      submit: '用{{points}}兑换',
       redeemed: '兑换成功，礼品将为您寄出',
     },
     history: {

@@ -43,7 +43,7 @@ export const savedPlaces = defineMessages({
     title: '常用地址',
     add: '添加地址',
     edit: '修改地址',
-    usage: '已保存 {{used}}/{{limit}}',
+    usage: '已保存{{used}}/{{limit}}',
     limitReached: '最多保存{{limit}}个常用地址，请先移除一个。',
     pinned: '已在地图上标记',
     empty: { title: '还没有常用地址', body: '把仓库和老客户的地址存下来，发货时一点即选。' },

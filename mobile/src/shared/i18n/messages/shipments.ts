@@ -36,7 +36,7 @@ export const shipments = defineMessages({
     },
   },
   zh: {
-    postAgain: '再发一次',
+    postAgain: '再发一票',
     tabs: { open: '找车中', under_way: '进行中', done: '已完成', cancelled: '已取消' },
     cancelledFilter: {
       label: '查看',
@@ -44,17 +44,17 @@ export const shipments = defineMessages({
       cancelledOrders: '订单',
     },
     card: {
-      quotes_other: '{{count}}位司机议价中',
+      quotes_other: '{{count}}位司机报价',
       unanswered_other: '{{count}}个报价待回复',
       invitations_other: '已邀请{{count}}位',
       lowestQuote: '最低报价',
     },
     empty: {
-      openLoads: { title: '没有正在找车的货源', body: '发布后、成交前的货源会显示在这里。' },
-      openOrders: { title: '没有进行中的订单', body: '接受报价后，可以在这里跟进运输。' },
-      completedOrders: { title: '还没有完成的订单', body: '运费结算给司机后，订单会显示在这里。' },
-      endedLoads: { title: '没有取消或过期的货源', body: '取消或过期的货源可以在这里再发一次。' },
-      cancelledOrders: { title: '没有取消或退款的订单', body: '这里可以查到每笔退款的去向。' },
+      openLoads: { title: '暂无找车中的货源', body: '发布后、成交前的货源会显示在这里。' },
+      openOrders: { title: '暂无进行中的订单', body: '接受报价后，可以在这里跟进运输。' },
+      completedOrders: { title: '暂无已完成的订单', body: '运费结算给司机后，订单会显示在这里。' },
+      endedLoads: { title: '暂无取消或过期的货源', body: '取消或过期的货源可以在这里再发一票。' },
+      cancelledOrders: { title: '暂无取消或退款的订单', body: '这里可以查到每笔退款的去向。' },
     },
   },
 });

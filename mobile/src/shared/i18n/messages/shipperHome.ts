@@ -37,10 +37,10 @@ export const shipperHome = defineMessages({
       locate: '查看我附近的空车',
       noPosition: '无法获取您的位置，请在设置中检查定位权限',
     },
-    active: '我的发货',
+    active: '我的运单',
     empty: '还没有货源，发布第一票货吧',
     emptyBody: '司机报价，运费托管，送达再结算',
-    idle: '暂无进行中的发货',
-    idleBody: '可以发布新货源，也可以把发过的货再发一次。',
+    idle: '暂无进行中的运单',
+    idleBody: '可以发布新货源，也可以把发过的货再发一票。',
   },
 });

@@ -21,7 +21,7 @@ export const shipperOrder = defineMessages({
   },
   zh: {
     title: '订单详情',
-    action: { pay: '去支付', confirm: '确认收货', view_load: '查看货源', repost: '再发一次' },
+    action: { pay: '去支付', confirm: '确认收货', view_load: '查看货源', repost: '再发一票' },
     reportProblem: '货物有问题',
     pointsEarned: '本单获得{{points}}积分',
     confirm: {

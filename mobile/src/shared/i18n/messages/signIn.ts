@@ -44,12 +44,12 @@ export const signIn = defineMessages({
       newAccount: '未注册的手机号将免费创建账号',
     },
     code: {
-      sentTo: '验证码已发送至 {{phone}}',
+      sentTo: '验证码已发送至{{phone}}',
       label: '验证码',
-      placeholder: '6 位数字',
+      placeholder: '6位数字',
       submit: '登录',
       resend: '重新获取',
-      resendIn: '{{seconds}} 秒后重发',
+      resendIn: '{{seconds}}秒后重发',
       changePhone: '更换手机号',
     },
     role: {

@@ -16,7 +16,7 @@ export const threads = defineMessages({
     },
     title: 'Conversation',
     turn: { own: 'Your turn', shipper: 'Shipper’s turn', driver: 'Driver’s turn' },
-    total: { shipper: 'You pay {{amount}} in all', driver: 'You receive {{amount}}' },
+    total: { shipper: 'You pay {{amount}} in total', driver: 'You receive {{amount}}' },
     offer: {
       own: 'Your offer',
       from: { shipper: 'Shipper’s offer', driver: 'Driver’s quote' },
@@ -36,7 +36,7 @@ export const threads = defineMessages({
       placeholder: 'Write a message',
       counterAt: 'Counter {{amount}}',
       closed: 'This conversation has ended.',
-      findLoads: 'Find other loads',
+      findLoads: 'See other loads',
     },
     phrase: {
       shipper: {
@@ -79,7 +79,7 @@ export const threads = defineMessages({
       offerFrom: { shipper: '出价{{amount}}', driver: '报价{{amount}}' },
     },
     title: '议价',
-    turn: { own: '待您回复', shipper: '等货主回复', driver: '等司机回复' },
+    turn: { own: '等您回复', shipper: '等货主回复', driver: '等司机回复' },
     total: { shipper: '共需支付{{amount}}', driver: '含信息费到手{{amount}}' },
     offer: {
       own: '我的出价',
@@ -90,8 +90,8 @@ export const threads = defineMessages({
     },
     history: {
       safety: {
-        shipper: '电话号码会自动隐藏。请只在驼铃内付款，运费托管更安全。',
-        driver: '电话号码会自动隐藏。切勿向任何人转信息费或押金。',
+        shipper: '电话号码会自动隐藏。请只在驼铃内支付，运费托管更安全。',
+        driver: '电话号码会自动隐藏。切勿向任何人转定金或信息费。',
       },
       masked: '电话号码已隐藏',
     },
@@ -99,7 +99,7 @@ export const threads = defineMessages({
       label: '消息内容',
       placeholder: '输入消息',
       counterAt: '还价{{amount}}',
-      closed: '本次沟通已结束',
+      closed: '该对话已结束',
       findLoads: '看看其他货源',
     },
     phrase: {

@@ -84,7 +84,7 @@ export const tracking = defineMessages({
         foreground: '司机打开应用时，位置才会更新。',
         off: '司机的手机未共享位置。',
       },
-      stale: '位置自 {{time}} 起未更新',
+      stale: '位置自{{time}}起未更新',
       staleCause: {
         silence: '车辆可能没有信号，可致电司机。',
         listener: '本机收不到最新位置，请检查网络。',

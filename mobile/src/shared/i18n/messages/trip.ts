@@ -12,7 +12,7 @@ export const trip = defineMessages({
     stop: { origin: 'Pickup', dest: 'Destination' },
     copyAddress: 'Copy address',
     stepName: { arrive: 'Arrive', load: 'Load', deliver: 'Deliver' },
-    returnLoads: 'Return loads',
+    returnLoads: 'Find return loads',
     findLoads: 'Find loads',
     alreadyLoaded: 'I have already loaded',
     step: {
@@ -59,7 +59,7 @@ export const trip = defineMessages({
   zh: {
     title: '行程详情',
     held: '已为您托管',
-    agreed: '成交金额（未付款）',
+    agreed: '成交金额（未支付）',
     frozen: '冻结金额',
     feePayer: '含信息费{{amount}}，由货主付给您。接单无需向任何人交费。',
     feeReceived: '货主支付的信息费{{amount}}已付给您。',

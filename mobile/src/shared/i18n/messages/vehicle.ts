@@ -33,7 +33,7 @@ export const vehicle = defineMessages({
     change: '更换车辆',
     changeNote: '更换车辆需重新审核。通过后，未成交的报价会失效，请用新车辆重新报价。',
     photo: '行驶证照片',
-    photoHint: '请拍摄行驶证，确保车牌号和核定载质量清晰。',
+    photoHint: '请拍摄行驶证，确保车牌号和核定载重清晰。',
     discardBody: '照片不会保存在手机上，下次需重新拍摄。',
   },
 });

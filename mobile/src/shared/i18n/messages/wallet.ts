@@ -2,7 +2,7 @@ import { defineMessages } from '@camelbell/domain';
 
 export const wallet = defineMessages({
   en: {
-    available: 'Available',
+    available: 'Available balance',
     frozen: 'Frozen',
     incoming: 'Incoming',
     legend: {
@@ -77,7 +77,7 @@ export const wallet = defineMessages({
       driver: '去接一单吧：装货后信息费到账，送达后结算运费。',
       filtered: '暂无此类记录',
     },
-    receipt: { title: '账单详情', time: '时间', route: '路线', viewOrder: '查看订单' },
+    receipt: { title: '账单详情', time: '时间', route: '线路', viewOrder: '查看订单' },
     explanation: {
       top_up: '为支付订单，从您的银行账户转入钱包。',
       escrow_in: '从您的钱包转入该订单的托管账户。',
