@@ -53,19 +53,13 @@ export interface Service {
   grantStaffRole(phone: string, name: string): Promise<string>;
 }
 
-/** The tasks that need no gateway go first, so that a slow gateway delays no release. */
+/** Deadlines go first. The tasks that can take minutes run concurrently, so none delays another. */
 async function runSweep(context: ServerContext): Promise<SweepResult[]> {
   const results: SweepResult[] = [];
-  const localTasks = [
-    releaseDueOrders,
-    applyPaymentDeadlines,
-    expireLoads,
-    expireAvailability,
-    runAccountCleanups,
-  ];
-  for (const task of localTasks) results.push(await task(context));
-  const gatewayTasks = [pollPendingCollections, retryPendingPayouts, sendOutbox];
-  return [...results, ...(await Promise.all(gatewayTasks.map((task) => task(context))))];
+  const deadlineTasks = [releaseDueOrders, applyPaymentDeadlines, expireLoads, expireAvailability];
+  for (const task of deadlineTasks) results.push(await task(context));
+  const slowTasks = [runAccountCleanups, pollPendingCollections, retryPendingPayouts, sendOutbox];
+  return [...results, ...(await Promise.all(slowTasks.map((task) => task(context))))];
 }
 
 export function createService({ firestore, ...dependencies }: ServiceDependencies): Service {

@@ -1,6 +1,7 @@
 import type { Role, User } from '@camelbell/domain';
 import { collections } from '@camelbell/domain';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import { recordThreadEvent } from '../offers/threadEvents';
 import type { AuthProvider, ServerContext } from '../platform/context';
 import type { Database } from '../platform/database';
@@ -12,15 +13,20 @@ import { reviews } from './reviews';
 
 /** Removes a deleted user's personal data. Ids, amounts and the journal stay. */
 
-async function visitAll<Document>(
+/** Scans nest: without a bound, 200 orders would each delete 200 pings at once. */
+const CONCURRENCY = 20;
+
+async function visitMatches<Document>(
   query: Query<Document>,
   visit: (snapshot: QueryDocumentSnapshot<Document>) => Promise<unknown>,
 ): Promise<void> {
-  for await (const page of scanPages(query)) await Promise.all(page.map(visit));
+  for await (const page of scanPages(query)) {
+    await pMap(page, visit, { concurrency: CONCURRENCY });
+  }
 }
 
-function deleteAll<Document>(query: Query<Document>): Promise<void> {
-  return visitAll(query, ({ ref }) => ref.delete());
+function deleteMatches<Document>(query: Query<Document>): Promise<void> {
+  return visitMatches(query, ({ ref }) => ref.delete());
 }
 
 async function eraseFromOrder(db: Database, orderId: string, role: Role): Promise<void> {
@@ -29,12 +35,12 @@ async function eraseFromOrder(db: Database, orderId: string, role: Role): Promis
     tx.set(ref, redactOrder(await tx.getRequired(ref), role));
     if (role === 'driver') tx.delete(tx.doc(collections.tracking, orderId));
   });
-  if (role === 'driver') await deleteAll(db.collection(collections.pings(orderId)));
+  if (role === 'driver') await deleteMatches(db.collection(collections.pings(orderId)));
 }
 
 async function eraseFromThread({ db, ports }: ServerContext, threadId: string, role: Role) {
   const ownMessages = db.collection(collections.messages(threadId)).where('from_role', '==', role);
-  await visitAll(ownMessages, async (snapshot) => {
+  await visitMatches(ownMessages, async (snapshot) => {
     const { content } = snapshot.data();
     if (content.kind === 'text') await snapshot.ref.delete();
     if (content.kind === 'offer') await snapshot.ref.update({ 'content.text': null });
@@ -54,13 +60,13 @@ async function eraseFromThread({ db, ports }: ServerContext, threadId: string, r
 async function eraseFromSharedDocuments(context: ServerContext, userId: string, role: Role) {
   const { db } = context;
   const idField = `${role}_id`;
-  await visitAll(db.collection(collections.threads).where(idField, '==', userId), ({ id }) =>
+  await visitMatches(db.collection(collections.threads).where(idField, '==', userId), ({ id }) =>
     eraseFromThread(context, id, role),
   );
-  await visitAll(db.collection(collections.orders).where(idField, '==', userId), ({ id }) =>
+  await visitMatches(db.collection(collections.orders).where(idField, '==', userId), ({ id }) =>
     eraseFromOrder(db, id, role),
   );
-  await visitAll(
+  await visitMatches(
     db.collection(collections.offers).where(idField, '==', userId).where('from_role', '==', role),
     ({ ref }) => ref.update({ message: null }),
   );
@@ -82,17 +88,18 @@ export async function erasePersonalData(context: ServerContext, user: User): Pro
   if (user.role) await eraseFromSharedDocuments(context, user.id, user.role);
 
   // A deleted load's id could be posted again, which would open its threads to the new owner.
-  await visitAll(db.collection(collections.loads).where('shipper_id', '==', user.id), (snapshot) =>
-    snapshot.ref.set(redactLoad(snapshot.data())),
+  await visitMatches(
+    db.collection(collections.loads).where('shipper_id', '==', user.id),
+    (snapshot) => snapshot.ref.set(redactLoad(snapshot.data())),
   );
-  await deleteAll(db.collection(collections.cargoValues).where('shipper_id', '==', user.id));
-  await deleteAll(db.collection(collections.redemptions).where('user_id', '==', user.id));
-  await deleteAll(db.collection(reviews).where('user_id', '==', user.id));
-  await deleteAll(db.collection(photos).where('owner_id', '==', user.id).select());
-  await visitAll(db.collection(payouts).where('user_id', '==', user.id), ({ ref }) =>
+  await deleteMatches(db.collection(collections.cargoValues).where('shipper_id', '==', user.id));
+  await deleteMatches(db.collection(collections.redemptions).where('user_id', '==', user.id));
+  await deleteMatches(db.collection(reviews).where('user_id', '==', user.id));
+  await deleteMatches(db.collection(photos).where('owner_id', '==', user.id).select());
+  await visitMatches(db.collection(payouts).where('user_id', '==', user.id), ({ ref }) =>
     ref.update({ payee_name: '', card_token: '', card_last_four: '' }),
   );
   for (const subcollection of await db.doc(collections.users, user.id).listCollections()) {
-    await deleteAll(subcollection);
+    await deleteMatches(subcollection);
   }
 }

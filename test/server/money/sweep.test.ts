@@ -1,13 +1,16 @@
 import { collections, HOUR_MS, MINUTE_MS } from '@camelbell/domain';
 import { Query } from 'firebase-admin/firestore';
 import { afterEach, expect, vi } from 'vitest';
+import { DEV_SETTINGS } from '../../../dev/fakes';
+import { createService } from '../../../functions/src/service';
 import { getAvailableBalance } from './books';
 import { getBulkId, seedDeliveredOrders } from './bulkOrders';
-import { test } from './fixtures';
+import { settleLatestTransfer, test } from './fixtures';
 
 vi.mock('firebase-functions/logger');
 
 const BULK_TIMEOUT_MS = 300_000;
+const POLL_TIMEOUT_MS = 30_000;
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -40,7 +43,7 @@ test(
 
     const results = await world.service.runSweep();
 
-    // The template is due too, so 1,000 of 1,001 orders are sound.
+    // The template is due too, so 1,000 of 1,001 orders are valid.
     expect(results).toContainEqual({
       task: 'releaseDueOrders',
       processedCount: 1000,
@@ -83,4 +86,27 @@ test('a malformed document stops no other item of its task', async ({ world, dea
 
   expect(results).toContainEqual({ task: 'sendOutbox', processedCount: 1, failedCount: 1 });
   expect(world.smsGateway.listSms(deal.driver.phone)).toHaveLength(1);
+});
+
+test('a slow account erasure delays no pending payment', async ({ world, deal, otherShipper }) => {
+  await otherShipper.call('deleteAccount', { forfeit_cny: 0 });
+  world.paymentGateway.setBehaviour('checkout');
+  await deal.payOrder();
+  settleLatestTransfer(world, 'paid');
+  let finishDeletion = () => {};
+  const deletion = new Promise<void>((resolve) => (finishDeletion = resolve));
+  const service = createService({
+    firestore: world.firestore,
+    auth: { createCustomToken: vi.fn(), deleteUser: () => deletion },
+    ports: world,
+    settings: DEV_SETTINGS,
+  });
+
+  const sweep = service.runSweep();
+
+  await expect
+    .poll(deal.getOrder, { timeout: POLL_TIMEOUT_MS })
+    .toMatchObject({ status: 'paid_escrow' });
+  finishDeletion();
+  await sweep;
 });
