@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-/** The emulator's answer to a read in a transaction that lost a lock conflict. */
+/** The emulator's error for a read in a transaction that lost a lock conflict. */
 const CLOSED_TRANSACTION_MESSAGE = 'Transaction is invalid or closed';
 
 /**

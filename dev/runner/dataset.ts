@@ -45,7 +45,7 @@ export async function createDataset(supervisor: Supervisor, hasSampleData: boole
     await marker.set({ dataset_id: datasetId });
   }
 
-  async function catchUpWithClock(): Promise<void> {
+  async function sweepAndRestock(): Promise<void> {
     await callMaintenance({ task: 'sweep' });
     await runSampleTask('restock');
   }
@@ -62,14 +62,14 @@ export async function createDataset(supervisor: Supervisor, hasSampleData: boole
       const snapshot = await marker.get();
       if (!snapshot.exists) return resetData();
       datasetId = String(snapshot.get('dataset_id'));
-      await catchUpWithClock();
+      await sweepAndRestock();
     },
     resetData: () => runExclusively(resetData),
     runSweep: () => runExclusively(callMaintenance, { task: 'sweep' }),
     advanceClock: (durationMs: number) =>
       runExclusively(() => {
         fakes.clock.advance(durationMs);
-        return catchUpWithClock();
+        return sweepAndRestock();
       }),
     grantStaffRole: (phone: string, name: string) =>
       callMaintenance({ task: 'grant_staff_role', phone, name }),

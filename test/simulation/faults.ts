@@ -14,7 +14,7 @@ export interface GatewayExchange {
   reference: string;
   /** The amount and the payer's id or payee's name. Null for a status look-up. */
   terms: { amount: number; party: string } | null;
-  answer: 'paid' | 'declined' | 'pending' | 'not_found' | 'no_reply';
+  status: 'paid' | 'declined' | 'pending' | 'not_found' | 'no_reply';
 }
 
 export interface Invocation {
@@ -32,16 +32,16 @@ class InjectedCrash extends Error {}
 export function installFaults({ paymentGateway, firestore }: TestWorld) {
   const invocations = new AsyncLocalStorage<Invocation>();
 
-  async function recordExchange<Response extends { status: GatewayExchange['answer'] } | null>(
-    request: Omit<GatewayExchange, 'answer'>,
+  async function recordExchange<Response extends { status: GatewayExchange['status'] } | null>(
+    request: Omit<GatewayExchange, 'status'>,
     responsePromise: Promise<Response>,
   ): Promise<Response> {
     const invocation = invocations.getStore();
     if (!invocation) throw new Error(`Gateway request ${request.reference} has no invocation`);
-    const exchange: GatewayExchange = { ...request, answer: 'no_reply' };
+    const exchange: GatewayExchange = { ...request, status: 'no_reply' };
     invocation.exchanges.push(exchange);
     const response = await responsePromise;
-    exchange.answer = response?.status ?? 'not_found';
+    exchange.status = response?.status ?? 'not_found';
     invocation.hasCrashed = invocation.fault === 'crash';
     return response;
   }

@@ -41,22 +41,22 @@ function createRequestCheck(
   };
 }
 
-/** A final answer must be recorded, unless the server crashed. "Not found" is final after expiry. */
-function createSettlement({ reference, answer }: GatewayExchange, hasCrashed: boolean): Effect {
+/** A final status must be recorded, unless the server crashed. "Not found" is final after expiry. */
+function createSettlement({ reference, status }: GatewayExchange, hasCrashed: boolean): Effect {
   const { kind, id, index } = parseReference(reference);
   return {
-    isOptional: hasCrashed || answer === 'not_found',
+    isOptional: hasCrashed || status === 'not_found',
     apply(state) {
       if (kind === 'payout') {
         if (!(id in state.payouts)) return false;
-        settlePayout(state, id, answer === 'paid');
+        settlePayout(state, id, status === 'paid');
         return true;
       }
       const order = getEntry(state.orders, id);
       if (index >= order.collections.length) return false;
-      if (answer === 'not_found' && state.now < order.paymentDueAt) return false;
+      if (status === 'not_found' && state.now < order.paymentDueAt) return false;
       applyDeadline(state, id);
-      settleCollection(state, id, index, answer === 'paid');
+      settleCollection(state, id, index, status === 'paid');
       return true;
     },
   };
@@ -82,7 +82,7 @@ function listDeadlineEffects(model: ModelState, invocations: Invocation[]): Effe
 function listEffects(context: SimulationContext, invocation: Invocation): Effect[] {
   const { operation, outcome, exchanges, hasCrashed } = invocation;
   const finalExchanges = exchanges.filter(
-    ({ answer }) => answer !== 'pending' && answer !== 'no_reply',
+    ({ status }) => status !== 'pending' && status !== 'no_reply',
   );
   return [
     { isOptional: false, apply: (state) => operation.applyToModel(state) === outcome },

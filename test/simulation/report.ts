@@ -15,13 +15,13 @@ function countMatches<Item>(items: Item[], isMatch: (item: Item) => unknown): nu
   return items.filter(isMatch).length;
 }
 
-/** Counts the references whose final answer came after silence or `pending`. */
-function countLateAnswers(exchanges: GatewayExchange[]): number {
-  const unansweredReferences = new Set<string>();
+/** Counts the references whose final status came after a failed request or `pending`. */
+function countLateSettlements(exchanges: GatewayExchange[]): number {
+  const pendingReferences = new Set<string>();
   let count = 0;
-  for (const { reference, answer } of exchanges) {
-    if (answer !== 'paid' && answer !== 'declined') unansweredReferences.add(reference);
-    else if (unansweredReferences.delete(reference)) count += 1;
+  for (const { reference, status } of exchanges) {
+    if (status !== 'paid' && status !== 'declined') pendingReferences.add(reference);
+    else if (pendingReferences.delete(reference)) count += 1;
   }
   return count;
 }
@@ -48,12 +48,12 @@ export function createReport(model: ModelState, steps: Invocation[][]): Simulati
         invocations,
         ({ fault, outcome }) => fault === 'lost_commit_reply' && outcome === 'ok',
       ),
-      "crashes after the gateway's answer": countMatches(
+      "crashes after the gateway's response": countMatches(
         invocations,
         ({ hasCrashed }) => hasCrashed,
       ),
-      'unanswered gateway requests': countMatches(exchanges, ({ answer }) => answer === 'no_reply'),
-      'late gateway answers': countLateAnswers(exchanges),
+      'unanswered gateway requests': countMatches(exchanges, ({ status }) => status === 'no_reply'),
+      'late gateway settlements': countLateSettlements(exchanges),
       'payouts stopped by support': countMatches(
         Object.values(model.payouts),
         ({ retriesStopped }) => retriesStopped,
@@ -73,7 +73,7 @@ function formatInvocation({ operation, fault, outcome, exchanges }: Invocation):
     operation.label,
     ...(operation.orderId ? [`order=${operation.orderId}`] : []),
     ...(fault === 'none' ? [] : [`fault=${fault}`]),
-    ...exchanges.map(({ reference, answer }) => `${reference}=${answer}`),
+    ...exchanges.map(({ reference, status }) => `${reference}=${status}`),
     `-> ${outcome}`,
   ].join(' ');
 }

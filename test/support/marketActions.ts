@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CallInput, Load, LoadInput, Offer, Truck } from '@camelbell/domain';
 import { collections, getThreadId, toLoadInput } from '@camelbell/domain';
 import type { Account, StaffAccount } from '../../dev/scenario';
-import { generateCardNumber, SAMPLE_PHOTO } from '../../dev/scenario';
+import { SAMPLE_PHOTO } from '../../dev/scenario';
 import type { TestWorld } from './testWorld';
 
 /** Calls and reads that many server tests make, with their routine arguments filled in. */
@@ -81,12 +81,6 @@ export async function submitVehicleChange(driver: Account, truck: Truck): Promis
   const request_id = randomUUID();
   await driver.call('submitVehicleChange', { request_id, truck, photo: SAMPLE_PHOTO });
   return request_id;
-}
-
-export async function withdrawToNewCard(account: Account, amount_cny: number): Promise<void> {
-  const card_number = generateCardNumber();
-  const { card } = await account.call('addCard', { request_id: randomUUID(), card_number });
-  await account.call('withdrawBalance', { request_id: randomUUID(), amount_cny, card_id: card.id });
 }
 
 export function sendSupportMessage(account: Account, text: string) {

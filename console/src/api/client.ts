@@ -44,7 +44,7 @@ export function useApi(): ApiClient {
   return api;
 }
 
-/** Returns null if the server gave no definite answer, so that the call's outcome is unknown. */
+/** Returns null if `error` is not a refusal, in which case the call's outcome is unknown. */
 export function findRefusal(error: unknown): Refusal | null {
   return error instanceof FunctionsError && error.details ? (error.details as Refusal) : null;
 }

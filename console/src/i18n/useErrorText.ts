@@ -2,7 +2,7 @@ import { formatChinaTimestamp, formatYuan } from '@camelbell/domain';
 import { useTranslation } from '.';
 import { findRefusal } from '../api/client';
 
-/** Returns a function that words a failed call. `fallback` is for a call that got no answer. */
+/** Returns a function that localizes a call error. `fallback` is for a call that got no response. */
 export function useErrorText(fallback: 'unreachable' | 'outcomeUnknown') {
   const { t } = useTranslation();
   return (error: unknown): string => {

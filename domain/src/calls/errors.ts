@@ -18,7 +18,7 @@ export type LimitName =
   | 'saved_cards'
   | 'order_photos';
 
-/** Every refusal that the server can give, with its details. The clients word them. */
+/** Every refusal that the server can give, with its details. The clients localize them. */
 export interface ErrorDetails {
   // Any call
   invalid_input: { field: string; issue: InputIssue };
@@ -93,7 +93,7 @@ export interface ErrorDetails {
 
 export type ErrorCode = keyof ErrorDetails;
 
-/** A refusal as it travels in the `details` of a callable's error. */
+/** A refusal as serialized in the `details` of a callable's error. */
 export type Refusal = { [Code in ErrorCode]: { code: Code } & ErrorDetails[Code] }[ErrorCode];
 
 /** The codes that any call can return, beside those in its own definition. */

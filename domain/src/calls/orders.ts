@@ -60,7 +60,7 @@ export const orderCalls = {
     result: NO_RESULT,
     errors: ['order_state_changed'],
   },
-  /** Sets the account given by a party that did not open the dispute. */
+  /** Sets the statement of a party that did not open the dispute. */
   respondToDispute: {
     access: ANY_ROLE,
     input: v.object({ order_id: idSchema, text: requireText(messageSchema) }),

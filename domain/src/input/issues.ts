@@ -1,4 +1,4 @@
-/** Why a value was refused. Schemas use these codes as their messages, and the clients word them. */
+/** Why a value was refused. Schemas use these codes as their messages, and the clients localize them. */
 export const INPUT_ISSUES = [
   'invalid',
   'required',

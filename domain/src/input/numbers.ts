@@ -38,8 +38,8 @@ export function replaceChineseDigits(text: string): string {
   );
 }
 
-/** Removes floating-point noise, as in `1.1 * 10000`. */
-export function roundNoise(value: number): number {
+/** Removes floating-point rounding error, as in `1.1 * 10000`. */
+export function removeRoundingError(value: number): number {
   return Number(value.toPrecision(15));
 }
 
@@ -99,7 +99,7 @@ export function readNumber(text: string, expectsThousands: boolean): ReadResult<
   }
   const numeral = resolveSeparators(signedNumeral.replace(/^-/, ''), expectsThousands);
   if (numeral === null) return refuseValue('ambiguous_separator');
-  const value = roundNoise(parseNumeral(numeral));
+  const value = removeRoundingError(parseNumeral(numeral));
   if (!Number.isFinite(value)) return refuseValue('not_a_number');
   return acceptValue(signedNumeral.startsWith('-') ? -value : value);
 }

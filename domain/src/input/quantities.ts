@@ -1,7 +1,7 @@
 import type { ReadResult } from './issues';
 import { acceptValue, refuseValue } from './issues';
 import { normalizeText } from './normalize';
-import { readNumber, replaceChineseDigits, roundNoise } from './numbers';
+import { readNumber, replaceChineseDigits, removeRoundingError } from './numbers';
 
 interface Measure {
   /** The field's name, which is often pasted together with the value. */
@@ -81,7 +81,7 @@ function readMeasure(text: string, measure: Measure): ReadResult<number> {
   const unit = measure.smallerUnits.find(({ suffix }) => suffix.test(quantity));
   if (!unit) return readInBaseUnit(quantity, measure);
   const result = readNumber(quantity.replace(unit.suffix, ''), true);
-  return result.ok ? acceptValue(roundNoise(result.value * unit.factor)) : result;
+  return result.ok ? acceptValue(removeRoundingError(result.value * unit.factor)) : result;
 }
 
 /** Returns whole yuan. */
@@ -113,5 +113,5 @@ export function readVolume(text: string): ReadResult<number> {
 
 /** Returns whole yuan. */
 export function calculateTotalFromUnitPrice(pricePerTonneCny: number, weightT: number): number {
-  return Math.round(roundNoise(pricePerTonneCny * weightT));
+  return Math.round(removeRoundingError(pricePerTonneCny * weightT));
 }

@@ -75,7 +75,7 @@ export interface Dispute {
   opened_by: Role | 'support';
   opened_at: number;
   reason: string;
-  /** The account given by each party that did not open the dispute. */
+  /** The statement of each party that did not open the dispute. */
   responses: Record<Role, string | null>;
   resolution: { decision: DisputeDecision; reason: string } | null;
 }

@@ -33,7 +33,7 @@ export async function endDriverListings(tx: Transaction, driverId: string, now: 
   tx.delete(tx.doc(collections.availableTrucks, driverId));
 }
 
-async function endOpenBusiness({ db, ports }: ServerContext, user: User): Promise<void> {
+async function endUserListings({ db, ports }: ServerContext, user: User): Promise<void> {
   if (user.role === 'driver') {
     await db.transact((tx) => endDriverListings(tx, user.id, ports.clock.now()));
     return;
@@ -69,17 +69,17 @@ async function runCleanup(context: ServerContext, userId: string): Promise<void>
   const user = await db.getRequired(db.doc(collections.users, userId));
   const isDeleted = user.deleted_at !== null;
 
-  if (user.suspended || isDeleted) await endOpenBusiness(context, user);
+  if (user.suspended || isDeleted) await endUserListings(context, user);
   if (user.role === 'driver') await syncFamiliarEntries(context, userId);
   if (isDeleted) await erasePersonalData(context, user);
   // The precondition keeps a job that was scheduled again meanwhile.
   await job.ref.delete({ lastUpdateTime: job.updateTime });
 }
 
-/** Takes the user's loads or offers off the market at once. The sweep does the rest of the job. */
+/** Ends the user's loads or offers immediately. The sweep does the rest of the job. */
 export async function startCleanup(context: ServerContext, user: User): Promise<void> {
   try {
-    await endOpenBusiness(context, user);
+    await endUserListings(context, user);
   } catch (error) {
     logger.warn(`Cleanup of userId=${user.id} is left to the sweep`, error);
   }

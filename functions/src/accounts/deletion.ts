@@ -13,10 +13,13 @@ import { defineHandler } from '../platform/handler';
 import { staffMembers } from '../platform/staff';
 import type { Transaction } from '../platform/transaction';
 import { supportChats } from '../support/chat';
-import { cardTokens } from '../wallet/handlers';
+import { cardTokens } from '../wallet/cards';
 import { postEntry } from '../wallet/ledger';
 import { scheduleCleanup, startCleanup } from './cleanup';
 import { identities, phoneOwners, plateOwners } from './registries';
+
+/** Bounds the orders that one deletion locks and ends. The sweep ends any beyond it. */
+export const MAX_ORDERS_PER_DELETION = 20;
 
 /** Applies passed deadlines first, so that an order which only awaits the sweep does not count. */
 async function hasOpenOrder(tx: Transaction, userId: string, role: Role, now: number) {
@@ -24,8 +27,10 @@ async function hasOpenOrder(tx: Transaction, userId: string, role: Role, now: nu
     tx
       .collection(collections.orders)
       .where(`${role}_id`, '==', userId)
-      .where('status', 'in', OPEN_ORDER_STATUSES),
+      .where('status', 'in', OPEN_ORDER_STATUSES)
+      .limit(MAX_ORDERS_PER_DELETION + 1),
   );
+  if (storedOrders.length > MAX_ORDERS_PER_DELETION) return true;
   for (const { id } of storedOrders) {
     if (!isOrderEnded(await getCurrentOrder(tx, id, now))) return true;
   }

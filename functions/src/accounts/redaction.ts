@@ -8,12 +8,13 @@ import type {
   Role,
   Thread,
 } from '@camelbell/domain';
+import { roundCoordinates } from '../places';
 
 /** Copies of shared documents without one party's personal data. Each function is idempotent. */
 
 /** Rounds to 0.1°, about 10 km, because a map pin identifies an address. */
-function redactCoordinates({ lat, lng }: Coordinates): Coordinates {
-  return { lat: Number(lat.toFixed(1)), lng: Number(lng.toFixed(1)) };
+function redactCoordinates(point: Coordinates): Coordinates {
+  return roundCoordinates(point, 1);
 }
 
 function redactPlace(place: Place): Place {

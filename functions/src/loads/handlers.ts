@@ -28,7 +28,7 @@ function saveCargoValue(tx: Transaction, load: Load, cargoValueCny: number): voi
 }
 
 /** Ends the active offers of an edited load and shows its new terms in every open thread. */
-async function announceEdit(tx: Transaction, load: Load, now: number): Promise<void> {
+async function propagateEditToThreads(tx: Transaction, load: Load, now: number): Promise<void> {
   const threads = await listThreadsOfLoad(tx, load.id);
   await prefetchActivities(tx, threads);
   for (const thread of threads.filter(({ status }) => status !== 'closed')) {
@@ -98,7 +98,7 @@ const editLoad = defineHandler('editLoad', ({ load_id, load: input }, { db, user
     const isMaterial = isMaterialEdit(before, toLoadInput({ ...before, ...fields }, null));
     const revision = isMaterial ? before.revision + 1 : before.revision;
     const after = await updateLoad(tx, load_id, { ...fields, revision }, now);
-    if (isMaterial) await announceEdit(tx, after, now);
+    if (isMaterial) await propagateEditToThreads(tx, after, now);
 
     if (input.cargo_value_cny !== null) saveCargoValue(tx, after, input.cargo_value_cny);
     else if (before.insured) tx.delete(tx.doc(collections.cargoValues, load_id));

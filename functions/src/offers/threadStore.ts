@@ -17,7 +17,7 @@ export const MESSAGE_RATE_LIMIT: RateLimit = {
   windowMs: MINUTE_MS,
 };
 
-/** A thread's next state, before the message that announces it is appended. */
+/** A thread's next state, before the message that records it is appended. */
 export type ThreadDraft = Omit<Thread, 'last_message' | 'updated_at'>;
 
 export interface NewMessage {
@@ -67,7 +67,7 @@ async function updateDriverNegotiations(tx: Transaction, before: Thread | null, 
 
 /**
  * Every change of a thread goes through here. It appends the message, and keeps the load's counts
- * and the driver's list of negotiations in step with the thread's status.
+ * and the driver's list of negotiations consistent with the thread's status.
  */
 export async function saveThread(
   tx: Transaction,

@@ -19,7 +19,7 @@ type Texts = Record<Language, string>;
 const PAYMENT_MINUTES = PAYMENT_TIMEOUT_MS / MINUTE_MS;
 const RELEASE_HOURS = AUTO_RELEASE_DELAY_MS / HOUR_MS;
 
-/** What an SMS says when the order enters a status. It holds no text that a user wrote. */
+/** The SMS body for when the order enters a status. It holds no text that a user wrote. */
 const SMS_BY_STATUS: Partial<Record<OrderStatus, (order: Order, recipient: Role) => Texts>> = {
   awaiting_payment(order, recipient) {
     const freight = formatYuan(order.freight_cny);
@@ -53,12 +53,12 @@ const SMS_BY_STATUS: Partial<Record<OrderStatus, (order: Order, recipient: Role)
 };
 
 function enqueueSms(tx: Transaction, order: Order, recipient: Role): void {
-  const news = SMS_BY_STATUS[order.status]?.(order, recipient);
-  if (!news) return;
+  const bodies = SMS_BY_STATUS[order.status]?.(order, recipient);
+  if (!bodies) return;
   const { origin, dest } = order.load;
   const texts = {
-    zh: `【驼铃】${origin.city}→${dest.city}：${news.zh}`,
-    en: `[Camelbell] ${origin.city_en} to ${dest.city_en}: ${news.en}`,
+    zh: `【驼铃】${origin.city}→${dest.city}：${bodies.zh}`,
+    en: `[Camelbell] ${origin.city_en} to ${dest.city_en}: ${bodies.en}`,
   };
   const message = {
     kind: 'sms',
@@ -88,7 +88,7 @@ export function notifyBooking(tx: Transaction, order: Order, acceptedBy: Role): 
   enqueueSms(tx, order, getOtherRole(acceptedBy));
 }
 
-/** Tells each party that did not cause the change of status, and tells support of a dispute. */
+/** Notifies each party that did not cause the change of status, and support of a dispute. */
 export function notifyStep(tx: Transaction, step: OrderStep): void {
   const { before, after, entry } = step;
   if (after.status === before.status) return;

@@ -42,7 +42,7 @@ async function syncDriverTrips(tx: Transaction, before: Order | null, after: Ord
 }
 
 /**
- * Writes an order, and keeps its policy and its driver's list of trips in step.
+ * Writes an order, and keeps its policy and its driver's list of trips consistent with it.
  * @param before null for a new order.
  */
 export async function saveOrder(tx: Transaction, before: Order | null, after: Order) {

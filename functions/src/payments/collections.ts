@@ -19,7 +19,7 @@ import { postEntry, saveWalletTxn } from '../wallet/ledger';
 
 /** Allows for the difference between the gateway's clock and ours. */
 const EXPIRY_GRACE_MS = 5 * MINUTE_MS;
-const NO_ANSWER: CollectionResponse = { status: 'pending', checkout_url: null };
+const UNKNOWN_OUTCOME: CollectionResponse = { status: 'pending', checkout_url: null };
 
 /** One attempt to collect an order's shortfall. Stored under its reference before it is sent. */
 export interface PaymentCollection extends CollectionRequest {
@@ -27,7 +27,7 @@ export interface PaymentCollection extends CollectionRequest {
   driver_id: string;
   /** The total that the shipper agreed to pay. */
   order_total_cny: number;
-  /** `paid` went on into escrow. `credited` arrived too, but stayed in the wallet. */
+  /** `paid` funded the order's escrow. `credited` was collected, but funded only the wallet. */
   status: 'pending' | 'declined' | 'paid' | 'credited';
   created_at: number;
 }
@@ -78,11 +78,11 @@ async function payIfPossible(tx: Transaction, order: Order, agreedTotalCny: numb
   return canPay;
 }
 
-/** Records the gateway's final answer, once per reference. */
+/** Records the gateway's final status, once per reference. */
 function settleCollection(
   { db, ports }: ServerContext,
   { reference, order_id, payer_id, driver_id }: PaymentCollection,
-  answer: 'paid' | 'declined',
+  gatewayStatus: 'paid' | 'declined',
 ): Promise<PaymentCollection> {
   return db.transact(async (tx) => {
     const now = ports.clock.now();
@@ -101,7 +101,7 @@ function settleCollection(
     const current = await getCurrentOrder(tx, order_id, now);
     const order = await updateOrder(tx, current, { pending_collection_id: null }, now);
     let status: PaymentCollection['status'] = 'declined';
-    if (answer === 'paid') {
+    if (gatewayStatus === 'paid') {
       await creditWallet(tx, collection, order, now);
       const isPaid = await payIfPossible(tx, order, collection.order_total_cny, now);
       status = isPaid ? 'paid' : 'credited';
@@ -111,15 +111,15 @@ function settleCollection(
   });
 }
 
-/** Asks the gateway, outside any transaction, and records a final answer. */
+/** Sends the gateway request, outside any transaction, and records a final status. */
 async function resolveCollection(
   context: ServerContext,
   collection: PaymentCollection,
-  askGateway: () => Promise<CollectionResponse>,
+  sendRequest: () => Promise<CollectionResponse>,
 ): Promise<PaymentOutcome> {
-  const response = await askGateway().catch((error: unknown) => {
-    logger.warn(`Gateway gave no answer for reference=${collection.reference}`, error);
-    return NO_ANSWER;
+  const response = await sendRequest().catch((error: unknown) => {
+    logger.warn(`Gateway request failed for reference=${collection.reference}`, error);
+    return UNKNOWN_OUTCOME;
   });
   if (response.status !== 'pending') {
     return toPaymentOutcome(await settleCollection(context, collection, response.status));
@@ -136,14 +136,14 @@ export function sendCollection(context: ServerContext, collection: PaymentCollec
   );
 }
 
-/** Asks for a collection's status without starting it. */
+/** Queries a collection's status without starting it. */
 export function pollCollection(context: ServerContext, collection: PaymentCollection) {
   const { clock, paymentGateway } = context.ports;
   return resolveCollection(context, collection, async () => {
     // A request that the gateway has not seen may still be in flight, until it expires.
     const hasExpired = clock.now() >= collection.expires_at + EXPIRY_GRACE_MS;
     const response = await paymentGateway.findCollection(collection.reference);
-    return response ?? (hasExpired ? { status: 'declined' } : NO_ANSWER);
+    return response ?? (hasExpired ? { status: 'declined' } : UNKNOWN_OUTCOME);
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Coordinates, Place } from '@camelbell/domain';
-import { createLazyGetter } from './collections';
+import { createLazyGetter } from './lazy';
 import { loadDataFile } from './dataFiles';
 
 export type DivisionLevel = 'province' | 'city' | 'county';

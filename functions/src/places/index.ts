@@ -1,3 +1,4 @@
+export { roundCoordinates } from './coordinates';
 export { listCities } from './divisions';
 export { resolvePlace, reverseGeocode } from './locate';
 export { estimateRoute } from './route/estimateRoute';

@@ -1,6 +1,7 @@
 import type { Coordinates, Place, PlaceRef } from '@camelbell/domain';
 import { getDistanceKm, RefusalError } from '@camelbell/domain';
-import { createLazyGetter, findMinimum } from './collections';
+import { findMinimum } from './iterables';
+import { createLazyGetter } from './lazy';
 import { loadDataFile } from './dataFiles';
 import { TERRITORY_CELL_DEG } from './dataFormat';
 import type { Division } from './divisions';

@@ -13,7 +13,7 @@ import type { Database } from './database';
 import { defineSweepTask } from './sweep';
 import type { Transaction } from './transaction';
 
-/** News of an order that is older than this would mislead. Mail is retried until it is sent. */
+/** An older SMS is stale, and is dropped. Mail is retried until it is sent. */
 const SMS_MAX_AGE_MS = DAY_MS;
 const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;

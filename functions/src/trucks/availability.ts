@@ -1,21 +1,18 @@
-import type { Coordinates } from '@camelbell/domain';
 import { AVAILABILITY_TTL_MS, collections, getGeoCells, toPublicTruck } from '@camelbell/domain';
-import { resolvePlace, reverseGeocode } from '../places';
+import { resolvePlace, reverseGeocode, roundCoordinates } from '../places';
 import { defineHandler } from '../platform/handler';
 import { requireFound } from '../platform/reader';
 import { defineSweepTask } from '../platform/sweep';
 
-/** Rounds to 0.01°, about 1 km, so that the public position does not show where a driver sleeps. */
-function coarsenPosition({ lat, lng }: Coordinates): Coordinates {
-  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
-}
+/** 0.01° is about 1 km, so the public position does not identify an address. */
+const PUBLIC_POSITION_DECIMALS = 2;
 
 export const publishAvailability = defineHandler(
   'publishAvailability',
   (input, { db, user, now }) => {
     const position =
       'position' in input
-        ? reverseGeocode(coarsenPosition(input.position))
+        ? reverseGeocode(roundCoordinates(input.position, PUBLIC_POSITION_DECIMALS))
         : resolvePlace({ code: input.code, address: '', pin: null });
 
     return db.transact(async (tx) => {
@@ -45,7 +42,7 @@ export const clearAvailability = defineHandler(
   },
 );
 
-/** Queries filter on `expires_at`, but the security rules keep a lapsed position readable. */
+/** Queries filter on `expires_at`, but the security rules keep an expired position readable. */
 export const expireAvailability = defineSweepTask({
   name: 'expireAvailability',
   selectDue: (db, now) =>

@@ -54,20 +54,20 @@ export const addFamiliarTruck = defineHandler(
   'addFamiliarTruck',
   ({ source, note }, { transactOnce, user, now }) =>
     transactOnce(async (tx) => {
-      let known: KnownTruck | null;
+      let knownTruck: KnownTruck | null;
       if (source.kind === 'plate') {
-        known = await lookUpPlate(tx, user.id, source.plate, now);
+        knownTruck = await lookUpPlate(tx, user.id, source.plate, now);
       } else {
         const order = await getOwnOrder(tx, user, source.order_id);
-        known = { driverId: order.driver_id, plate: order.truck.plate };
+        knownTruck = { driverId: order.driver_id, plate: order.truck.plate };
       }
       // Returned, not thrown, so that the failed look-up is counted.
-      if (!known) return new RefusalError({ code: 'plate_not_found' });
+      if (!knownTruck) return new RefusalError({ code: 'plate_not_found' });
 
       const activityRef = tx.doc(shipperActivities, user.id);
       const [driver, vehicle] = await tx.getAll([
-        tx.doc(collections.profiles, known.driverId),
-        tx.doc(collections.vehicles, known.driverId),
+        tx.doc(collections.profiles, knownTruck.driverId),
+        tx.doc(collections.vehicles, knownTruck.driverId),
         activityRef,
       ]);
       if (!driver || !vehicle) throw new RefusalError({ code: 'counterparty_unavailable' });
@@ -81,7 +81,7 @@ export const addFamiliarTruck = defineHandler(
         shipper_id: user.id,
         driver_id: driver.id,
         driver,
-        truck: toFamiliarTruckBody(vehicle, known.plate),
+        truck: toFamiliarTruckBody(vehicle, knownTruck.plate),
         note: note || null,
         added_at: now,
       });

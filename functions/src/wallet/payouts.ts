@@ -89,8 +89,8 @@ export async function settlePayout(
   savePayout(tx, { ...payout, status, leased_until: null });
 }
 
-/** Only an explicit answer is final. Any failure leaves the payout pending. */
-async function askGateway({ ports }: ServerContext, payout: Payout): Promise<PayoutResponse> {
+/** Only an explicit response is final. Any failure leaves the payout pending. */
+async function requestPayout({ ports }: ServerContext, payout: Payout): Promise<PayoutResponse> {
   const { reference, card_token, payee_name, amount_cny } = payout;
   try {
     return await ports.paymentGateway.requestPayout({
@@ -100,14 +100,14 @@ async function askGateway({ ports }: ServerContext, payout: Payout): Promise<Pay
       amount_cny,
     });
   } catch (error) {
-    logger.warn(`Gateway gave no answer for reference=${reference}`, error);
+    logger.warn(`Gateway request failed for reference=${reference}`, error);
     return { status: 'pending' };
   }
 }
 
-/** Sends a leased payout to the gateway, outside any transaction, and records the answer. */
+/** Sends a leased payout to the gateway, outside any transaction, and records the response. */
 export async function attemptPayout(context: ServerContext, leased: Payout): Promise<void> {
-  const { status } = await askGateway(context, leased);
+  const { status } = await requestPayout(context, leased);
   await context.db.transact(async (tx) => {
     const ref = tx.doc(payouts, leased.id);
     const payout = await tx.getRequired(ref);

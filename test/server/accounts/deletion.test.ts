@@ -1,17 +1,13 @@
 import { collections, getShipperTotal, OPEN_ORDER_STATUSES } from '@camelbell/domain';
 import { expect } from 'vitest';
+import { MAX_ORDERS_PER_DELETION } from '../../../functions/src/accounts/deletion';
 import { journal } from '../../../functions/src/wallet/ledger';
 import type { Account } from '../../support';
 import { CITY_CODES, getRefusal } from '../../support';
+import { writeDocuments } from '../../support/databaseDump';
 import { test } from '../../support/market';
-import {
-  advanceClockTo,
-  getLoad,
-  getOffer,
-  getThread,
-  getUser,
-  withdrawToNewCard,
-} from '../../support/marketActions';
+import { advanceClockTo, getLoad, getOffer, getThread, getUser } from '../../support/marketActions';
+import { withdrawToNewCard } from '../../support/withdrawals';
 
 /** The default freight plus its information fee. */
 const DRIVER_EARNINGS_CNY = 2100;
@@ -39,6 +35,18 @@ test('an order past its payment deadline does not block', async ({ world, shippe
 
   expect((await world.getDocument(collections.orders, order.id)).status).toBe('cancelled');
   expect((await getLoad(world, load)).status).toBe('cancelled');
+});
+
+test('more due orders than one deletion may end block it', async ({ world, shipper, driver }) => {
+  const { order } = await world.createDeal({ shipper, driver });
+  const copyIds = Array.from({ length: MAX_ORDERS_PER_DELETION }, (_, index) => `copy-${index}`);
+  const copies = copyIds.map((id) => [`orders/${id}`, { ...order, id }]);
+  await writeDocuments(world.firestore, Object.fromEntries(copies));
+  advanceClockTo(world, order.payment_due_at);
+
+  const refusal = await getRefusal(deleteAccount(shipper));
+
+  expect(refusal).toEqual({ code: 'deletion_blocked', blocker: 'open_order' });
 });
 
 test('a pending payment blocks, also after its order ended', async ({ world, shipper, driver }) => {

@@ -10,8 +10,8 @@ import {
   sendMessage,
   sendSupportMessage,
   submitVehicleChange,
-  withdrawToNewCard,
 } from '../../support/marketActions';
+import { withdrawToNewCard } from '../../support/withdrawals';
 
 /** Each value occurs nowhere else, so that a scan of the whole database finds its every copy. */
 const SHIPPER_DATA = {

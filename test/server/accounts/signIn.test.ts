@@ -46,7 +46,7 @@ test('a number typed in another form reaches the same account', async ({ world }
   expect(await verifyCode(world, code, '+86 186-1234-5678')).toEqual({ token: id });
 });
 
-test('the code travels only by SMS and is stored only as a hash', async ({ world }) => {
+test('the code is sent only by SMS and is stored only as a hash', async ({ world }) => {
   const result = await requestCode(world);
   const code = await world.readLatestCode(PHONE);
 

@@ -104,7 +104,7 @@ test('a suspension during review covers the ID once it is approved', async ({
   expect((await getLoad(world, load)).status).toBe('cancelled');
 });
 
-test("suspending an unapproved claimant spares the ID's owner", async ({
+test("suspending an unapproved claimant does not affect the ID's owner", async ({
   world,
   staff,
   shipper,

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
-import { cardTokens } from '../../../functions/src/wallet/handlers';
+import { cardTokens } from '../../../functions/src/wallet/cards';
 import { generateCardNumber, getRefusal } from '../../support';
 import { dumpDatabase, findPathsContaining } from '../../support/databaseDump';
+import { addCard } from '../../support/withdrawals';
 import { getWallet } from './books';
-import { addCard, test } from './fixtures';
+import { test } from './fixtures';
 
 vi.mock('firebase-functions/logger');
 

@@ -3,8 +3,9 @@ import { collections } from '@camelbell/domain';
 import { describe, expect } from 'vitest';
 import type { Account } from '../../support';
 import { getRefusal, SAMPLE_PHOTO } from '../../support';
+import { withdrawToNewCard } from '../../support/withdrawals';
 import { expectBalancedBooks, getAvailableBalance, getWallet } from './books';
-import { REASON, test, withdrawToNewCard } from './fixtures';
+import { REASON, test } from './fixtures';
 
 async function addPhoto(party: Account, order_id: string, kind: 'delivery' | 'dispute') {
   const request_id = randomUUID();
@@ -29,7 +30,7 @@ describe('evidence', () => {
     });
   });
 
-  test("support's queue and case hold both accounts, the thread, the pings and the photos", async ({
+  test("support's queue and case hold both statements, the thread, the pings and the photos", async ({
     deal,
     staff,
   }) => {
@@ -53,7 +54,7 @@ describe('evidence', () => {
     });
   });
 
-  test('a dispute photo is readable by the other party and not by a stranger', async ({
+  test('a dispute photo is readable by the other party and not by a third party', async ({
     deal,
     rival,
   }) => {

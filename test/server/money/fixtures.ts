@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { DisputeDecision, TripStep } from '@camelbell/domain';
 import { collections } from '@camelbell/domain';
 import type { Account, Deal, OrderStage, StaffAccount, TestWorld } from '../../support';
-import { generateCardNumber } from '../../support';
 import { test as marketTest } from '../../support/market';
 
 export const REASON = '经核实';
@@ -53,17 +51,6 @@ export async function refundIntoWallet(
     stage: 'paid_escrow',
   });
   await world.advanceOrder(deal, 'cancelled');
-}
-
-export async function addCard(user: Account, card_number = generateCardNumber()) {
-  return (await user.call('addCard', { request_id: randomUUID(), card_number })).card;
-}
-
-/** Returns the withdrawal's id. */
-export async function withdrawToNewCard(user: Account, amount_cny: number): Promise<string> {
-  const card = await addCard(user);
-  const input = { request_id: randomUUID(), amount_cny, card_id: card.id };
-  return (await user.call('withdrawBalance', input)).wallet_txn_id;
 }
 
 export function settleLatestTransfer(

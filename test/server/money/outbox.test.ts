@@ -26,7 +26,7 @@ async function setPreferences(world: TestWorld, user: Account, changes: Partial<
 }
 
 describe('recipients', () => {
-  test("each party hears of the other's steps, in order", async ({ world, deal }) => {
+  test("each party is notified of the other's steps, in order", async ({ world, deal }) => {
     await deal.advanceTo('delivered');
     await deal.openDispute(deal.shipper);
 
@@ -38,7 +38,7 @@ describe('recipients', () => {
     expect(listSmsTexts(world, deal.shipper)).toEqual(matchFragments('已送达'));
   });
 
-  test('the shipper hears when the driver accepts her counter-offer', async ({
+  test('the shipper is notified when the driver accepts her counter-offer', async ({
     world,
     shipper,
     driver,
@@ -52,7 +52,7 @@ describe('recipients', () => {
     expect(listSmsTexts(world, driver)).toEqual([]);
   });
 
-  test('both parties hear of a cancellation by the clock', async ({ world, deal }) => {
+  test('both parties are notified of a cancellation by the clock', async ({ world, deal }) => {
     world.clock.advance(30 * MINUTE_MS);
 
     await world.service.runSweep();

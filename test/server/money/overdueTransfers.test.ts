@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@camelbell/domain';
 import { expect, vi } from 'vitest';
 import type { TestWorld } from '../../support';
-import { test, withdrawToNewCard } from './fixtures';
+import { withdrawToNewCard } from '../../support/withdrawals';
+import { test } from './fixtures';
 
 vi.mock('firebase-functions/logger');
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { collections } from '@camelbell/domain';
 import type { DriverAccount, TestWorld } from '../../support';
+import { addCard } from '../../support/withdrawals';
 import { getWallet } from './books';
-import { addCard, test as dealTest } from './fixtures';
+import { test as dealTest } from './fixtures';
 
 function bindPayee(world: TestWorld, driver: DriverAccount, card_id: string) {
   return {

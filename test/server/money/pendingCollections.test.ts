@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@camelbell/domain';
 import { describe, expect, vi } from 'vitest';
 import type { TestWorld } from '../../support';
+import { withdrawToNewCard } from '../../support/withdrawals';
 import {
   crashAfterGatewayAnswer,
   expectBalancedBooks,
@@ -9,13 +10,7 @@ import {
   listWalletTxns,
 } from './books';
 import type { BoundDeal } from './fixtures';
-import {
-  REASON,
-  refundIntoWallet,
-  settleLatestTransfer,
-  test,
-  withdrawToNewCard,
-} from './fixtures';
+import { REASON, refundIntoWallet, settleLatestTransfer, test } from './fixtures';
 
 vi.mock('firebase-functions/logger');
 

@@ -1,7 +1,8 @@
 import { expect, vi } from 'vitest';
+import { withdrawToNewCard } from '../../support/withdrawals';
 import { getBulkId, seedDeliveredOrders } from './bulkOrders';
 import type { BoundDeal } from './fixtures';
-import { test, withdrawToNewCard } from './fixtures';
+import { test } from './fixtures';
 
 test('balanced books give their totals, no difference and no mail', async ({
   world,
@@ -135,7 +136,7 @@ test('every scan continues past its first page', async ({ world, deal }) => {
   });
 });
 
-test('payments between its reads raise no false alarm', async ({ world, deal }) => {
+test('payments between its reads cause no false difference', async ({ world, deal }) => {
   await deal.payOrder();
   const payments = [
     () => deal.advanceTo('picked_up'),

@@ -4,12 +4,12 @@ import type { OrderStage, TestWorld } from '../../support';
 import { readMoneyDocuments } from './books';
 import { REASON, test } from './fixtures';
 
-/** `strangerShipper` and `strangerDriver` are verified users who are not parties to the order. */
-const ACTORS = ['shipper', 'driver', 'support', 'strangerShipper', 'strangerDriver'] as const;
+/** `otherShipper` and `otherDriver` are verified users who are not parties to the order. */
+const ACTORS = ['shipper', 'driver', 'support', 'otherShipper', 'otherDriver'] as const;
 type Actor = (typeof ACTORS)[number];
 
-const SHIPPERS: Actor[] = ['shipper', 'strangerShipper'];
-const DRIVERS: Actor[] = ['driver', 'strangerDriver'];
+const SHIPPERS: Actor[] = ['shipper', 'otherShipper'];
+const DRIVERS: Actor[] = ['driver', 'otherDriver'];
 
 /** The actors whose role may make the call at all. */
 const CALLERS_BY_EVENT = {
@@ -164,7 +164,7 @@ function sendCall(
 function getExpectedOutcome({ stage, calls = [] }: State, attempt: Attempt): string {
   const [actor, event] = parseAttempt(attempt);
   if (!CALLERS_BY_EVENT[event].includes(actor)) return 'forbidden';
-  if (actor === 'strangerShipper' || actor === 'strangerDriver') return 'not_found';
+  if (actor === 'otherShipper' || actor === 'otherDriver') return 'not_found';
   const harmlessAttempts = ['driver ping', ...HISTORY_BY_STAGE[stage], ...calls];
   return harmlessAttempts.includes(attempt) ? 'ok' : 'order_state_changed';
 }
@@ -186,8 +186,8 @@ test.for(STATES)(
       shipper,
       driver,
       support: staff,
-      strangerShipper: otherShipper,
-      strangerDriver: rival,
+      otherShipper,
+      otherDriver: rival,
     };
     const order = await deal.advanceTo(state.stage);
     function sendAttempt(attempt: Attempt) {

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@camelbell/domain';
 import { describe, expect, vi } from 'vitest';
 import { getRefusal } from '../../support';
+import { addCard, withdrawToNewCard } from '../../support/withdrawals';
 import { crashAfterGatewayAnswer, expectBalancedBooks, getAvailableBalance } from './books';
-import { addCard, REASON, settleLatestTransfer, withdrawToNewCard } from './fixtures';
+import { REASON, settleLatestTransfer } from './fixtures';
 import { DONE, FAILED, PENDING, test } from './payee';
 
 vi.mock('firebase-functions/logger');

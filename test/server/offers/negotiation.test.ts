@@ -106,7 +106,7 @@ test('the other side cannot withdraw an offer', async ({ shipper, offer }) => {
   expect(refusal).toEqual({ code: 'forbidden' });
 });
 
-test('declining a superseded offer spares the new one', async ({
+test('declining a superseded offer does not affect the new one', async ({
   world,
   shipper,
   driver,

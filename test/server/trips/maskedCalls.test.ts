@@ -21,7 +21,7 @@ test('each party gets a proxy number bridged to the other', async ({
   expect(driverResult).toEqual({ proxy_number: driverCall?.proxy_number });
 });
 
-test('an outsider cannot call', async ({ world, shipper, rival, offer }) => {
+test('a third party cannot call', async ({ world, shipper, rival, offer }) => {
   const { id: order_id } = await world.acceptOffer(shipper, offer);
 
   const refusal = await getRefusal(rival.call('startMaskedCall', { order_id }));

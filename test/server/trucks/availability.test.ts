@@ -51,7 +51,7 @@ test('the position stops being public after 12 h', async ({ world, driver, rival
   expect(trucks).toMatchObject([{ driver_id: rival.id }]);
 });
 
-test('availability lapses at Loaded', async ({ world, shipper, driver }) => {
+test('availability ends at Loaded', async ({ world, shipper, driver }) => {
   await driver.call('publishAvailability', IN_FOSHAN);
   const deal = await world.createDeal({ shipper, driver, stage: 'arrived' });
   const trucksBefore = await world.listDocuments(collections.availableTrucks);

@@ -108,7 +108,7 @@ test('a distant truck is omitted', async ({ shipper, driver, load }) => {
   expect(await listMatchingDriverIds(shipper, load)).toEqual([]);
 });
 
-test('a lapsed truck is omitted before the sweep', async ({ world, shipper, driver, load }) => {
+test('an expired truck is omitted before the sweep', async ({ world, shipper, driver, load }) => {
   await publishNearLoad(driver, load, 5);
   world.clock.advance(12 * HOUR_MS);
 

@@ -9,7 +9,7 @@ import type {
 import { getTownshipStem } from '../../../functions/src/places/stems';
 import type { Center } from './centers';
 import { locateCenters } from './centers';
-import { groupBy } from './collections';
+import { groupBy } from '../../../functions/src/places/iterables';
 import type { Division } from './divisions';
 import { getDivision, readDivisions } from './divisions';
 import { readSettlements } from './gazetteer';

@@ -1,5 +1,5 @@
 import { toLatinKey } from '../../../functions/src/places/stems';
-import { findMinimum, groupBy } from './collections';
+import { findMinimum, groupBy } from '../../../functions/src/places/iterables';
 import type { Division } from './divisions';
 import type { Settlement } from './gazetteer';
 import type { Coordinates } from './geometry';
@@ -33,14 +33,14 @@ function findSeat(division: Division, candidates: Settlement[], townships: Settl
   // A county named as its city, such as Changsha County, must not take the city's seat.
   const isNamedAsCity =
     stem === division.parent?.stem && division.level === 'county' && !name.endsWith('市');
-  const namesakes = candidates.filter(
+  const eligibleSeats = candidates.filter(
     ({ seatLevel }) => !isNamedAsCity || seatLevel === COUNTY_SEAT_LEVEL,
   );
 
-  const chineseMatches = namesakes
+  const chineseMatches = eligibleSeats
     .filter(({ chineseNames }) => chineseNames.includes(name) || chineseNames.includes(stem))
     .filter(isPlausible);
-  const latinMatches = namesakes
+  const latinMatches = eligibleSeats
     .filter(({ latinNames }) => latinKeys.some((key) => latinNames.includes(key)))
     .filter(isPlausible);
   const isOwnOrUnranked = (settlement: Settlement) =>

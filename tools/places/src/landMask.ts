@@ -61,7 +61,7 @@ export function getSurface(mask: LandMask, { lat, lng }: Coordinates): number | 
 }
 
 /** Sets every cell within `marginCells` of a set cell, along the axis with the given `stride`. */
-function dilate(cells: Uint8Array, stride: number, marginCells: number): Uint8Array {
+function dilateMask(cells: Uint8Array, stride: number, marginCells: number): Uint8Array {
   const dilated = new Uint8Array(cells.length);
   cells.forEach((isSet, index) => {
     if (!isSet) return;
@@ -75,7 +75,11 @@ function dilate(cells: Uint8Array, stride: number, marginCells: number): Uint8Ar
 /** Returns a mask in which the water within `marginCells` of the mainland is mainland too. */
 export function extendCoast(mask: LandMask, marginCells: number): LandMask {
   const mainland = mask.map((surface) => Number(surface === SURFACE.mainland));
-  const isNearMainland = dilate(dilate(mainland, 1, marginCells), COLUMN_COUNT, marginCells);
+  const isNearMainland = dilateMask(
+    dilateMask(mainland, 1, marginCells),
+    COLUMN_COUNT,
+    marginCells,
+  );
   return mask.map((surface, index) =>
     surface === SURFACE.water && isNearMainland[index] ? SURFACE.mainland : surface,
   );

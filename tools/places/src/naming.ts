@@ -32,7 +32,7 @@ export function getSyllables(text: string): string[] {
   );
 }
 
-function romanize(syllables: string[]): string {
+function romanizeSyllables(syllables: string[]): string {
   const word = syllables
     .map((syllable, index) => (index > 0 && /^[aeo]/.test(syllable) ? `'${syllable}` : syllable))
     .join('')
@@ -41,7 +41,7 @@ function romanize(syllables: string[]): string {
 }
 
 function translateStem(stem: string): string {
-  return ENGLISH_NAMES.get(stem) ?? romanize(getSyllables(stem));
+  return ENGLISH_NAMES.get(stem) ?? romanizeSyllables(getSyllables(stem));
 }
 
 function translateBanner(stem: string): string {
@@ -60,7 +60,7 @@ export function getEnglishName({ code, name, stem, parent, level }: Division): s
   }
   const divisionType = name.endsWith('县') ? 'County' : name.endsWith('市') ? 'City' : 'District';
   if (name === stem && divisionType === 'County') {
-    return `${romanize(getSyllables(stem).slice(0, -1))} County`;
+    return `${romanizeSyllables(getSyllables(stem).slice(0, -1))} County`;
   }
   const isNamedAsParent = level === 'county' && stem === parent?.stem;
   return isNamedAsParent ? `${translateStem(stem)} ${divisionType}` : translateStem(stem);

@@ -1,4 +1,4 @@
-import { groupBy } from './collections';
+import { groupBy } from '../../../functions/src/places/iterables';
 import type { Coordinates } from './geometry';
 import { getDistanceKm, sampleSegment } from './geometry';
 import type { LandMask } from './landMask';

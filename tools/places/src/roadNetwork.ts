@@ -1,5 +1,6 @@
 import type { Center } from './centers';
-import { findMinimum, splitList } from './collections';
+import { findMinimum } from '../../../functions/src/places/iterables';
+import { splitList } from './tableText';
 import type { Division } from './divisions';
 import type { Coordinates } from './geometry';
 import { getDistanceKm, parseCoordinates } from './geometry';

@@ -1,5 +1,5 @@
 import type { SyllableRow } from '../../../functions/src/places/dataFormat';
-import { groupBy } from './collections';
+import { groupBy } from '../../../functions/src/places/iterables';
 import { getSyllables } from './naming';
 
 /** Returns level 1 of GB 2312, the characters that an input method offers first. */

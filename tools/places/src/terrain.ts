@@ -1,4 +1,4 @@
-import { groupBy } from './collections';
+import { groupBy } from '../../../functions/src/places/iterables';
 import type { Settlement } from './gazetteer';
 import type { Coordinates } from './geometry';
 import { getDistanceKm, getMean } from './geometry';

@@ -1,6 +1,6 @@
 import type { SettlementRow } from '../../../functions/src/places/dataFormat';
 import { getTownshipStem, toLatinKey } from '../../../functions/src/places/stems';
-import { findMinimum, groupBy } from './collections';
+import { findMinimum, groupBy } from '../../../functions/src/places/iterables';
 import type { Division } from './divisions';
 import type { Settlement } from './gazetteer';
 import type { Coordinates } from './geometry';

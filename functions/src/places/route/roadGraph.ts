@@ -2,7 +2,7 @@ import type { Coordinates } from '@camelbell/domain';
 import { getDistanceKm } from '@camelbell/domain';
 import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
-import { createLazyGetter } from '../collections';
+import { createLazyGetter } from '../lazy';
 import { loadDataFile } from '../dataFiles';
 
 export interface RoadNode extends Coordinates {

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@camelbell/domain';
-import { findMinimum } from '../collections';
+import { findMinimum } from '../iterables';
 
 export const MAX_PATH_POINTS = 24;
 

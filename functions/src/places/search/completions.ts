@@ -1,4 +1,5 @@
-import { createLazyGetter, groupBy } from '../collections';
+import { groupBy } from '../iterables';
+import { createLazyGetter } from '../lazy';
 import type { Division, DivisionLevel } from '../divisions';
 import { getProminence } from '../divisions';
 import { toLatinKey } from '../stems';

@@ -1,5 +1,5 @@
 import type { Place } from '@camelbell/domain';
-import { groupBy } from '../collections';
+import { groupBy } from '../iterables';
 import { getCity, isProvincialCapital, listLineage, toPlace } from '../divisions';
 import { findChineseMentionsAt, findStemMatchesAt } from './chineseMentions';
 import type { Interpretation } from './interpret';
@@ -66,7 +66,7 @@ function isConfident(text: string, { leaf, chain }: Interpretation): boolean {
   return leaf.level !== 'township' && !COMMON_WORDS.has(text.slice(0, leaf.end));
 }
 
-function isRival(best: Interpretation, other: Interpretation): boolean {
+function isCompetingInterpretation(best: Interpretation, other: Interpretation): boolean {
   const [leaf, otherLeaf] = [best.leaf, other.leaf];
   const isRelated = listLineage(otherLeaf.division).includes(leaf.division);
   const isSameForm =
@@ -112,6 +112,6 @@ export function findPlaceMention(text: string, startIndex: number): PlaceMention
   return {
     place: toPlace(best.leaf.division, address),
     length,
-    ambiguous: others.some((other) => isRival(best, other)),
+    ambiguous: others.some((other) => isCompetingInterpretation(best, other)),
   };
 }

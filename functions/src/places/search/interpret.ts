@@ -1,5 +1,6 @@
 import { getDistanceKm } from '@camelbell/domain';
-import { createLazyGetter, findMinimum, groupBy } from '../collections';
+import { findMinimum, groupBy } from '../iterables';
+import { createLazyGetter } from '../lazy';
 import type { Division } from '../divisions';
 import { getDivisionsByCode, getProvince } from '../divisions';
 import { findChineseMentions } from './chineseMentions';

@@ -1,4 +1,5 @@
-import { appendToGroup, createLazyGetter, groupBy } from '../collections';
+import { appendToGroup, groupBy } from '../iterables';
+import { createLazyGetter } from '../lazy';
 import { loadDataFile } from '../dataFiles';
 import type { Division } from '../divisions';
 import { getDivisionsByCode, isMunicipalityProvince, listDivisions } from '../divisions';

@@ -1,5 +1,5 @@
 import type * as OpenCC from 'opencc-js/t2cn';
-import { createLazyGetter } from '../collections';
+import { createLazyGetter } from '../lazy';
 import { getSyllablesByCharacter } from './lexicon';
 
 const getConverter = createLazyGetter(() => {

@@ -1,4 +1,4 @@
-import { parseEntries } from '../collections';
+import { parseEntries } from '../tableText';
 
 /** Abolished and renamed divisions, by the code of the division that has most of their area now. */
 const FORMER_NAMES = `

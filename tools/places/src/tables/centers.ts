@@ -1,4 +1,4 @@
-import { parseEntries } from '../collections';
+import { parseEntries } from '../tableText';
 import { parseCoordinates } from '../geometry';
 import { COUNTY_CENTERS } from './countyCenters';
 

@@ -1,4 +1,4 @@
-import { parseEntries } from '../collections';
+import { parseEntries } from '../tableText';
 
 /**
  * Manufacturing and market towns that freight postings name without their county. They are indexed

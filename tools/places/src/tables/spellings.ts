@@ -1,4 +1,4 @@
-import { parseEntries } from '../collections';
+import { parseEntries } from '../tableText';
 
 /** Characters that always have this reading in a division's name. */
 export const CHARACTER_READINGS = new Map(

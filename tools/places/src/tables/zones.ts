@@ -1,4 +1,4 @@
-import { parseEntries } from '../collections';
+import { parseEntries } from '../tableText';
 
 /**
  * The statistical codes of development zones are not GB/T 2260 codes. This maps each to the

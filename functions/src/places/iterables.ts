@@ -1,9 +1,3 @@
-/** Returns a getter that calls `createValue` on first use only. */
-export function createLazyGetter<Value extends object>(createValue: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= createValue());
-}
-
 export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
   if (group) group.push(item);

@@ -1,5 +1,3 @@
-export { findMinimum, groupBy } from '../../../functions/src/places/collections';
-
 /** Splits at commas and line breaks. */
 export function splitList(list: string): string[] {
   return list.trim().split(/\s*[,\n]\s*/);

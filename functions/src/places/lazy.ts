@@ -1,0 +1,5 @@
+/** Returns a getter that calls `createValue` on first use only. */
+export function createLazyGetter<Value extends object>(createValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= createValue());
+}
