@@ -3,3 +3,4 @@ export * from './steps';
 export * from './table';
 export * from './eligibility';
 export { getHeldForDriver, getOrderDistribution, isInfoFeeHeld } from './transfers';
+export * from './orderNumber';

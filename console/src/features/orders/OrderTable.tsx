@@ -1,5 +1,5 @@
 import type { Order } from '@camelbell/domain';
-import { formatYuan } from '@camelbell/domain';
+import { formatOrderNumber, formatYuan } from '@camelbell/domain';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useTranslation } from '../../i18n';
@@ -32,6 +32,7 @@ export function OrderTable({ label, orders, detailHeader, renderDetail }: OrderT
           <td className="user-text">
             <Link to={`/orders/${order.id}`}>{formatLane(order.load)}</Link>
             <p className="meta">{order.load.cargo_name}</p>
+            <p className="meta">{formatOrderNumber(order.id)}</p>
           </td>
           <td>
             <OrderStatusBadge status={order.status} />

@@ -1,4 +1,4 @@
-import type { Order } from '@camelbell/domain';
+import { formatOrderNumber, type Order } from '@camelbell/domain';
 import type { ReactNode } from 'react';
 import { CargoFacts, RouteSummary } from '@/features/common/load-facts';
 import { useTranslation } from '@/shared/i18n';
@@ -21,6 +21,7 @@ interface OrderDetailsProps {
 export function OrderDetails({ order, now, children }: OrderDetailsProps) {
   const { t } = useTranslation('order');
   const timelineSteps = useTimelineSteps(order, now);
+  const orderNumber = formatOrderNumber(order.id);
 
   return (
     <>
@@ -41,8 +42,8 @@ export function OrderDetails({ order, now, children }: OrderDetailsProps) {
       <ListGroup>
         <ListRow
           title={t('number.title')}
-          subtitle={order.id}
-          accessory={<CopyButton label={t('number.copy')} text={order.id} />}
+          subtitle={orderNumber}
+          accessory={<CopyButton label={t('number.copy')} text={orderNumber} />}
         />
       </ListGroup>
     </>
