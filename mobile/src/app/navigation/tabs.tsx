@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/shared/i18n';
 import type { TabParamList } from '@/shared/navigation';
 import { useTheme } from '@/shared/theme';
-import { Icon, type IconName } from '@/shared/ui';
+import { Icon, Text, type IconName } from '@/shared/ui';
 
 type TabName = keyof TabParamList;
 
@@ -26,7 +26,7 @@ const TAB_ICONS: Record<TabName, { idle: IconName; selected: IconName }> = {
 
 export function useTabOptions() {
   const { t } = useTranslation('navigation');
-  const { colors, spacing, typography } = useTheme();
+  const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
 
   return ({ route }: { route: { name: TabName } }): BottomTabNavigationOptions => ({
@@ -36,7 +36,16 @@ export function useTabOptions() {
     tabBarButtonTestID: `tab-${route.name}`,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: typography.badge,
+    tabBarLabel: ({ focused, children }) => (
+      <Text
+        variant="badge"
+        tone={focused ? 'brand' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {children}
+      </Text>
+    ),
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xxs },
     tabBarIcon: ({ focused, color }) => (
       <Icon name={TAB_ICONS[route.name][focused ? 'selected' : 'idle']} color={color} />

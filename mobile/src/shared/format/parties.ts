@@ -15,7 +15,7 @@ export function createPartyFormatters(t: TFunction) {
 
   function formatTripCounts({ trip_count, cancellation_count }: Profile): string {
     return joinFacts(
-      t('party.trips', { count: trip_count }),
+      trip_count > 0 && t('party.trips', { count: trip_count }),
       cancellation_count > 0 && t('party.cancellations', { count: cancellation_count }),
     );
   }

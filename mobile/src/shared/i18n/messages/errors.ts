@@ -77,9 +77,8 @@ export const errors = defineMessages({
       unknown: 'This offer has ended. See the conversation for the reason.',
     },
     notVerified: {
-      unverified: 'Finish verification to post loads, quote and pay.',
-      pending:
-        'Your verification is being reviewed. You can post loads, quote and pay once it is approved.',
+      unverified: 'Finish verification to start making deals.',
+      pending: 'Your verification is being reviewed. You can make deals once it is approved.',
       rejected: 'Your verification was rejected. See the reason and submit it again.',
     },
     limit: {
@@ -191,8 +190,8 @@ export const errors = defineMessages({
       unknown: '该报价已失效，请在对话中查看原因。',
     },
     notVerified: {
-      unverified: '完成实名认证后才能发货、报价和支付。',
-      pending: '实名认证正在审核，通过后即可发货、报价和支付。',
+      unverified: '完成实名认证后即可开始交易。',
+      pending: '实名认证正在审核，通过后即可开始交易。',
       rejected: '实名认证未通过，请查看原因后重新提交。',
     },
     limit: {

@@ -13,6 +13,7 @@ interface PartyRowProps {
 
 export function PartyRow({ profile, truck, trailing }: PartyRowProps) {
   const { formatTripCounts, formatTruck } = useFormat();
+  const tripCounts = formatTripCounts(profile);
   return (
     <Row gap="md" align="flex-start">
       <Avatar name={profile.surname} />
@@ -20,9 +21,11 @@ export function PartyRow({ profile, truck, trailing }: PartyRowProps) {
         <Row align="flex-start">
           <Stack flex gap="xxs">
             <PartyName profile={profile} />
-            <Text variant="meta" tone="secondary">
-              {formatTripCounts(profile)}
-            </Text>
+            {tripCounts !== '' && (
+              <Text variant="meta" tone="secondary">
+                {tripCounts}
+              </Text>
+            )}
           </Stack>
           {trailing}
         </Row>

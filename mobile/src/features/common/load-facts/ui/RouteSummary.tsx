@@ -17,14 +17,13 @@ interface RouteSummaryProps {
 
 export function RouteSummary({ load, badge, time, children }: RouteSummaryProps) {
   const { t } = useTranslation(['common', 'loadFacts']);
-  const { formatAddress, formatWindow } = useFormat();
+  const { formatWindow } = useFormat();
   const now = useNow();
 
-  // The header already names a stop that has no street line.
+  // The header already names each stop's city and district.
   const addressFacts = (['origin', 'dest'] as const).map((stop): Fact => ({
     label: t(`load.${stop}`),
-    value: load[stop].address === '' ? null : formatAddress(load[stop]),
-    wide: true,
+    value: load[stop].address,
   }));
   const windowFact: Fact = { label: t('load.window'), value: formatWindow(load, now), wide: true };
 

@@ -1,7 +1,7 @@
 import type { AvailableTruck } from '@camelbell/domain';
 import { buildOrder, CHANGSHA, FOSHAN, NOW, VEHICLE } from '@camelbell/domain/src/testing/fixtures';
 import { describe, expect, test } from 'vitest';
-import { filterAvailableTrucks, getSearchArea } from './nearbyTrucks';
+import { filterAvailableTrucks, getMapViewport, getSearchArea } from './nearbyTrucks';
 
 const FOSHAN_TRUCK: AvailableTruck = {
   driver_id: 'driver',
@@ -46,4 +46,15 @@ describe('filterAvailableTrucks', () => {
   test('drops a truck at expires_at', () => {
     expect(filterAvailableTrucks([FOSHAN_TRUCK], null, FOSHAN_TRUCK.expires_at)).toEqual([]);
   });
+});
+
+test('the map zooms in when a truck is close', () => {
+  const center = { lat: 23, lng: 113 };
+  expect(getMapViewport({ center, radiusKm: 60 }, [{ position: center }]).radiusKm).toBe(20);
+});
+
+test('the map includes the nearest truck when it is 50 km away', () => {
+  const area = { center: { lat: 23, lng: 113 }, radiusKm: 60 };
+  const truck = { position: { lat: 23.45, lng: 113 } };
+  expect(getMapViewport(area, [truck]).radiusKm).toBeGreaterThan(50);
 });

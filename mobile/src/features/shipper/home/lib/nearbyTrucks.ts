@@ -2,6 +2,9 @@ import { getDistanceKm, type AvailableTruck, type Coordinates } from '@camelbell
 import type { SearchArea } from '@/shared/api/queries/trucks';
 
 const NEARBY_RADIUS_KM = 60;
+const MIN_MAP_RADIUS_KM = 20;
+/** Leaves room for a marker at the edge. */
+const MAP_PADDING_FACTOR = 1.3;
 
 /** Returns null, which is the whole country, for a shipper with no position and no load. */
 export function getSearchArea(
@@ -22,4 +25,11 @@ export function filterAvailableTrucks(
       truck.expires_at > now &&
       (area === null || getDistanceKm(area.center, truck.position) <= area.radiusKm),
   );
+}
+
+/** Zooms in as far as the nearest truck allows, because markers overlap at the search radius. */
+export function getMapViewport(area: SearchArea, trucks: AvailableTruck[]): SearchArea {
+  const distancesKm = trucks.map((truck) => getDistanceKm(area.center, truck.position));
+  const nearestKm = Math.min(area.radiusKm, ...distancesKm);
+  return { ...area, radiusKm: Math.max(nearestKm * MAP_PADDING_FACTOR, MIN_MAP_RADIUS_KM) };
 }

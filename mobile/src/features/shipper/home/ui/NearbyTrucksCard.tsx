@@ -6,6 +6,7 @@ import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { createStyles } from '@/shared/theme';
 import { Card, IconButton, Row, Stack, Text } from '@/shared/ui';
+import { getMapViewport } from '../lib/nearbyTrucks';
 import type { NearbyTrucks } from '../model/useNearbyTrucks';
 
 const MAP_HEIGHT = 148;
@@ -51,7 +52,7 @@ export function NearbyTrucksCard({ nearby, now }: { nearby: NearbyTrucks; now: n
       <View style={styles.map}>
         <MapView
           markers={markers}
-          viewport={nearby.area ?? undefined}
+          viewport={nearby.area ? getMapViewport(nearby.area, trucks) : undefined}
           onPressMarker={setSelectedDriverId}
         />
       </View>
