@@ -8,11 +8,13 @@ import {
 } from '@camelbell/domain';
 import * as v from 'valibot';
 
+type DecisionContext = Pick<OrderCase, 'order' | 'driver_available_cny'>;
+
 /**
  * `outcome` is `release`, for the driver, or the finding of a decision for the shipper. The output
  * has the previewed refund, so that a refresh during the confirmation cannot change it.
  */
-export function createDecisionSchema(orderCase: OrderCase, now: number) {
+export function createDecisionSchema(orderCase: DecisionContext, now: number) {
   const { order } = orderCase;
   const deductionSchema = v.pipe(
     typedAmountSchema,
@@ -38,7 +40,7 @@ export function createDecisionSchema(orderCase: OrderCase, now: number) {
 
 /** Returns the order as `decision` would leave it, or null if the order table refuses it. */
 export function previewDecision(
-  { order, driver_available_cny }: Pick<OrderCase, 'order' | 'driver_available_cny'>,
+  { order, driver_available_cny }: DecisionContext,
   decision: DisputeDecision,
   now: number,
 ): Order | null {

@@ -25,8 +25,7 @@ export const disputes = defineMessages({
     deductionRange: 'The deduction must be from ¥0 to the freight of {{freight}}.',
     deducted: '{{amount}} deducted',
     preview: 'Who ends up with what',
-    feeRecovery:
-      'The fee comes back only as far as the driver’s balance covers it when you confirm. It was {{balance}} when this page loaded.',
+    feeRecovery: 'The fee comes back only as far as the driver’s balance of {{balance}} covers it.',
     reason: 'Reason for the decision',
     reasonHint: 'The shipper and the driver both read this.',
     decide: 'Decide',
@@ -57,7 +56,7 @@ export const disputes = defineMessages({
     deductionRange: '扣款须在¥0至运费{{freight}}之间',
     deducted: '扣款{{amount}}',
     preview: '裁定后各方所得',
-    feeRecovery: '信息费以确认时司机的可用余额为限追回。页面加载时余额为{{balance}}。',
+    feeRecovery: '信息费以司机的可用余额{{balance}}为限追回。',
     reason: '裁定理由',
     reasonHint: '货主和司机都会看到',
     decide: '提交裁定',
