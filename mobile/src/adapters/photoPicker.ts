@@ -1,6 +1,8 @@
 import { photoSchema } from '@camelbell/domain';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 import type { PhotoPicker, PhotoResult, PhotoSource } from '@/shared/device';
 
@@ -11,24 +13,34 @@ const ENCODINGS = [
   { maxSidePx: 900, quality: 0.4 },
 ];
 
+/** The picker and the encoder leave files in the app's cache, and a photo can show an ID card. */
+function deleteCachedFile(uri: string): void {
+  if (Platform.OS !== 'web' && uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}
+
 /** Always encodes again: iOS can return a HEIC file, and the original carries EXIF data. */
-async function encodePhoto({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
-  const asset = assets?.[0];
-  if (asset === undefined) return { status: 'cancelled' };
+async function encodeAsset(asset: ImagePicker.ImagePickerAsset): Promise<PhotoResult> {
   for (const { maxSidePx, quality } of ENCODINGS) {
     const context = ImageManipulator.manipulate(asset.uri);
     if (Math.max(asset.width, asset.height) > maxSidePx) {
       context.resize(asset.width >= asset.height ? { width: maxSidePx } : { height: maxSidePx });
     }
     const image = await context.renderAsync();
-    const { base64 } = await image.saveAsync({
+    const { base64, uri } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: quality,
       base64: true,
     });
+    deleteCachedFile(uri);
     if (v.is(photoSchema, base64)) return { status: 'picked', base64 };
   }
   return { status: 'failed' };
+}
+
+async function encodePhoto({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
+  const asset = assets?.[0];
+  if (asset === undefined) return { status: 'cancelled' };
+  return encodeAsset(asset).finally(() => deleteCachedFile(asset.uri));
 }
 
 async function pickPhoto(source: PhotoSource): Promise<PhotoResult> {
