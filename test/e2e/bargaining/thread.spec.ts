@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collections, getThreadId, PHONE_MASK } from '@camelbell/domain';
-import { dropNextReply, expect, expectAccessible, test } from '../support';
+import { dropNextReply, dropNextRequest, expect, expectAccessible, test } from '../support';
 import { createQuotedLoad, getButton, openThread } from './steps';
 
 test("a counter-offer appears on the driver's open thread", async ({ scenario, openPhone }) => {
@@ -30,7 +30,7 @@ test('a typed phone number is masked and the price is kept', async ({ scenario, 
   await expect(thread.getByText(`2300 works, call ${PHONE_MASK}`)).toBeVisible();
 });
 
-test('a message whose reply is lost stays in the input, and a retry stores it once', async ({
+test('a message stays in the input until it is stored, also when the reply is lost', async ({
   scenario,
   openPhone,
 }) => {
@@ -38,17 +38,37 @@ test('a message whose reply is lost stays in the input, and a retry stores it on
   const page = await openPhone(shipper);
   const thread = await openThread(page);
   const input = thread.getByRole('textbox');
-  await dropNextReply(page, 'sendMessage');
+  await dropNextRequest(page, 'sendMessage');
 
   await input.fill('Use the north gate');
   await getButton(thread, 'Send').click();
   await expect(thread.getByText('It is safe to try again.')).toBeVisible();
   await expect(input).toHaveValue('Use the north gate');
+  await dropNextReply(page, 'sendMessage');
   await getButton(thread, 'Send').click();
 
   await expect(input).toHaveValue('');
   const messages = collections.messages(getThreadId(load.id, driver.id));
   expect(await scenario.listDocuments(messages, { from_role: 'shipper' })).toHaveLength(1);
+});
+
+test('a counter-offer whose reply was lost can be repeated at the same price', async ({
+  scenario,
+  openPhone,
+}) => {
+  const { shipper, driver, load } = await createQuotedLoad(scenario);
+  const page = await openPhone(shipper);
+  const thread = await openThread(page);
+  await dropNextReply(page, 'makeOffer');
+  await getButton(thread, 'Counter').click();
+  await getButton(page, 'Send counter-offer').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await scenario.quoteLoad(driver, load, 2300);
+
+  await getButton(thread, 'Counter').click();
+  await getButton(page, 'Send counter-offer').click();
+
+  await expect(thread.getByTestId('offer-bubble').filter({ hasText: '¥2,000' })).toHaveCount(2);
 });
 
 test('a thread is unread until it is opened, and again after a new message', async ({

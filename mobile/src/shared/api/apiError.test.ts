@@ -1,6 +1,6 @@
 import { FunctionsError } from 'firebase/functions';
 import { expect, test } from 'vitest';
-import { toApiError } from './apiError';
+import { isCreatedByUnansweredCall, toApiError } from './apiError';
 
 test('a callable error with details is a refusal with a known outcome', () => {
   const refusal = { code: 'total_changed', total_cny: 2130 };
@@ -21,3 +21,15 @@ test.each(['internal', 'deadline-exceeded', 'unavailable'])(
 test('a read that the security rules deny is not_found', () => {
   expect(toApiError({ code: 'permission-denied' }).refusal).toEqual({ code: 'not_found' });
 });
+
+test.each([
+  { requestId: 'own', documentId: 'own', expected: true },
+  { requestId: 'own', documentId: 'rival', expected: false },
+  { requestId: undefined, documentId: null, expected: false },
+])(
+  'unanswered request $requestId created document $documentId: $expected',
+  ({ requestId, documentId, expected }) => {
+    const error = toApiError(new FunctionsError('internal'), { isWrite: true, requestId });
+    expect(isCreatedByUnansweredCall(error, documentId)).toBe(expected);
+  },
+);

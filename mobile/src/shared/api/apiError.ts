@@ -11,6 +11,7 @@ export type ApiErrorKind = 'refusal' | 'offline' | 'unreachable';
 interface ApiErrorOptions {
   refusal?: Refusal;
   isOutcomeUnknown?: boolean;
+  requestId?: string;
   cause?: unknown;
 }
 
@@ -19,21 +20,38 @@ export class ApiError extends Error {
   readonly refusal: Refusal | null;
   /** True if an unanswered write may have been applied by the server. */
   readonly isOutcomeUnknown: boolean;
+  /** The `request_id` of an unanswered call, which is the id of the document that it creates. */
+  readonly requestId: string | null;
 
-  constructor(kind: ApiErrorKind, { refusal, isOutcomeUnknown, cause }: ApiErrorOptions = {}) {
+  constructor(
+    kind: ApiErrorKind,
+    { refusal, isOutcomeUnknown, requestId, cause }: ApiErrorOptions = {},
+  ) {
     super(`Request failed: ${refusal?.code ?? kind}`, { cause });
     this.name = 'ApiError';
     this.kind = kind;
     this.refusal = refusal ?? null;
     this.isOutcomeUnknown = isOutcomeUnknown ?? false;
+    this.requestId = requestId ?? null;
   }
+}
+
+/** True if `documentId` names the document that the unanswered call behind `error` created. */
+export function isCreatedByUnansweredCall(
+  error: ApiError | null,
+  documentId: string | null,
+): boolean {
+  return documentId !== null && documentId === error?.requestId;
 }
 
 const refusedCallSchema = v.object({ details: v.object({ code: v.string() }) });
 const deniedReadSchema = v.object({ code: v.literal('permission-denied') });
 
 /** Classifies an error of a callable or of Firestore. */
-export function toApiError(error: unknown, { isWrite = false } = {}): ApiError {
+export function toApiError(
+  error: unknown,
+  { isWrite = false, requestId }: { isWrite?: boolean; requestId?: string } = {},
+): ApiError {
   if (error instanceof ApiError) return error;
   if (v.is(refusedCallSchema, error)) {
     return new ApiError('refusal', { refusal: error.details as Refusal });
@@ -42,5 +60,5 @@ export function toApiError(error: unknown, { isWrite = false } = {}): ApiError {
   if (v.is(deniedReadSchema, error)) {
     return new ApiError('refusal', { refusal: { code: isWrite ? 'forbidden' : 'not_found' } });
   }
-  return new ApiError('unreachable', { isOutcomeUnknown: isWrite, cause: error });
+  return new ApiError('unreachable', { isOutcomeUnknown: isWrite, requestId, cause: error });
 }

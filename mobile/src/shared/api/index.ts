@@ -1,9 +1,10 @@
-export { ApiError, toApiError } from './apiError';
+export { ApiError, isCreatedByUnansweredCall, toApiError } from './apiError';
 export { call, callSignIn } from './calls/call';
 export { callIdempotently, type SendInput } from './calls/callIdempotently';
 export { useAction, type ActionOutcome, type ActionState } from './calls/useAction';
 export { useCall } from './calls/useCall';
 export { useCallQuery } from './calls/useCallQuery';
+export { useLostReplyRecovery } from './calls/useLostReplyRecovery';
 export { getNow, setClockOffset, toServerTime } from './clock';
 export type { FirebaseServices } from './firebaseServices';
 export { fetchCount, useCount } from './live/useCount';

@@ -56,7 +56,8 @@ export async function call<Name extends AppCallName>(
     return response.result;
   } catch (cause) {
     const isWrite = READ_ONLY_CALL_NAMES.every((readOnlyName) => readOnlyName !== name);
-    const error = toApiError(cause, { isWrite });
+    const requestId = 'request_id' in input ? String(input.request_id) : undefined;
+    const error = toApiError(cause, { isWrite, requestId });
     if (error.kind === 'unreachable') {
       void queryClient.invalidateQueries({ queryKey: SERVICE_PROBE_KEY }, { cancelRefetch: false });
     }

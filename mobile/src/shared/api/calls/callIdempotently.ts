@@ -15,16 +15,25 @@ function needsRequestId(name: AppCallName, input: object): boolean {
   return 'entries' in schema && 'request_id' in schema.entries && !hasOwnId;
 }
 
+export interface RetryOptions {
+  /**
+   * The id of the newest document of the kind that the call creates. Once it has changed, the same
+   * input is a new request, such as a price that is offered a second time, and not a retry.
+   */
+  previousDocumentId?: string | null;
+}
+
 /** Like `call`, but supplies a missing `request_id` and reuses it until the outcome is known. */
 export async function callIdempotently<Name extends AppCallName>(
   name: Name,
   input: SendInput<Name>,
+  { previousDocumentId = null }: RetryOptions = {},
 ): Promise<CallResult<Name>> {
   const callInput = input as CallInput<Name>;
   if (!needsRequestId(name, callInput)) return call(name, callInput);
   const digest = await digestStringAsync(
     CryptoDigestAlgorithm.SHA256,
-    JSON.stringify([name, input]),
+    JSON.stringify([name, input, previousDocumentId]),
   );
   return sendWithStableRequestId(digest, randomUUID(), (requestId) =>
     call(name, { ...callInput, request_id: requestId }),

@@ -5,8 +5,9 @@ import { useUserId } from '@/shared/session';
 
 export function useSupportChat() {
   const messages = useLiveList(selectSupportMessages(useUserId()));
-  const composer = useComposer('support', (text) =>
-    callIdempotently('sendSupportMessage', { text }),
+  const lastOwnMessageId = messages.data?.find(({ from }) => from === 'user')?.id ?? null;
+  const composer = useComposer('support', lastOwnMessageId, (text) =>
+    callIdempotently('sendSupportMessage', { text }, { previousDocumentId: lastOwnMessageId }),
   );
   return { messages, composer };
 }

@@ -1,6 +1,12 @@
 import { getOtherRole, type Load, type Offer, type Thread } from '@camelbell/domain';
 import { useState } from 'react';
-import { useCall, useErrorMessage, type ApiError } from '@/shared/api';
+import {
+  isCreatedByUnansweredCall,
+  useCall,
+  useErrorMessage,
+  useLostReplyRecovery,
+  type ApiError,
+} from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -37,10 +43,17 @@ export function useOfferActions(load: Load) {
     setAcceptingOfferId(offer.id);
     const outcome = await calls.accept.send(toOfferKey(offer));
     setAcceptingOfferId(null);
-    if (!outcome.ok) return;
-    const orderId = outcome.result.order_id;
+    if (outcome.ok) openOrder(outcome.result.order_id);
+  }
+
+  function openOrder(orderId: string): void {
     navigation.navigate('Order', { orderId, openPayment: role === 'shipper' });
   }
+
+  const isBooked = isCreatedByUnansweredCall(calls.accept.error, load.order_id);
+  useLostReplyRecovery(calls.accept, isBooked, () => {
+    if (load.order_id !== null) openOrder(load.order_id);
+  });
 
   async function endOffer(action: 'decline' | 'withdraw', thread: Thread, offer: Offer) {
     const isConfirmed = await confirm({

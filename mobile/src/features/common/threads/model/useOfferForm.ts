@@ -9,7 +9,7 @@ import {
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { useCall } from '@/shared/api';
+import { isCreatedByUnansweredCall, useCall, useLostReplyRecovery } from '@/shared/api';
 import { useRole, useUserId } from '@/shared/session';
 import { useAppForm } from '@/shared/ui';
 import { getInitialPrice, getMidpointPrice, getNamedPrices } from '../lib/prices';
@@ -33,7 +33,8 @@ export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }:
   const role = useRole();
   const userId = useUserId();
   const confirmPartLoad = useConfirmPartLoad();
-  const makeOffer = useCall('makeOffer');
+  const latestOfferId = thread?.offer?.id ?? null;
+  const makeOffer = useCall('makeOffer', { previousDocumentId: latestOfferId });
 
   const driverId = thread?.driver_id ?? userId;
   const draftKey = `offer/${getThreadId(load.id, driverId)}`;
@@ -60,11 +61,17 @@ export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }:
       if (!(await confirmPartLoad())) return;
       outcome = await makeOffer.send({ ...input, allow_schedule_conflict: true });
     }
-    if (!outcome.ok) return;
+    if (outcome.ok) finishSending();
+  }
+
+  function finishSending(): void {
     saveDraft(draftKey, '');
     onClose();
     onSent?.();
   }
+
+  const isStored = isCreatedByUnansweredCall(makeOffer.error, latestOfferId);
+  useLostReplyRecovery(makeOffer, isStored, finishSending);
 
   const form = useAppForm({
     defaultValues,

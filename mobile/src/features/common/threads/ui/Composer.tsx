@@ -1,9 +1,9 @@
 import type { Load, Thread } from '@camelbell/domain';
-import { callIdempotently, useIsOffline } from '@/shared/api';
+import { useIsOffline } from '@/shared/api';
 import { BottomBar } from '@/shared/ui';
-import { useComposer } from '../model/useComposer';
 import { useIsKeyboardVisible } from '../model/useIsKeyboardVisible';
 import type { ThreadActions } from '../model/useThreadActions';
+import { useThreadComposer } from '../model/useThreadComposer';
 import { MessageInput } from './MessageInput';
 import { QuickReplies } from './QuickReplies';
 import { ThreadActionBar } from './ThreadActionBar';
@@ -15,10 +15,7 @@ interface ComposerProps {
 }
 
 export function Composer({ load, thread, threadActions }: ComposerProps) {
-  const { load_id, driver_id } = thread;
-  const composer = useComposer(`text/${thread.id}`, (text) =>
-    callIdempotently('sendMessage', { load_id, driver_id, text }),
-  );
+  const composer = useThreadComposer(thread);
   const isOffline = useIsOffline();
   // With the keyboard open, a small phone has room for only one row above the input.
   const isKeyboardVisible = useIsKeyboardVisible();

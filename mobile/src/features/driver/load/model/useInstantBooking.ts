@@ -1,6 +1,6 @@
 import { MINUTE_MS, PAYMENT_TIMEOUT_MS, type Load } from '@camelbell/domain';
 import { useConfirmPartLoad, useDealRows } from '@/features/common/threads';
-import { useCall } from '@/shared/api';
+import { isCreatedByUnansweredCall, useCall, useLostReplyRecovery } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -40,6 +40,10 @@ export function useInstantBooking(load: Load) {
   }
 
   const { error, errorMessage } = bookingCall;
+  useLostReplyRecovery(bookingCall, isCreatedByUnansweredCall(error, load.order_id), () => {
+    if (load.order_id !== null) navigation.navigate('Order', { orderId: load.order_id });
+  });
+
   // Without a refusal the booking may have succeeded, so the title would be wrong.
   const failureTitle = error?.refusal ? t('accept.failed') : undefined;
   return {

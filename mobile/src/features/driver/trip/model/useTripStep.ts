@@ -1,5 +1,6 @@
 import {
   AUTO_RELEASE_DELAY_MS,
+  findTimelineEntry,
   getHeldForDriver,
   HOUR_MS,
   planOrderCommand,
@@ -10,7 +11,7 @@ import {
 import { useState } from 'react';
 import { getRemoteDistanceKm, useTransferRows } from '@/features/common/order';
 import { useStartSharing } from '@/features/driver/tracking';
-import { getNow, useCall, useErrorMessage } from '@/shared/api';
+import { getNow, useCall, useErrorMessage, useLostReplyRecovery } from '@/shared/api';
 import { useDevice } from '@/shared/device';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -27,9 +28,10 @@ export function useTripStep(order: Order) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const getTransferRows = useTransferRows();
-  const { send, isPending, isOffline } = useCall('markTripStep');
+  const stepCall = useCall('markTripStep');
   const { ensureSharingStarted } = useStartSharing(order.id);
   const [isLocating, setIsLocating] = useState(false);
+  const [sentStep, setSentStep] = useState<TripStep>('arrive');
 
   function buildConfirmation(step: TripStep, { entry, after }: OrderStep): ConfirmOptions {
     const isDisputed = after.status === 'disputed';
@@ -58,11 +60,19 @@ export function useTripStep(order: Order) {
     const plan = planOrderCommand(order, { event: step, by: 'driver', now: getNow(), position });
     if (plan.kind !== 'step' || !(await confirm(buildConfirmation(step, plan)))) return;
 
-    const outcome = await send({ order_id: order.id, step, position });
+    setSentStep(step);
+    const outcome = await stepCall.send({ order_id: order.id, step, position });
     if (!outcome.ok) return showToast(getErrorMessage(outcome.error), 'danger');
+    await finishStep(step);
+  }
+
+  async function finishStep(step: TripStep): Promise<void> {
     showToast(t(`step.${step}.done`));
     await ensureSharingStarted();
   }
 
-  return { markStep, isPending: isLocating || isPending, isOffline };
+  const isRecorded = findTimelineEntry(order, sentStep) !== undefined;
+  useLostReplyRecovery(stepCall, isRecorded, () => void finishStep(sentStep));
+
+  return { markStep, isPending: isLocating || stepCall.isPending, isOffline: stepCall.isOffline };
 }

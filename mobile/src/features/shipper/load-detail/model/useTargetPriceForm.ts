@@ -3,7 +3,7 @@ import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { getPriceSteps } from '@/features/common/threads';
-import { useCall } from '@/shared/api';
+import { useCall, useLostReplyRecovery } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useAppForm, useToast } from '@/shared/ui';
@@ -21,13 +21,21 @@ export function useTargetPriceForm(load: Load, onSaved: () => void) {
   const showToast = useToast();
   const saveCall = useCall('setTargetPrice');
   const [defaultValues] = useState({ price: getRaisedPriceText(load.target_price_cny) });
+  const [sentPriceCny, setSentPriceCny] = useState(0);
 
   async function savePrice(priceCny: number): Promise<void> {
+    setSentPriceCny(priceCny);
     const outcome = await saveCall.send({ load_id: load.id, target_price_cny: priceCny });
-    if (!outcome.ok) return;
+    if (outcome.ok) finishSaving(priceCny);
+  }
+
+  function finishSaving(priceCny: number): void {
     showToast(t('price.saved', { amount: formatYuan(priceCny) }));
     onSaved();
   }
+
+  const isSaved = load.target_price_cny === sentPriceCny;
+  useLostReplyRecovery(saveCall, isSaved, () => finishSaving(sentPriceCny));
 
   const form = useAppForm({
     defaultValues,

@@ -1,6 +1,6 @@
 import { formatInteger, type Order } from '@camelbell/domain';
 import { previewStep, useTransferRows } from '@/features/common/order';
-import { getNow, useCall, useErrorMessage } from '@/shared/api';
+import { getNow, useCall, useErrorMessage, useLostReplyRecovery } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useConfirm, useToast } from '@/shared/ui';
 
@@ -10,7 +10,10 @@ export function useConfirmDelivery(order: Order) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const getTransferRows = useTransferRows();
-  const { send, isPending, isOffline } = useCall('confirmDelivery');
+  const confirmCall = useCall('confirmDelivery');
+  const { send, isPending, isOffline } = confirmCall;
+  const reportCompletion = () => showToast(t('confirm.done'));
+  useLostReplyRecovery(confirmCall, order.status === 'completed', reportCompletion);
 
   async function confirmDelivery(): Promise<void> {
     const step = previewStep(order, 'confirm', 'shipper', getNow());
@@ -26,7 +29,7 @@ export function useConfirmDelivery(order: Order) {
     });
     if (!isConfirmed) return;
     const outcome = await send({ order_id: order.id });
-    if (outcome.ok) showToast(t('confirm.done'));
+    if (outcome.ok) reportCompletion();
     else showToast(getErrorMessage(outcome.error), 'danger');
   }
 
