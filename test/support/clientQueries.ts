@@ -28,9 +28,10 @@ const RETURN_CRITERIA = [null, '440000'].map((destProvinceCode) => ({
 
 /** For each function in mobile/src/shared/api/queries, an argument list for each query shape. */
 export const QUERY_ARGUMENTS: Record<string, unknown[][]> = {
-  selectActiveDriverThreads: [[ID]],
   selectActiveLoadThreads: [[ID, ID]],
+  selectActiveThreads: listCombinations(ROLES, [ID]),
   selectAvailableTrucks: [[null], [AREA]],
+  selectBookedThreads: listCombinations(ROLES, [ID]),
   selectFamiliarTrucks: [[ID]],
   selectGifts: [[]],
   selectInactiveLoadThreads: [[ID, ID]],
@@ -42,7 +43,7 @@ export const QUERY_ARGUMENTS: Record<string, unknown[][]> = {
   selectOwnOrders: listCombinations(ROLES, [ID], [OPEN_ORDER_STATUSES]),
   selectOwnThreads: listCombinations(ROLES, [ID]),
   selectPointsEntries: [[ID]],
-  selectReadMarks: [[ID, LIMIT]],
+  selectReadMarks: [[ID, 0]],
   selectRecentLoads: [[ID]],
   selectRedemptions: [[ID]],
   selectReturnCandidates: listCombinations(RETURN_CRITERIA, [LIMIT]),

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type ShipmentsTab = 'open' | 'under_way' | 'done' | 'cancelled';
 export type TripsTab = Exclude<ShipmentsTab, 'open'>;
+export type ThreadsTab = 'all' | 'own_turn' | 'other_turn' | 'booked';
 
 /** The tabs of both roles. Each role's navigator mounts its own subset. */
 export type TabParamList = {
@@ -24,7 +25,7 @@ export type StackParamList = {
   /** `emptyLegStart` defaults to the driver's position. */
   DriverLoad: { loadId: string; openQuote?: boolean; emptyLegStart?: Coordinates | null };
   ReturnLoads: { orderId: string };
-  Threads: undefined;
+  Threads: { tab?: ThreadsTab } | undefined;
   Thread: { loadId: string; driverId: string };
   /** Each role's navigator mounts its own screen under this name. */
   Order: { orderId: string; openPayment?: boolean };

@@ -11,7 +11,8 @@ import type { ListSpec, QueryFilter, QuerySpec } from './querySpec';
 
 const THREAD_PAGE_SIZE = 20;
 const MESSAGE_PAGE_SIZE = 30;
-const MAX_ACTIVE_DRIVER_THREADS = 100;
+const ACTIVE_THREAD_PAGE_SIZE = 100;
+export const MAX_READ_MARKS = 200;
 export const MAX_UNANSWERED_QUOTES = 100;
 
 function selectRecentThreads(filters: QueryFilter<Thread>[], limit: number): ListSpec<Thread> {
@@ -30,14 +31,24 @@ export function selectOwnThreads(role: Role, userId: string): ListSpec<Thread> {
   );
 }
 
-/** The driver's negotiations and unanswered invitations. */
-export function selectActiveDriverThreads(driverId: string): ListSpec<Thread> {
+/** The user's negotiations and unanswered invitations. */
+export function selectActiveThreads(role: Role, userId: string): ListSpec<Thread> {
   return selectRecentThreads(
     [
-      { field: 'driver_id', operator: '==', value: driverId },
+      { field: `${role}_id`, operator: '==', value: userId },
       { field: 'status', operator: 'in', value: ['negotiating', 'invited'] },
     ],
-    MAX_ACTIVE_DRIVER_THREADS,
+    ACTIVE_THREAD_PAGE_SIZE,
+  );
+}
+
+export function selectBookedThreads(role: Role, userId: string): ListSpec<Thread> {
+  return selectRecentThreads(
+    [
+      { field: `${role}_id`, operator: '==', value: userId },
+      { field: 'status', operator: '==', value: 'booked' },
+    ],
+    THREAD_PAGE_SIZE,
   );
 }
 
@@ -86,17 +97,12 @@ export function selectMessages(threadId: string): ListSpec<Message> {
   };
 }
 
-/**
- * Includes the mark of every fully read thread among the newest `threadCount`, because the
- * `message_at` of such a mark equals its thread's `updated_at`.
- */
-export function selectReadMarks(userId: string, threadCount: number): QuerySpec<ReadMark> {
-  // Whole pages keep the listener stable. The additional page covers ties in `message_at`.
-  const pageCount = Math.ceil(threadCount / THREAD_PAGE_SIZE) + 1;
+/** The marks of messages from `startAt` on, newest first. */
+export function selectReadMarks(userId: string, startAt: number): QuerySpec<ReadMark> {
   return {
     collection: collections.readMarks(userId),
-    filters: [],
+    filters: [{ field: 'message_at', operator: '>=', value: startAt }],
     orderBy: { field: 'message_at', direction: 'desc' },
-    limit: pageCount * THREAD_PAGE_SIZE,
+    limit: MAX_READ_MARKS,
   };
 }

@@ -5,6 +5,12 @@ export const threads = defineMessages({
     list: {
       title: 'Messages',
       unread: 'Unread',
+      tabs: { all: 'All', own_turn: 'To answer', other_turn: 'Waiting', booked: 'Booked' },
+      emptyTab: {
+        own_turn: 'Nothing to answer',
+        other_turn: 'You are not waiting for an answer',
+        booked: 'Nothing is booked yet',
+      },
       emptyTitle: 'No messages yet',
       emptyBody: {
         shipper: 'When a driver quotes on your load, or you invite one, you talk here.',
@@ -69,6 +75,12 @@ export const threads = defineMessages({
     list: {
       title: '消息',
       unread: '未读',
+      tabs: { all: '全部', own_turn: '待我回复', other_turn: '等对方', booked: '已成交' },
+      emptyTab: {
+        own_turn: '没有待回复的消息',
+        other_turn: '没有等对方回复的消息',
+        booked: '还没有成交记录',
+      },
       emptyTitle: '暂无消息',
       emptyBody: {
         shipper: '司机报价后，可以在这里沟通。',

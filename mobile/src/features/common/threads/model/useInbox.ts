@@ -1,20 +1,22 @@
-import { useLiveList, useLiveQuery } from '@/shared/api';
-import { selectOwnThreads, selectReadMarks } from '@/shared/api/queries/threads';
+import { useState } from 'react';
+import { mapQueryState, useLiveList } from '@/shared/api';
+import { useRouteParams, type ThreadsTab } from '@/shared/navigation';
 import { useRole, useUserId } from '@/shared/session';
-import { getUnreadThreadIds } from '../lib/unread';
+import { filterTabThreads, selectTabThreads } from '../lib/threadTabs';
+import { useUnreadThreadIds } from './useUnreadThreadIds';
 
-/** The user's threads, most recently updated first, and the ids of the unread ones among them. */
-export function useInbox() {
+/** The selected tab's threads, most recently updated first, and the ids of the unread ones. */
+export function useInbox(now: number) {
   const role = useRole();
   const userId = useUserId();
-  const threadsState = useLiveList(selectOwnThreads(role, userId));
-  const threads = threadsState.data ?? [];
-  const { data: readMarks } = useLiveQuery(
-    threads.length === 0 ? null : selectReadMarks(userId, threads.length),
-  );
+  const [tab, setTab] = useState<ThreadsTab>(useRouteParams<'Threads'>()?.tab ?? 'all');
+  const listState = useLiveList(selectTabThreads(tab, role, userId));
+  const tabState = mapQueryState(listState, (threads) => filterTabThreads(threads, tab, role, now));
 
-  const unreadThreadIds = readMarks
-    ? getUnreadThreadIds(threads, role, readMarks)
-    : new Set<string>();
-  return { threadsState, unreadThreadIds };
+  return {
+    tab,
+    setTab,
+    threadsState: { ...tabState, hasMore: listState.hasMore, loadMore: listState.loadMore },
+    unreadThreadIds: useUnreadThreadIds(tabState.data ?? []),
+  };
 }

@@ -5,9 +5,9 @@ import {
   useLoadSearch,
   type BoardFilters,
 } from '@/features/driver/board';
-import { mapQueryState, useLiveList, useLiveQuery } from '@/shared/api';
+import { mapQueryState, useLiveList } from '@/shared/api';
 import { selectOwnOrders } from '@/shared/api/queries/orders';
-import { selectActiveDriverThreads } from '@/shared/api/queries/threads';
+import { selectActiveThreads } from '@/shared/api/queries/threads';
 import { useUserId } from '@/shared/session';
 import { findCurrentTrip, groupThreadsByTurn, listOpenOrders } from '../lib/activity';
 
@@ -18,7 +18,7 @@ export function useDriverHome() {
   const driverId = useUserId();
   const driver = useDriverContext();
   const ordersState = useLiveList(selectOwnOrders('driver', driverId, OPEN_ORDER_STATUSES));
-  const { data: threads } = useLiveQuery(selectActiveDriverThreads(driverId));
+  const { data: threads } = useLiveList(selectActiveThreads('driver', driverId));
   const search = useLoadSearch(SUGGESTION_FILTERS, driver);
 
   // A saved order may have been paid since, so its deadline proves nothing.

@@ -28,14 +28,14 @@ export function DriverHomeScreen() {
       label: t('tiles.toAnswer'),
       count: threadsByTurn?.driver.length ?? null,
       dot: Boolean(threadsByTurn?.driver.length),
-      onPress: () => navigation.navigate('Threads'),
+      onPress: () => navigation.navigate('Threads', { tab: 'own_turn' }),
     },
     {
       icon: 'pricetag',
       tone: 'info',
       label: t('tiles.quoted'),
       count: threadsByTurn?.shipper.length ?? null,
-      onPress: () => navigation.navigate('Threads'),
+      onPress: () => navigation.navigate('Threads', { tab: 'other_turn' }),
     },
     {
       icon: 'truck',

@@ -1,5 +1,5 @@
 import type { Thread } from '@camelbell/domain';
-import { ThreadCard, useInbox } from '@/features/common/threads';
+import { ThreadCard, useUnreadThreadIds } from '@/features/common/threads';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Section } from '@/shared/ui';
@@ -9,12 +9,12 @@ const MAX_SHOWN_THREADS = 3;
 export function WaitingThreads({ threads, now }: { threads: Thread[]; now: number }) {
   const { t } = useTranslation(['driverHome', 'common']);
   const navigation = useAppNavigation();
-  const { unreadThreadIds } = useInbox();
+  const unreadThreadIds = useUnreadThreadIds(threads);
   if (threads.length === 0) return null;
 
   const seeAllAction = {
     label: t('common:actions.seeAll'),
-    onPress: () => navigation.navigate('Threads'),
+    onPress: () => navigation.navigate('Threads', { tab: 'own_turn' }),
   };
   return (
     <Section

@@ -1,5 +1,5 @@
 import type { Load } from '@camelbell/domain';
-import { ThreadCard, useInbox } from '@/features/common/threads';
+import { ThreadCard, useUnreadThreadIds } from '@/features/common/threads';
 import { useTranslation } from '@/shared/i18n';
 import { Section } from '@/shared/ui';
 import { useOtherThreads } from '../model/useOtherThreads';
@@ -10,7 +10,7 @@ const COLLAPSED_THREAD_COUNT = 3;
 export function OtherThreadSection({ load, now }: { load: Load; now: number }) {
   const { t } = useTranslation('loadDetail');
   const { data: threads = [] } = useOtherThreads(load);
-  const { unreadThreadIds } = useInbox();
+  const unreadThreadIds = useUnreadThreadIds(threads);
   if (threads.length === 0) return null;
 
   return (

@@ -1,5 +1,5 @@
 import type { Load } from '@camelbell/domain';
-import { useCargoValue, useInbox, type ThreadActions } from '@/features/common/threads';
+import { useCargoValue, useUnreadThreadIds, type ThreadActions } from '@/features/common/threads';
 import { QueryView } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { ChipGroup, LoadingState, Notice, Section } from '@/shared/ui';
@@ -19,7 +19,7 @@ interface QuoteSectionProps {
 export function QuoteSection({ load, now, threadActions }: QuoteSectionProps) {
   const { t } = useTranslation('loadDetail');
   const { quotesState, sort, setSort } = useQuotes(load);
-  const { unreadThreadIds } = useInbox();
+  const unreadThreadIds = useUnreadThreadIds(quotesState.data?.map(({ thread }) => thread) ?? []);
   const cargoValue = useCargoValue(load);
   const quoteCount = quotesState.data?.length ?? 0;
 

@@ -1,5 +1,5 @@
 import { isOrderWaitingFor } from '@/features/common/order';
-import { useCount, useLiveList, useLiveQuery } from '@/shared/api';
+import { useCount, useLiveList } from '@/shared/api';
 import { selectUnansweredQuotes } from '@/shared/api/queries/threads';
 import { useUserId } from '@/shared/session';
 import { summarizeQuotes } from '../lib/quoteSummaries';
@@ -12,7 +12,7 @@ export function useActiveShipments(now: number) {
   const ordersState = useLiveList(specs.openOrders);
 
   const quotesSpec = selectUnansweredQuotes(useUserId());
-  const { data: unansweredThreads = [] } = useLiveQuery(quotesSpec);
+  const { data: unansweredThreads = [] } = useLiveList(quotesSpec);
 
   const loadCount = useCount(specs.openLoads, loadsState.data);
   const orderCount = useCount(specs.openOrders, ordersState.data);
@@ -32,3 +32,5 @@ export function useActiveShipments(now: number) {
     },
   };
 }
+
+export type ActiveShipments = ReturnType<typeof useActiveShipments>;
