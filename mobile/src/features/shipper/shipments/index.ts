@@ -1,2 +1,2 @@
-export { useActiveShipments } from './model/useActiveShipments';
+export { useActiveShipments, type ActiveShipments } from './model/useActiveShipments';
 export { LoadCard } from './ui/LoadCard';

@@ -1,6 +1,6 @@
 import { buildOrder, LOAD, NOW } from '@camelbell/domain/src/testing/fixtures';
 import { expect, test } from 'vitest';
-import { MAX_FEED_LENGTH, rankFeed, type FeedItem } from './feed';
+import { MAX_FEED_LENGTH, mergeOrders, needsMoreLoads, rankFeed, type FeedItem } from './feed';
 
 function buildLoadItem(updatedAt: number, needsAction = false): FeedItem {
   return { kind: 'load', document: { ...LOAD, updated_at: updatedAt }, needsAction };
@@ -20,4 +20,25 @@ test('an old load with a quote is not displaced by newer loads', () => {
 test('an unpaid order comes before a newer quote', () => {
   const unpaid: FeedItem = { kind: 'order', document: buildOrder(), needsAction: true };
   expect(rankFeed([buildLoadItem(NOW + 1, true), unpaid])[0]).toBe(unpaid);
+});
+
+test('a quoted load beyond the first page needs another page', () => {
+  expect(needsMoreLoads([LOAD], [LOAD.id, 'older'])).toBe(true);
+});
+
+test('no page is needed once every quoted load is listed', () => {
+  expect(needsMoreLoads([LOAD], [LOAD.id])).toBe(false);
+});
+
+test('no page is needed once quoted loads fill the feed', () => {
+  const loads = Array.from({ length: MAX_FEED_LENGTH }, (_, index) => ({
+    ...LOAD,
+    id: `${index}`,
+  }));
+  expect(needsMoreLoads(loads, [...loads.map(({ id }) => id), 'older'])).toBe(false);
+});
+
+test('an order in both query results is listed once', () => {
+  const [latest, older] = [buildOrder(), { ...buildOrder(), id: 'older' }];
+  expect(mergeOrders([latest], [latest, older])).toEqual([latest, older]);
 });

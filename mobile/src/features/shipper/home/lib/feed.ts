@@ -22,3 +22,15 @@ export function rankFeed(items: FeedItem[]): FeedItem[] {
     )
     .slice(0, MAX_FEED_LENGTH);
 }
+
+/** True if a load with unanswered quotes lies beyond `listedLoads` and the feed has room for it. */
+export function needsMoreLoads(listedLoads: Load[], quotedLoadIds: string[]): boolean {
+  const listedQuotedCount = listedLoads.filter(({ id }) => quotedLoadIds.includes(id)).length;
+  return listedQuotedCount < Math.min(quotedLoadIds.length, MAX_FEED_LENGTH);
+}
+
+/** Appends those of `olderOrders` that `latestOrders` does not hold. */
+export function mergeOrders(latestOrders: Order[], olderOrders: Order[]): Order[] {
+  const latestIds = new Set(latestOrders.map(({ id }) => id));
+  return [...latestOrders, ...olderOrders.filter(({ id }) => !latestIds.has(id))];
+}
