@@ -166,3 +166,16 @@ test('a pasted address is pinned, saved and removed', async ({ openPhone, scenar
   await page.getByTestId('dialog-confirm').click();
   await expect.poll(listSavedPlaces).toEqual([]);
 });
+
+test('Back asks before it discards a typed street address', async ({ openPhone }) => {
+  const page = await openPhone(shipper);
+  await openLoadForm(page);
+  await searchStop(page, 'Origin', 'Foshan');
+  await page.getByRole('dialog').getByText('Foshan', { exact: true }).click();
+  await getField(page, 'Street address').fill('季华西路68号');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(getField(page, 'Street address')).toHaveValue('季华西路68号');
+});

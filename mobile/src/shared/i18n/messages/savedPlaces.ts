@@ -30,6 +30,7 @@ export const savedPlaces = defineMessages({
       needsConnection: 'Saving a place needs a connection.',
       confirm: 'Use this place',
     },
+    discard: { title: 'Discard this address?', confirm: 'Discard', cancel: 'Keep editing' },
     map: {
       title: 'Pick on the map',
       prompt: 'Tap the map to drop a pin.',
@@ -65,6 +66,7 @@ export const savedPlaces = defineMessages({
       needsConnection: '联网后才能保存常用地址。',
       confirm: '使用这个地址',
     },
+    discard: { title: '放弃刚填写的地址？', confirm: '放弃', cancel: '继续填写' },
     map: {
       title: '地图选点',
       prompt: '点击地图，标记位置',

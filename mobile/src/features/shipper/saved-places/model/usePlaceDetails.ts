@@ -71,11 +71,13 @@ export function usePlaceDetails({
   });
 
   const { address, shouldSave } = useStore(form.store, (state) => state.values);
+  const hasDefaultValues = useStore(form.store, (state) => state.isDefaultValue);
   const isSaveBlocked = shouldSave && findSlot({ ...location, address }) === null;
   return {
     form,
     location,
     setLocation,
+    isDirty: !hasDefaultValues || location !== initialPlace,
     shouldSave,
     isSaveBlocked,
     isListFull: isSaveBlocked && isConfirmed,

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { MarkerKind } from '@/shared/device';
 import { usePlaceDetails, type PlaceDetailsOptions } from '../model/usePlaceDetails';
 import { MapPinStep } from './MapPinStep';
@@ -8,6 +9,7 @@ interface PlaceEditorProps extends PlaceDetailsOptions {
   markerKind: MarkerKind;
   isMapOpen: boolean;
   onOpenMap: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
   onBack: () => void;
 }
 
@@ -17,10 +19,13 @@ export function PlaceEditor({
   markerKind,
   isMapOpen,
   onOpenMap,
+  onDirtyChange,
   onBack,
   ...options
 }: PlaceEditorProps) {
   const details = usePlaceDetails(options);
+  const { isDirty } = details;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   if (!isMapOpen) {
     return (
       <PlaceDetailsStep

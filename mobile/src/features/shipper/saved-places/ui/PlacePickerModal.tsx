@@ -2,6 +2,7 @@ import type { Place, SavedPlace } from '@camelbell/domain';
 import { useState, type ReactNode } from 'react';
 import { FullScreenModal, usePlaceSearch } from '@/features/common/place-search';
 import type { MarkerKind } from '@/shared/device';
+import { DiscardPlaceDialog } from './DiscardPlaceDialog';
 import { MapPinStep } from './MapPinStep';
 import { PlaceEditor } from './PlaceEditor';
 import { PlaceSearchStep } from './PlaceSearchStep';
@@ -35,12 +36,21 @@ export function PlacePickerModal({
   const search = usePlaceSearch(initialText);
   const [place, setPlace] = useState(savedPlace?.place ?? null);
   const [isMapOpen, setIsMapOpen] = useState(false);
+  const [isEditorDirty, setIsEditorDirty] = useState(false);
+  const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
   const openMap = () => setIsMapOpen(true);
 
   function goBack(): void {
     if (isMapOpen) setIsMapOpen(false);
-    else if (place && !savedPlace) setPlace(null);
-    else onClose();
+    else if (place === null) onClose();
+    else if (isEditorDirty) setIsDiscardPromptOpen(true);
+    else closeEditor();
+  }
+
+  function closeEditor(): void {
+    setIsDiscardPromptOpen(false);
+    if (savedPlace) onClose();
+    else setPlace(null);
   }
 
   function editPlace(nextPlace: Place): void {
@@ -59,6 +69,7 @@ export function PlacePickerModal({
           alwaysSave={alwaysSave}
           isMapOpen={isMapOpen}
           onOpenMap={openMap}
+          onDirtyChange={setIsEditorDirty}
           onSelect={onSelect}
           onBack={goBack}
         />
@@ -89,6 +100,9 @@ export function PlacePickerModal({
   return (
     <FullScreenModal label={title} onRequestClose={goBack}>
       {renderStep()}
+      {isDiscardPromptOpen && (
+        <DiscardPlaceDialog onDiscard={closeEditor} onClose={() => setIsDiscardPromptOpen(false)} />
+      )}
     </FullScreenModal>
   );
 }
