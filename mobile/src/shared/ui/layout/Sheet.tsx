@@ -5,8 +5,9 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
@@ -48,6 +49,10 @@ function PresentedSheet({
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  // A sheet renders above the navigator, so it would cover a screen that a push message opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

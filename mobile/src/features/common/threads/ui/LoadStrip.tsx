@@ -25,7 +25,7 @@ export function LoadStrip({ load, thread, now }: LoadStripProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate(loadRouteName, { loadId: load.id })}
+      onPress={() => navigation.navigate(loadRouteName, { loadId: load.id }, { pop: true })}
       style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
       testID="load-strip"
     >

@@ -19,6 +19,8 @@ export function useDriverLoad(load: Load, thread: Thread | null) {
 
   const situation = getLoadSituation(load, thread, truck, now);
   const canOffer = situation.kind === 'quotable' || situation.kind === 'negotiating';
+  // Otherwise the sheet would open by itself when a cancelled order reopens the load.
+  if (isQuoteRequested && !canOffer) setIsQuoteRequested(false);
   return {
     load,
     thread,
