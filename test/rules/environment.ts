@@ -4,11 +4,10 @@ import type { RulesTestContext, RulesTestEnvironment } from '@firebase/rules-uni
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import type { Firestore as AdminFirestore } from 'firebase-admin/firestore';
 import { afterAll, beforeAll } from 'vitest';
-import { connectFirestore } from '../../dev/runner/firestore';
 import { ROOT_DIRECTORY } from '../../dev/runner/paths';
 import type { DatabaseDump } from '../support/databaseDump';
 import { writeDocuments } from '../support/databaseDump';
-import { createTestProjectId, getEmulatorHost } from '../support/testProject';
+import { createEmptyProject } from '../support/testProject';
 
 export type Client = ReturnType<RulesTestContext['firestore']>;
 
@@ -49,13 +48,13 @@ export async function isAllowed(request: Promise<unknown>): Promise<boolean> {
 
 /** Gives the enclosing suite a project with the real rules, the users and `documents`. */
 export function setUpRulesProject(documents: DatabaseDump) {
-  const projectId = createTestProjectId();
   const clientsByActor = new Map<Actor, Client>();
   let environment: RulesTestEnvironment;
   let adminFirestore: AdminFirestore;
 
   beforeAll(async () => {
-    adminFirestore = await connectFirestore(getEmulatorHost(), projectId);
+    const { projectId, firestore } = await createEmptyProject();
+    adminFirestore = firestore;
     const rules = fs.readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8');
     environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
     await writeDocuments(adminFirestore, { ...USER_DOCUMENTS, ...documents });

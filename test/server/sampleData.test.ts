@@ -2,14 +2,13 @@ import { collections, DAY_MS } from '@camelbell/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createFakePorts } from '../../dev/fakes';
 import { createMemoryStore } from '../../dev/fakes/store';
-import { connectFirestore } from '../../dev/runner/firestore';
 import type { SampleContext } from '../../dev/sample/context';
 import { createSampleContext } from '../../dev/sample/context';
 import { restockSampleData } from '../../dev/sample/restock';
 import { seedSampleData } from '../../dev/sample/seed';
 import { createServiceTransport } from '../../dev/scenario/serviceTransport';
 import type { Service } from '../../functions/src/service';
-import { createTestProjectId, getEmulatorHost } from '../support';
+import { createEmptyProject } from '../support';
 
 const store = createMemoryStore();
 const fakes = createFakePorts(store);
@@ -19,7 +18,7 @@ let service: Service;
 const listOpenLoads = () => context.listDocuments(collections.loads, { status: 'open' });
 
 beforeAll(async () => {
-  const firestore = await connectFirestore(getEmulatorHost(), createTestProjectId());
+  const { firestore } = await createEmptyProject();
   context = createSampleContext(firestore, store);
   service = createServiceTransport(firestore, fakes).service;
   await seedSampleData(context);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
+import { clearFirestore, connectFirestore } from '../../dev/runner/firestore';
 
 export function getEmulatorHost(): string {
   const host = process.env.FIRESTORE_EMULATOR_HOST;
@@ -8,9 +9,16 @@ export function getEmulatorHost(): string {
 }
 
 /** Returns an unused project id. `npm test` collects the ids for its check of the indexes. */
-export function createTestProjectId(): string {
+function createTestProjectId(): string {
   const projectId = `demo-test-${randomUUID().slice(0, 13)}`;
   const logPath = process.env.CAMELBELL_PROJECT_ID_LOG;
   if (logPath) fs.appendFileSync(logPath, `${projectId}\n`);
   return projectId;
+}
+
+export async function createEmptyProject() {
+  const projectId = createTestProjectId();
+  // An emulator that imported data, as the dev stack's does, copies it into every new project.
+  await clearFirestore(getEmulatorHost(), projectId);
+  return { projectId, firestore: await connectFirestore(getEmulatorHost(), projectId) };
 }
