@@ -20,7 +20,7 @@ export function BoardNotices({ board }: { board: Board }) {
   const { formatCity, formatKm } = useFormat();
   const { position, chosenCity } = board.driver;
   const truncationMessage = board.completeRadiusKm
-    ? t('truncated.beyondRadius', { distance: formatKm(Math.floor(board.completeRadiusKm)) })
+    ? t('truncated.beyondRadius', { distance: formatKm(board.completeRadiusKm) })
     : t('truncated.partial');
 
   return (
