@@ -40,3 +40,20 @@ export function mapQueryState<Data, Mapped>(
 ): QueryState<Mapped> {
   return toQueryState(state.data === undefined ? undefined : mapData(state.data), state);
 }
+
+/** The result has data only once all of `states` do, and is stale if any of them is. */
+export function combineQueryStates<Data>(
+  states: [QueryState<unknown>, ...QueryState<unknown>[]],
+  getData: () => Data,
+): QueryState<Data> {
+  const leastReadyState =
+    states.find(({ data }) => data === undefined) ??
+    states.find(({ status }) => status === 'stale') ??
+    states[0];
+  return mapQueryState(leastReadyState, getData);
+}
+
+/** False while cached data could still be replaced by the server's first answer. */
+export function isQuerySettled(state: QueryState<unknown>): boolean {
+  return state.isConfirmed || state.error !== null;
+}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { createUserStore, flushStorage } from '../storage';
+import { createUserStore, tryFlushStorage } from '../storage';
 import { useDevice } from './context';
 import type { PhotoResult, PhotoSource } from './types';
 
@@ -37,8 +37,8 @@ export function usePhotoCapture(target: string, onPhoto: (base64: string) => voi
   async function pickPhoto(source: PhotoSource): Promise<void> {
     setStatus('picking');
     captureStore.setState({ target });
-    // Also waits for a form's draft. Full device storage must not block the camera.
-    await Promise.allSettled([flushStorage()]);
+    // Also waits for a form's draft.
+    await tryFlushStorage();
     handleResult(await photoPicker.pickPhoto(source));
   }
 

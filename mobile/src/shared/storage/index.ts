@@ -1,2 +1,2 @@
-export { flushStorage, type KeyValueStorage } from './keyValueStorage';
+export { tryFlushStorage, type KeyValueStorage } from './keyValueStorage';
 export * from './persistedStores';

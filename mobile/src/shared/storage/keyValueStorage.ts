@@ -40,6 +40,11 @@ export function flushStorage(): Promise<void> {
   return lastWrite;
 }
 
+/** Like `flushStorage`, but never rejects: after a failed write, the value is still in memory. */
+export async function tryFlushStorage(): Promise<void> {
+  await Promise.allSettled([flushStorage()]);
+}
+
 export function listStoredKeys(): string[] {
   return [...values.keys()];
 }

@@ -1,10 +1,11 @@
 export { getPriceSteps } from './lib/prices';
 export { readDraft, saveDraft } from './model/draftStore';
+export { useAcceptPrompt } from './model/useAcceptPrompt';
+export { useBookingResult } from './model/useBookingResult';
 export { useCargoValue, type CargoValueState } from './model/useCargoValue';
 export { useComposer } from './model/useComposer';
-export { useConfirmPartLoad } from './model/useConfirmPartLoad';
-export { useDealRows } from './model/useDealRows';
 export { useInviteDrivers } from './model/useInviteDrivers';
+export { useScheduleConflictPrompt } from './model/useScheduleConflictPrompt';
 export { useThread } from './model/useThread';
 export { useThreadActions, type ThreadActions } from './model/useThreadActions';
 export { useUnreadThreadIds } from './model/useUnreadThreadIds';

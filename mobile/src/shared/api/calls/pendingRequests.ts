@@ -1,5 +1,5 @@
 import { DAY_MS } from '@camelbell/domain';
-import { createUserStore, flushStorage } from '../../storage';
+import { createUserStore, tryFlushStorage } from '../../storage';
 import { toApiError } from '../apiError';
 import { getNow } from '../clock';
 
@@ -54,8 +54,7 @@ export async function sendWithStableRequestId<Result>(
   sendRequest: (requestId: string) => Promise<Result>,
 ): Promise<Result> {
   const requestId = reserveRequestId(digest, newRequestId);
-  // Full device storage must not block the call; the id in memory still covers retries.
-  await Promise.allSettled([flushStorage()]);
+  await tryFlushStorage();
   try {
     const result = await sendRequest(requestId);
     releaseRequestId(requestId);

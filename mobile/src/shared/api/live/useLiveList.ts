@@ -14,6 +14,18 @@ export interface Pagination {
 
 export type ListState<Document> = QueryState<Document[]> & Pagination;
 
+/** Like `mapQueryState`, and keeps the pagination of `state`. */
+export function mapListState<Document, Mapped>(
+  state: ListState<Document>,
+  mapDocuments: (documents: Document[]) => Mapped[],
+): ListState<Mapped> {
+  return {
+    ...mapQueryState(state, mapDocuments),
+    hasMore: state.hasMore,
+    loadMore: state.loadMore,
+  };
+}
+
 /** A live list that grows by `spec.limit` documents per page. A null `spec` disables the hook. */
 export function useLiveList<Document>(spec: ListSpec<Document> | null): ListState<Document> {
   const specHash = hashKey([spec]);

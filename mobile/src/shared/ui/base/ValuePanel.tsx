@@ -1,20 +1,14 @@
-import { createStyles } from '../../theme';
-import { Stack } from './Stack';
+import { Panel } from './Panel';
 import { ValueRow, type ValueRowProps } from './ValueRow';
 
 /** Amounts on a tinted panel. Renders nothing for an empty `rows`. */
 export function ValuePanel({ rows }: { rows: ValueRowProps[] }) {
-  const styles = useStyles();
   if (rows.length === 0) return null;
   return (
-    <Stack gap="sm" padding="lg" style={styles.panel}>
+    <Panel padding="lg">
       {rows.map((row) => (
         <ValueRow key={row.label} {...row} />
       ))}
-    </Stack>
+    </Panel>
   );
 }
-
-const useStyles = createStyles(({ colors, radii }) => ({
-  panel: { borderRadius: radii.control, backgroundColor: colors.muted },
-}));

@@ -6,15 +6,12 @@ import { useFormat } from '../../format';
 import { useTranslation } from '../../i18n';
 import { createStyles } from '../../theme';
 import { Card, Divider, Row, Stack, Text } from '../base';
+import { BadgeRow, type BadgeRowProps } from './BadgeRow';
 import { RouteHeader } from './RouteHeader';
 
-interface RouteCardProps {
+interface RouteCardProps extends BadgeRowProps {
   load: LoadSummary;
   now: number;
-  /** One or more badges, top left. */
-  badge?: ReactNode;
-  /** Top right: an age or a countdown. */
-  time?: string;
   /** Null shows "Open to quotes". */
   priceCny: number | null;
   priceCaption?: string;
@@ -48,16 +45,7 @@ export const RouteCard = memo(function RouteCard({
   const styles = useStyles();
   const content = (
     <>
-      {badge || time ? (
-        <Row>
-          <Row flex wrap gap="xs">
-            {badge}
-          </Row>
-          <Text variant="meta" tone="secondary">
-            {time}
-          </Text>
-        </Row>
-      ) : null}
+      <BadgeRow badge={badge} time={time} />
       <RouteHeader load={load} finished={finished} />
       <Divider />
       <Row wrap justify="flex-end">

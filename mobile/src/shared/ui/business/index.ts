@@ -1,3 +1,4 @@
+export { BadgeRow, type BadgeRowProps } from './BadgeRow';
 export { CountTiles, type CountTile } from './CountTiles';
 export { FitLine } from './FitLine';
 export { MoneyCard } from './MoneyCard';

@@ -36,6 +36,11 @@ export function BoundTextField({ deferError, ...props }: BoundTextFieldProps) {
   );
 }
 
+/** A text field for an amount in whole yuan. */
+export function BoundAmountField(props: BoundTextFieldProps) {
+  return <BoundTextField prefix="¥" keyboardType="number-pad" {...props} />;
+}
+
 export function BoundChipGroup<Value extends OptionValue>(props: ChipOptionsProps<Value>) {
   const field = useFieldContext<Value | null>();
   const error = useFieldError();

@@ -1,5 +1,5 @@
 export { Chip } from './Chip';
-export { ChipGroup, MultiChipGroup } from './ChipGroup';
+export { ChipGroup } from './ChipGroup';
 export { ChipRow } from './ChipRow';
 export { Field } from './Field';
 export { useFieldContext } from './formContexts';
@@ -7,10 +7,9 @@ export { LanguageSwitch } from './LanguageSwitch';
 export type { Option } from './options';
 export { PhotoField } from './PhotoField';
 export { PickerField } from './PickerField';
-export { SelectField } from './SelectField';
 export { StarRating } from './StarRating';
 export { Switch, SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { UnderlinedTabs } from './UnderlinedTabs';
-export { useAppForm, withFieldGroup, withForm } from './useAppForm';
+export { useAppForm, withFieldGroup } from './useAppForm';
 export { useFieldError } from './useFieldError';

@@ -1,5 +1,6 @@
 import { createFormHook } from '@tanstack/react-form';
 import {
+  BoundAmountField,
   BoundChipGroup,
   BoundField,
   BoundMultiChipGroup,
@@ -11,10 +12,11 @@ import {
 import { fieldContext, formContext } from './formContexts';
 import { SubmitButton } from './SubmitButton';
 
-export const { useAppForm, withForm, withFieldGroup } = createFormHook({
+export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {
+    AmountField: BoundAmountField,
     ChipGroup: BoundChipGroup,
     Field: BoundField,
     MultiChipGroup: BoundMultiChipGroup,

@@ -2,7 +2,17 @@ import { QueryView } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { useRole } from '@/shared/session';
-import { BottomBar, Button, Icon, ListGroup, ListRow, Notice, Screen, TopBar } from '@/shared/ui';
+import {
+  BottomBar,
+  Button,
+  ErrorNotice,
+  Icon,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  TopBar,
+} from '@/shared/ui';
 import { useAccountDeletion } from '../model/useAccountDeletion';
 import { BlockerRow } from './BlockerRow';
 
@@ -23,9 +33,7 @@ export function DeleteAccountScreen() {
       testID="delete-account-screen"
       topBar={<TopBar title={t('title')} onBack={navigation.goBack} />}
       bottomBar={
-        <BottomBar
-          summary={errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-        >
+        <BottomBar summary={<ErrorNotice message={errorMessage} />}>
           <Button
             variant="danger"
             label={t('title')}

@@ -2,7 +2,7 @@ import { formatYuan } from '@camelbell/domain';
 import type { LoadedOrderProps } from '@/features/common/order';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
-import { BottomBar, Card, Chip, ChipRow, Notice, Screen } from '@/shared/ui';
+import { BottomBar, Card, Chip, ChipRow, ErrorNotice, Notice, Screen } from '@/shared/ui';
 import { useOpenDispute } from '../model/useOpenDispute';
 
 const COMMON_REASONS = {
@@ -17,7 +17,7 @@ export function OpenDisputeForm({ order, screenProps }: LoadedOrderProps) {
   const phrases = COMMON_REASONS[role].map((reason) => t(`reason.${reason}`));
 
   const bottomBar = (
-    <BottomBar summary={errorMessage !== null && <Notice tone="danger" message={errorMessage} />}>
+    <BottomBar summary={<ErrorNotice message={errorMessage} />}>
       <form.AppForm>
         <form.SubmitButton label={t('open.submit')} disabled={isOffline} />
       </form.AppForm>

@@ -1,7 +1,7 @@
 import type { Order } from '@camelbell/domain';
 import { useCall } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
-import { Notice } from '@/shared/ui';
+import { ErrorNotice } from '@/shared/ui';
 import { getStatementDraftKey } from '../lib/statements';
 import { useStatementForm } from '../model/useStatementForm';
 
@@ -26,7 +26,7 @@ export function ResponseForm({ order }: { order: Order }) {
           />
         )}
       </form.AppField>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <form.SubmitButton label={t('response.submit')} disabled={isOffline} />
     </form.AppForm>
   );

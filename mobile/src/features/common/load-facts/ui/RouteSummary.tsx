@@ -3,14 +3,19 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Card, Divider, FactGrid, RouteHeader, Row, Text, type Fact } from '@/shared/ui';
+import {
+  BadgeRow,
+  Card,
+  Divider,
+  FactGrid,
+  RouteHeader,
+  Text,
+  type BadgeRowProps,
+  type Fact,
+} from '@/shared/ui';
 
-interface RouteSummaryProps {
+interface RouteSummaryProps extends BadgeRowProps {
   load: LoadDetails;
-  /** One or more badges, top left. */
-  badge?: ReactNode;
-  /** Top right: an age or a countdown. */
-  time?: string;
   /** Further rows at the bottom of the card. */
   children?: ReactNode;
 }
@@ -29,16 +34,7 @@ export function RouteSummary({ load, badge, time, children }: RouteSummaryProps)
 
   return (
     <Card testID="route-summary">
-      {badge || time ? (
-        <Row>
-          <Row flex wrap gap="xs">
-            {badge}
-          </Row>
-          <Text variant="meta" tone="secondary">
-            {time}
-          </Text>
-        </Row>
-      ) : null}
+      <BadgeRow badge={badge} time={time} />
       <RouteHeader load={load} showDuration />
       {load.route_approximate && (
         <Text variant="meta" tone="secondary">

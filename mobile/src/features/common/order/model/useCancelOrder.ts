@@ -1,6 +1,6 @@
 import { getOrderDistribution, type OrderStep } from '@camelbell/domain';
 import { useState } from 'react';
-import { useCall, useErrorMessage } from '@/shared/api';
+import { useCall, useErrorToast } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useToast } from '@/shared/ui';
 
@@ -8,7 +8,7 @@ import { useToast } from '@/shared/ui';
 export function useCancelOrder(liveStep: OrderStep, onClose: () => void) {
   const { t } = useTranslation('order');
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { send, isPending, isOffline, errorMessage } = useCall('cancelOrder');
   const [shouldCancelLoad, setShouldCancelLoad] = useState(false);
 
@@ -28,7 +28,7 @@ export function useCancelOrder(liveStep: OrderStep, onClose: () => void) {
     } else if (outcome.error.refusal?.code === 'refund_changed') {
       setInitialStep(null);
     } else if (outcome.error.refusal?.code === 'order_state_changed') {
-      showToast(getErrorMessage(outcome.error), 'danger');
+      showErrorToast(outcome.error);
       onClose();
     }
   }

@@ -1,7 +1,7 @@
 import type { OrderStep } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
-import { Button, Dialog, Notice, SwitchRow, ValuePanel } from '@/shared/ui';
+import { Button, Dialog, ErrorNotice, SwitchRow, ValuePanel } from '@/shared/ui';
 import { useCancelOrder } from '../model/useCancelOrder';
 import { useTransferRows } from '../model/useTransferRows';
 
@@ -59,9 +59,7 @@ export function CancelDialog({ step, now, onClose }: CancelDialogProps) {
           onChange={cancellation.setShouldCancelLoad}
         />
       )}
-      {cancellation.errorMessage !== null && (
-        <Notice tone="danger" message={cancellation.errorMessage} />
-      )}
+      <ErrorNotice message={cancellation.errorMessage} />
     </Dialog>
   );
 }

@@ -1,9 +1,9 @@
 import type { Order } from '@camelbell/domain';
 import type { ComponentType, ReactNode } from 'react';
-import { QueryView, StaleNotice } from '@/shared/api';
+import { QueryFallbackScreen, StaleNotice } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Screen, TopBar } from '@/shared/ui';
+import { TopBar } from '@/shared/ui';
 import { useOrder } from '../model/useOrder';
 
 export interface LoadedOrderProps {
@@ -29,11 +29,7 @@ export function OrderLoader({ title, Content }: OrderLoaderProps) {
   const topBar = <TopBar title={title} subtitle={lane} onBack={navigation.goBack} />;
 
   if (!order) {
-    return (
-      <Screen topBar={topBar}>
-        <QueryView state={state}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <QueryFallbackScreen topBar={topBar} state={state} />;
   }
   const banner = <StaleNotice banner state={state} />;
   return <Content key={order.id} order={order} now={now} screenProps={{ topBar, banner }} />;

@@ -1,6 +1,6 @@
 import type { OrderPhoto } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Dialog, Notice, Row } from '@/shared/ui';
+import { Button, Dialog, ErrorNotice, Notice, Row } from '@/shared/ui';
 import { usePhotoUpload } from '../model/usePhotoUpload';
 import { JpegImage } from './JpegImage';
 
@@ -53,7 +53,7 @@ export function PhotoUploader({ orderId, kind }: { orderId: string; kind: OrderP
           onClose={upload.discardDraft}
           actions={dialogActions}
         >
-          {upload.errorMessage !== null && <Notice tone="danger" message={upload.errorMessage} />}
+          <ErrorNotice message={upload.errorMessage} />
           <JpegImage variant="preview" base64={upload.draft} label={t('photos.draft')} />
         </Dialog>
       )}

@@ -4,7 +4,7 @@ import { useCall } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
-import { Button, Card, Notice, StarRating, Text } from '@/shared/ui';
+import { Button, Card, ErrorNotice, StarRating, Text } from '@/shared/ui';
 
 /** Asks for a rating while it is open, and shows the given one afterwards. */
 export function RatingCard({ order, now }: { order: Order; now: number }) {
@@ -30,9 +30,7 @@ export function RatingCard({ order, now }: { order: Order; now: number }) {
         value={givenScore ?? selectedScore}
         onChange={canRate ? setSelectedScore : undefined}
       />
-      {canRate && rateOrder.errorMessage !== null && (
-        <Notice tone="danger" message={rateOrder.errorMessage} />
-      )}
+      {canRate && <ErrorNotice message={rateOrder.errorMessage} />}
       {canRate && selectedScore !== null && (
         <Button
           size="small"

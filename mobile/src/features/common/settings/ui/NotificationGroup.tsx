@@ -1,7 +1,7 @@
 import { QueryView } from '@/shared/api';
 import { useDevice } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { ListGroup, LoadingState, Notice, Stack, SwitchRow } from '@/shared/ui';
+import { ErrorNotice, ListGroup, LoadingState, Stack, SwitchRow } from '@/shared/ui';
 import { useNotificationSettings } from '../model/useNotificationSettings';
 
 export function NotificationGroup() {
@@ -36,7 +36,7 @@ export function NotificationGroup() {
               />
             )}
           </ListGroup>
-          {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
         </Stack>
       )}
     </QueryView>

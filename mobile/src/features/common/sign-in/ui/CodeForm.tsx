@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { useAction, useNow } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { signInWithCode } from '@/shared/session';
-import { Button, Notice, Row, Stack, Text, useAppForm } from '@/shared/ui';
+import { Button, ErrorNotice, Row, Stack, Text, useAppForm } from '@/shared/ui';
 import type { CodeRequest, SentCode } from '../model/useCodeRequest';
 
 const formSchema = v.object({ code: signInCodeSchema });
@@ -56,9 +56,7 @@ export function CodeForm({ sentCode, codeRequest }: CodeFormProps) {
           />
         )}
       </form.AppField>
-      {codeRequest.errorMessage !== null && (
-        <Notice tone="danger" message={codeRequest.errorMessage} />
-      )}
+      <ErrorNotice message={codeRequest.errorMessage} />
       <Button label={t('code.submit')} loading={signIn.isPending} onPress={submitForm} />
       <Row wrap justify="space-between">
         <Button

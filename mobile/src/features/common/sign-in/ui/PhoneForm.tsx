@@ -1,7 +1,7 @@
 import { phoneSchema } from '@camelbell/domain';
 import * as v from 'valibot';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Notice, Stack, Text, useAppForm } from '@/shared/ui';
+import { Button, ErrorNotice, Stack, Text, useAppForm } from '@/shared/ui';
 import { formatPhone } from '../lib/formatPhone';
 import type { CodeRequest } from '../model/useCodeRequest';
 
@@ -31,9 +31,7 @@ export function PhoneForm({ codeRequest }: { codeRequest: CodeRequest }) {
           />
         )}
       </form.AppField>
-      {codeRequest.errorMessage !== null && (
-        <Notice tone="danger" message={codeRequest.errorMessage} />
-      )}
+      <ErrorNotice message={codeRequest.errorMessage} />
       {/* Stays enabled: the keypad has no return key, so this press is what reveals an issue. */}
       <Button label={t('phone.submit')} loading={codeRequest.isPending} onPress={submitForm} />
       <Text variant="meta" tone="secondary" align="center">

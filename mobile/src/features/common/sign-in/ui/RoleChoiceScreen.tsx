@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useCall } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { signOut } from '@/shared/session';
-import { BottomBar, Button, Notice, Screen, Stack, Text, TopBar, Wordmark } from '@/shared/ui';
+import { BottomBar, Button, ErrorNotice, Screen, Stack, Text, TopBar, Wordmark } from '@/shared/ui';
 import { RoleOption } from './RoleOption';
 
 /** The role's navigator replaces this screen when the user document gets its role. */
@@ -49,9 +49,7 @@ export function RoleChoiceScreen() {
           />
         ))}
       </Stack>
-      {chooseRole.errorMessage !== null && (
-        <Notice tone="danger" message={chooseRole.errorMessage} />
-      )}
+      <ErrorNotice message={chooseRole.errorMessage} />
       <Button
         variant="ghost"
         size="small"

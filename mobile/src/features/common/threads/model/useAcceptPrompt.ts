@@ -4,7 +4,6 @@ import {
   MINUTE_MS,
   PAYMENT_TIMEOUT_MS,
   type Load,
-  type Offer,
   type Thread,
 } from '@camelbell/domain';
 import { joinFacts, useFormat } from '@/shared/format';
@@ -13,10 +12,13 @@ import { useRole } from '@/shared/session';
 import type { ConfirmOptions } from '@/shared/ui';
 import { useDealRows } from './useDealRows';
 
-/** Returns a function that builds the booking confirmation, or null while the total is unknown. */
+/**
+ * Returns a function that builds the booking confirmation, or null while the total is unknown.
+ * Its `thread` is null for an instant booking.
+ */
 export function useAcceptPrompt(
   load: Load,
-): ((thread: Thread, offer: Offer) => ConfirmOptions) | null {
+): ((priceCny: number, thread: Thread | null) => ConfirmOptions) | null {
   const { t } = useTranslation(['offers', 'common']);
   const { formatPartyName, formatTruckBody, formatYuan } = useFormat();
   const role = useRole();
@@ -33,11 +35,13 @@ export function useAcceptPrompt(
     });
   }
 
-  return (thread, offer) => ({
-    title: t(`accept.title.${role}`, { name: formatPartyName(thread[getOtherRole(role)]) }),
+  return (priceCny, thread) => ({
+    title: t(`accept.title.${role}`, {
+      name: formatPartyName(thread?.[getOtherRole(role)] ?? load.shipper),
+    }),
     body: t(`accept.body.${role}`, { minutes: String(PAYMENT_TIMEOUT_MS / MINUTE_MS) }),
-    rows: getDealRows(offer.price_cny),
-    warning: describeMismatch(thread),
-    confirmLabel: t('accept.confirm', { amount: formatYuan(offer.price_cny) }),
+    rows: getDealRows(priceCny),
+    warning: thread ? describeMismatch(thread) : undefined,
+    confirmLabel: t('accept.confirm', { amount: formatYuan(priceCny) }),
   });
 }

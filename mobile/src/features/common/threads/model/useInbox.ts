@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { mapQueryState, useLiveList } from '@/shared/api';
+import { mapListState, useLiveList } from '@/shared/api';
 import { useRouteParams, type ThreadsTab } from '@/shared/navigation';
 import { useRole, useUserId } from '@/shared/session';
 import { filterTabThreads, selectTabThreads } from '../lib/threadTabs';
@@ -11,12 +11,14 @@ export function useInbox(now: number) {
   const userId = useUserId();
   const [tab, setTab] = useState<ThreadsTab>(useRouteParams<'Threads'>()?.tab ?? 'all');
   const listState = useLiveList(selectTabThreads(tab, role, userId));
-  const tabState = mapQueryState(listState, (threads) => filterTabThreads(threads, tab, role, now));
+  const threadsState = mapListState(listState, (threads) =>
+    filterTabThreads(threads, tab, role, now),
+  );
 
   return {
     tab,
     setTab,
-    threadsState: { ...tabState, hasMore: listState.hasMore, loadMore: listState.loadMore },
-    unreadThreadIds: useUnreadThreadIds(tabState.data ?? []),
+    threadsState,
+    unreadThreadIds: useUnreadThreadIds(threadsState.data ?? []),
   };
 }

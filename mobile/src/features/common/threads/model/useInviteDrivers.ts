@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ApiError, useCall, useErrorMessage } from '@/shared/api';
+import { ApiError, useCall, useErrorMessage, useErrorToast } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useToast } from '@/shared/ui';
 
@@ -7,6 +7,7 @@ import { useToast } from '@/shared/ui';
 export function useInviteDrivers() {
   const { t } = useTranslation('offers');
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const getErrorMessage = useErrorMessage();
   const { send, isOffline, isPending } = useCall('inviteDrivers');
   const [pendingDriverIds, setPendingDriverIds] = useState<string[]>([]);
@@ -17,7 +18,7 @@ export function useInviteDrivers() {
     const outcome = await send({ load_id: loadId, driver_ids: driverIds });
     setPendingDriverIds([]);
     if (!outcome.ok) {
-      showToast(getErrorMessage(outcome.error), 'danger');
+      showErrorToast(outcome.error);
       return false;
     }
 

@@ -1,18 +1,12 @@
 import { getOtherRole, type Load, type Offer, type Thread } from '@camelbell/domain';
 import { useState } from 'react';
-import {
-  isCreatedByUnansweredCall,
-  useCall,
-  useErrorMessage,
-  useLostReplyRecovery,
-  type ApiError,
-} from '@/shared/api';
+import { useCall, useErrorToast } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { useAppNavigation } from '@/shared/navigation';
 import { useRole } from '@/shared/session';
-import { useConfirm, useToast } from '@/shared/ui';
+import { useConfirm } from '@/shared/ui';
 import { useAcceptPrompt } from './useAcceptPrompt';
+import { useBookingResult } from './useBookingResult';
 
 function toOfferKey({ load_id, driver_id, id }: Offer) {
   return { load_id, driver_id, offer_id: id };
@@ -26,34 +20,25 @@ export function useOfferActions(load: Load) {
   const { t } = useTranslation('offers');
   const { formatPartyName, formatYuan } = useFormat();
   const role = useRole();
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const buildAcceptPrompt = useAcceptPrompt(load);
   const calls = {
     accept: useCall('acceptOffer'),
     decline: useCall('declineOffer'),
     withdraw: useCall('withdrawOffer'),
   };
+  const { openOrder, failure: bookingFailure } = useBookingResult(load, calls.accept);
   const [acceptingOfferId, setAcceptingOfferId] = useState<string | null>(null);
 
   async function acceptOffer(thread: Thread, offer: Offer): Promise<void> {
-    if (buildAcceptPrompt === null || !(await confirm(buildAcceptPrompt(thread, offer)))) return;
+    if (buildAcceptPrompt === null) return;
+    if (!(await confirm(buildAcceptPrompt(offer.price_cny, thread)))) return;
     setAcceptingOfferId(offer.id);
     const outcome = await calls.accept.send(toOfferKey(offer));
     setAcceptingOfferId(null);
     if (outcome.ok) openOrder(outcome.result.order_id);
   }
-
-  function openOrder(orderId: string): void {
-    navigation.navigate('Order', { orderId, openPayment: role === 'shipper' });
-  }
-
-  const isBooked = isCreatedByUnansweredCall(calls.accept.error, load.order_id);
-  useLostReplyRecovery(calls.accept, isBooked, () => {
-    if (load.order_id !== null) openOrder(load.order_id);
-  });
 
   async function endOffer(action: 'decline' | 'withdraw', thread: Thread, offer: Offer) {
     const isConfirmed = await confirm({
@@ -64,19 +49,7 @@ export function useOfferActions(load: Load) {
     });
     if (!isConfirmed) return;
     const outcome = await calls[action].send(toOfferKey(offer));
-    if (!outcome.ok) showToast(getErrorMessage(outcome.error), 'danger');
-  }
-
-  function describeBookingFailure(error: ApiError): { title?: string; message: string } {
-    const { refusal } = error;
-    // Without a refusal the booking may have succeeded, so the title would be wrong.
-    if (refusal === null) return { message: getErrorMessage(error) };
-    const isOwnLoadBooked =
-      role === 'shipper' && refusal.code === 'load_not_open' && refusal.status === 'booked';
-    return {
-      title: t('accept.failed'),
-      message: isOwnLoadBooked ? t('accept.bookedByOther') : getErrorMessage(error),
-    };
+    if (!outcome.ok) showErrorToast(outcome.error);
   }
 
   const isPending = Object.values(calls).some((call) => call.isPending);
@@ -86,7 +59,7 @@ export function useOfferActions(load: Load) {
     withdrawOffer: (thread: Thread, offer: Offer) => void endOffer('withdraw', thread, offer),
     acceptingOfferId,
     isDisabled: calls.accept.isOffline || isPending || buildAcceptPrompt === null,
-    bookingFailure: calls.accept.error && describeBookingFailure(calls.accept.error),
+    bookingFailure,
     dismissBookingFailure: calls.accept.reset,
   };
 }

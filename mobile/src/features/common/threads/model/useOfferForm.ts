@@ -14,7 +14,7 @@ import { useRole, useUserId } from '@/shared/session';
 import { useAppForm } from '@/shared/ui';
 import { getInitialPrice, getMidpointPrice, getNamedPrices } from '../lib/prices';
 import { readDraft, saveDraft } from './draftStore';
-import { useConfirmPartLoad } from './useConfirmPartLoad';
+import { useScheduleConflictPrompt } from './useScheduleConflictPrompt';
 
 const formSchema = v.object({ price: typedPriceSchema, message: messageSchema });
 
@@ -32,10 +32,10 @@ export interface OfferFormOptions {
 export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }: OfferFormOptions) {
   const role = useRole();
   const userId = useUserId();
-  const confirmPartLoad = useConfirmPartLoad();
   const latestOfferId = thread?.offer?.id ?? null;
   const makeOffer = useCall('makeOffer', { previousDocumentId: latestOfferId });
 
+  const sendWithConflictPrompt = useScheduleConflictPrompt(makeOffer);
   const driverId = thread?.driver_id ?? userId;
   const draftKey = `offer/${getThreadId(load.id, driverId)}`;
   const namedPrices = getNamedPrices(thread, load.target_price_cny);
@@ -48,20 +48,14 @@ export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }:
   }));
 
   async function sendOffer({ price, message }: v.InferOutput<typeof formSchema>): Promise<void> {
-    const input = {
+    const outcome = await sendWithConflictPrompt({
       load_id: load.id,
       driver_id: driverId,
       load_revision: reviewedRevision,
       price_cny: price,
       message,
-    };
-    let outcome = await makeOffer.send(input);
-    if (!outcome.ok && outcome.error.refusal?.code === 'schedule_conflict') {
-      makeOffer.reset();
-      if (!(await confirmPartLoad())) return;
-      outcome = await makeOffer.send({ ...input, allow_schedule_conflict: true });
-    }
-    if (outcome.ok) finishSending();
+    });
+    if (outcome?.ok) finishSending();
   }
 
   function finishSending(): void {

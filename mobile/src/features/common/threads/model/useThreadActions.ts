@@ -1,8 +1,7 @@
 import type { Load, Thread } from '@camelbell/domain';
 import { useState } from 'react';
-import { useCall, useErrorMessage } from '@/shared/api';
+import { useCall, useErrorToast } from '@/shared/api';
 import { useRole } from '@/shared/session';
-import { useToast } from '@/shared/ui';
 import { listThreadActions, type ThreadAction } from '../lib/threadActions';
 import { useInviteDrivers } from './useInviteDrivers';
 import { useOfferActions } from './useOfferActions';
@@ -15,8 +14,7 @@ export interface OfferSheetRequest {
 /** The actions on the threads of `load`, and the state of the offer sheet that some of them open. */
 export function useThreadActions(load: Load, now: number) {
   const role = useRole();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const offerActions = useOfferActions(load);
   const invitations = useInviteDrivers();
   const declineInvitationCall = useCall('declineInvitation');
@@ -29,7 +27,7 @@ export function useThreadActions(load: Load, now: number) {
 
   async function declineInvitation(): Promise<void> {
     const outcome = await declineInvitationCall.send({ load_id: load.id });
-    if (!outcome.ok) showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) showErrorToast(outcome.error);
   }
 
   function runAction(thread: Thread, action: ThreadAction): void {

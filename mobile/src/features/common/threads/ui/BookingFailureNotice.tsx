@@ -1,17 +1,22 @@
 import { useTranslation } from '@/shared/i18n';
 import { Notice } from '@/shared/ui';
-import type { ThreadActions } from '../model/useThreadActions';
+import type { BookingFailure } from '../model/useBookingResult';
+
+interface BookingFailureNoticeProps {
+  failure: BookingFailure | null;
+  onDismiss: () => void;
+}
 
 /** For a screen's banner slot. It stays until it is dismissed or the user accepts again. */
-export function BookingFailureNotice({ threadActions }: { threadActions: ThreadActions }) {
+export function BookingFailureNotice({ failure, onDismiss }: BookingFailureNoticeProps) {
   const { t } = useTranslation();
-  if (threadActions.bookingFailure === null) return null;
+  if (failure === null) return null;
   return (
     <Notice
       banner
       tone="danger"
-      {...threadActions.bookingFailure}
-      action={{ label: t('actions.close'), onPress: threadActions.dismissBookingFailure }}
+      {...failure}
+      action={{ label: t('actions.close'), onPress: onDismiss }}
       testID="booking-failure"
     />
   );

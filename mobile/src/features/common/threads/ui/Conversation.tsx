@@ -44,7 +44,10 @@ export function Conversation({ load, thread }: { load: Load; thread: Thread }) {
       banner={
         <>
           <LoadStrip load={load} thread={thread} now={now} />
-          <BookingFailureNotice threadActions={threadActions} />
+          <BookingFailureNotice
+            failure={threadActions.bookingFailure}
+            onDismiss={threadActions.dismissBookingFailure}
+          />
         </>
       }
       bottomBar={

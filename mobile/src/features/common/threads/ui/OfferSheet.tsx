@@ -3,7 +3,7 @@ import { useNow } from '@/shared/api';
 import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
-import { Chip, Notice, Sheet, Stack, Text } from '@/shared/ui';
+import { Chip, ErrorNotice, Notice, Sheet, Stack, Text } from '@/shared/ui';
 import { getOfferKind } from '../lib/threadActions';
 import { useOfferForm, type OfferFormOptions } from '../model/useOfferForm';
 import { usePriceHint } from '../model/usePriceHint';
@@ -42,11 +42,9 @@ export function OfferSheet(props: OfferFormOptions) {
       <Stack gap="sm">
         <form.AppField name="price">
           {(field) => (
-            <field.TextField
+            <field.AmountField
               label={t('sheet.price')}
               emphasized
-              prefix="¥"
-              keyboardType="number-pad"
               selectTextOnFocus
               hint={priceHint}
             />
@@ -69,7 +67,7 @@ export function OfferSheet(props: OfferFormOptions) {
       </form.AppField>
       <DealAmounts load={load} priceCny={priceCny} />
       {offerForm.isOffline && <Notice tone="warning" message={t('errors:offline')} />}
-      {offerForm.errorMessage !== null && <Notice tone="danger" message={offerForm.errorMessage} />}
+      <ErrorNotice message={offerForm.errorMessage} />
       <Stack gap="sm">
         <form.AppForm>
           <form.SubmitButton

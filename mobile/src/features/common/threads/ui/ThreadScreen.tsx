@@ -1,8 +1,8 @@
 import { collections } from '@camelbell/domain';
-import { QueryView, useLiveDocument, type QueryState } from '@/shared/api';
+import { QueryFallbackScreen, useLiveDocument, type QueryState } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Screen, TopBar } from '@/shared/ui';
+import { TopBar } from '@/shared/ui';
 import { useThread } from '../model/useThread';
 import { Conversation } from './Conversation';
 
@@ -21,8 +21,9 @@ export function ThreadScreen() {
 
   const incompleteState: QueryState<unknown> = threadState.data ? loadState : threadState;
   return (
-    <Screen topBar={<TopBar title={t('title')} onBack={navigation.goBack} />}>
-      <QueryView state={incompleteState}>{() => null}</QueryView>
-    </Screen>
+    <QueryFallbackScreen
+      topBar={<TopBar title={t('title')} onBack={navigation.goBack} />}
+      state={incompleteState}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useStore, type AnyFormApi } from '@tanstack/react-form';
 import type { ActionState } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
-import { BottomBar, Button, Notice } from '@/shared/ui';
+import { BottomBar, Button, ErrorNotice } from '@/shared/ui';
 
 interface ReviewSubmitBarProps {
   form: AnyFormApi;
@@ -32,7 +32,7 @@ export function ReviewSubmitBar({ form, submission, label, photoLabel }: ReviewS
       : submission.errorMessage;
 
   return (
-    <BottomBar summary={message !== null && <Notice tone="danger" message={message} />}>
+    <BottomBar summary={<ErrorNotice message={message} />}>
       <Button
         label={label}
         loading={submission.isPending}

@@ -1,6 +1,6 @@
 import type { WalletTxnType } from '@camelbell/domain';
 import { useMemo, useState } from 'react';
-import { mapQueryState, useLiveList } from '@/shared/api';
+import { mapListState, useLiveList } from '@/shared/api';
 import { selectWalletTxns } from '@/shared/api/queries/wallet';
 import { useUserId } from '@/shared/session';
 import { groupByMonth } from '../lib/entries';
@@ -12,14 +12,7 @@ export function useWalletEntries() {
   const [selectedTxnId, selectTxn] = useState<string | null>(null);
   const txnsState = useLiveList(selectWalletTxns(useUserId(), filter === 'all' ? null : filter));
 
-  const entriesState = useMemo(
-    () => ({
-      ...mapQueryState(txnsState, groupByMonth),
-      hasMore: txnsState.hasMore,
-      loadMore: txnsState.loadMore,
-    }),
-    [txnsState],
-  );
+  const entriesState = useMemo(() => mapListState(txnsState, groupByMonth), [txnsState]);
   const selectedTxn = txnsState.data?.find((txn) => txn.id === selectedTxnId);
   return { filter, setFilter, entriesState, selectedTxn, selectTxn };
 }

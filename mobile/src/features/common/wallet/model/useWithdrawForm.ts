@@ -9,18 +9,17 @@ import { useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { useCall, useErrorMessage } from '@/shared/api';
+import { useCall, useErrorToast } from '@/shared/api';
 import { useIssueText, useTranslation } from '@/shared/i18n';
-import { useAppForm, useConfirm, useToast } from '@/shared/ui';
+import { useAppForm, useConfirm } from '@/shared/ui';
 import { formatCardNumber, NEW_CARD, withdrawalSchema, type Withdrawal } from '../lib/withdrawal';
 import type { WithdrawalRequest } from './useWithdrawalRequest';
 
 export function useWithdrawForm(wallet: Wallet, request: WithdrawalRequest) {
   const { t } = useTranslation(['wallet', 'common']);
   const confirm = useConfirm();
-  const showToast = useToast();
   const getIssueText = useIssueText();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const addCard = useCall('addCard');
   const removeCard = useCall('removeCard');
 
@@ -73,7 +72,7 @@ export function useWithdrawForm(wallet: Wallet, request: WithdrawalRequest) {
     });
     if (!isConfirmed) return;
     const outcome = await removeCard.send({ card_id: card.id });
-    if (!outcome.ok) return showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) return showErrorToast(outcome.error);
     form.setFieldValue('cardId', wallet.cards.find(({ id }) => id !== card.id)?.id ?? NEW_CARD);
   }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useCall, useLiveDocument } from '@/shared/api';
 import { useUserId } from '@/shared/session';
-import { createUserStore, flushStorage } from '@/shared/storage';
+import { createUserStore, tryFlushStorage } from '@/shared/storage';
 
 /** The id of a sent withdrawal whose result the user has not seen. */
 const withdrawalStore = createUserStore<{ requestId: string | null }>({
@@ -37,8 +37,7 @@ export function useWithdrawalRequest() {
 
   async function sendWithdrawal(amountCny: number, cardId: string): Promise<void> {
     withdrawalStore.setState({ requestId });
-    // Full device storage must not block the call; the id in memory still covers retries.
-    await Promise.allSettled([flushStorage()]);
+    await tryFlushStorage();
     const outcome = await withdrawBalance.send({
       request_id: requestId,
       amount_cny: amountCny,

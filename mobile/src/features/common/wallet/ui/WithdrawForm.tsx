@@ -2,7 +2,7 @@ import { formatYuan, MIN_WITHDRAWAL_CNY, WITHDRAWAL_FEE_CNY, type Wallet } from 
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/shared/i18n';
 import { useCurrentUser } from '@/shared/session';
-import { BottomBar, Button, Card, Notice, Screen, ValuePanel } from '@/shared/ui';
+import { BottomBar, Button, Card, ErrorNotice, Screen, ValuePanel } from '@/shared/ui';
 import { NEW_CARD } from '../lib/withdrawal';
 import type { WithdrawalRequest } from '../model/useWithdrawalRequest';
 import { useWithdrawForm } from '../model/useWithdrawForm';
@@ -33,7 +33,7 @@ export function WithdrawForm({ wallet, request, topBar }: WithdrawFormProps) {
       : t('withdraw.submit', { amount: formatYuan(amountCny) });
 
   const bottomBar = (
-    <BottomBar summary={errorMessage !== null && <Notice tone="danger" message={errorMessage} />}>
+    <BottomBar summary={<ErrorNotice message={errorMessage} />}>
       <form.AppForm>
         <form.SubmitButton
           label={submitLabel}
@@ -49,12 +49,10 @@ export function WithdrawForm({ wallet, request, topBar }: WithdrawFormProps) {
       <Card>
         <form.AppField name="amount">
           {(field) => (
-            <field.TextField
+            <field.AmountField
               label={t('withdraw.amount')}
               emphasized
               deferError
-              prefix="¥"
-              keyboardType="number-pad"
               hint={t('withdraw.limits', { available, minimum: formatYuan(MIN_WITHDRAWAL_CNY) })}
               error={
                 exceedsBalance

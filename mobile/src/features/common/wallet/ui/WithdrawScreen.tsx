@@ -1,4 +1,4 @@
-import { QueryView } from '@/shared/api';
+import { QueryFallbackScreen } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { useOwnWallet } from '@/shared/session';
@@ -46,9 +46,5 @@ export function WithdrawScreen() {
   }
   if (walletState.data)
     return <WithdrawForm wallet={walletState.data} request={request} topBar={topBar} />;
-  return (
-    <Screen topBar={topBar}>
-      <QueryView state={walletState}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryFallbackScreen topBar={topBar} state={walletState} />;
 }

@@ -1,16 +1,14 @@
 import { useState } from 'react';
-import { useCall, useErrorMessage, type ActionOutcome } from '@/shared/api';
+import { useCall, useErrorToast, type ActionOutcome } from '@/shared/api';
 import { useCurrentPosition } from '@/shared/device';
 import { useVerificationGate } from '@/shared/session';
-import { useToast } from '@/shared/ui';
 import { useOwnAvailability } from './useOwnAvailability';
 
 /** Why the city search is open. */
 type CitySearchCause = 'change' | 'no_position';
 
 export function useAvailabilityControl(now: number) {
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { isVerified, requireVerification } = useVerificationGate();
   const { requestPosition } = useCurrentPosition();
   const { data: availability } = useOwnAvailability(now);
@@ -20,7 +18,7 @@ export function useAvailabilityControl(now: number) {
   const [citySearchCause, setCitySearchCause] = useState<CitySearchCause | null>(null);
 
   function reportFailure(outcome: ActionOutcome<unknown>): void {
-    if (!outcome.ok) showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) showErrorToast(outcome.error);
   }
 
   async function publishGpsPosition(): Promise<void> {

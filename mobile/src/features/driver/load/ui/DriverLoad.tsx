@@ -1,12 +1,12 @@
 import { getLoadStatus, type Load, type Thread } from '@camelbell/domain';
 import type { ReactNode } from 'react';
 import { CargoFacts, RouteMap, RouteSummary } from '@/features/common/load-facts';
-import { OfferSheet } from '@/features/common/threads';
+import { BookingFailureNotice, OfferSheet } from '@/features/common/threads';
 import { LoadBadges, LoadFit } from '@/features/driver/board';
 import { StaleNotice, type QueryState } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Card, LoadStatusBadge, Notice, PartyRow, Screen, Section } from '@/shared/ui';
+import { Card, LoadStatusBadge, PartyRow, Screen, Section } from '@/shared/ui';
 import { useDriverLoad } from '../model/useDriverLoad';
 import { DriverLoadBar } from './DriverLoadBar';
 import { PriceCard } from './PriceCard';
@@ -19,7 +19,7 @@ interface DriverLoadProps {
 }
 
 export function DriverLoad({ load, thread, loadState, topBar }: DriverLoadProps) {
-  const { t } = useTranslation(['driverLoad', 'common']);
+  const { t } = useTranslation('driverLoad');
   const { formatAge } = useFormat();
   const model = useDriverLoad(load, thread);
   const { booking, truck, position, now } = model;
@@ -29,14 +29,8 @@ export function DriverLoad({ load, thread, loadState, topBar }: DriverLoadProps)
   const banner = (
     <>
       <StaleNotice banner state={loadState} />
-      {isOpen && booking.failure && (
-        <Notice
-          banner
-          tone="danger"
-          {...booking.failure}
-          action={{ label: t('common:actions.close'), onPress: booking.dismissFailure }}
-          testID="booking-failure"
-        />
+      {isOpen && (
+        <BookingFailureNotice failure={booking.failure} onDismiss={booking.dismissFailure} />
       )}
     </>
   );

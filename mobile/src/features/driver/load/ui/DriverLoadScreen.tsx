@@ -1,10 +1,10 @@
 import { collections } from '@camelbell/domain';
 import { useThread } from '@/features/common/threads';
-import { QueryFailure, useLiveDocument } from '@/shared/api';
+import { QueryFallbackScreen, useLiveDocument } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
 import { useUserId } from '@/shared/session';
-import { EmptyState, LoadingState, Screen, TopBar } from '@/shared/ui';
+import { EmptyState, Screen, TopBar } from '@/shared/ui';
 import { DriverLoad } from './DriverLoad';
 
 export function DriverLoadScreen() {
@@ -44,9 +44,5 @@ export function DriverLoadScreen() {
       </Screen>
     );
   }
-  return (
-    <Screen topBar={topBar}>
-      {loadState.status === 'failed' ? <QueryFailure state={loadState} /> : <LoadingState />}
-    </Screen>
-  );
+  return <QueryFallbackScreen topBar={topBar} state={loadState} />;
 }

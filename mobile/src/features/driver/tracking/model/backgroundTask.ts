@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import type { FirebaseServices } from '@/shared/api';
 import { getIsForegroundOnly, type DeviceAdapters, type LocationFix } from '@/shared/device';
 import { restoreSession } from '@/shared/session';
-import { flushStorage, type KeyValueStorage } from '@/shared/storage';
+import { tryFlushStorage, type KeyValueStorage } from '@/shared/storage';
 import { getPermittedMode } from '../lib/sharingStatus';
 import { recordFixes } from './recordFixes';
 import { syncTracking } from './syncTracking';
@@ -32,8 +32,7 @@ async function runTask({ firebase, storage, device }: TaskDependencies, fixes: L
   const isModeChanged = setTrackingMode(mode);
   const hasEnqueued = mode === 'background' && recordFixes(fixes);
   if (isModeChanged || hasEnqueued) {
-    // A ping that a full disk did not store is still in memory, so it is uploaded regardless.
-    await Promise.allSettled([flushStorage()]);
+    await tryFlushStorage();
     const timeoutOptions = { milliseconds: UPLOAD_TIMEOUT_MS, message: false } as const;
     await pTimeout(syncWhenAuthenticated(firebase), timeoutOptions);
   }

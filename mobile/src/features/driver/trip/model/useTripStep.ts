@@ -11,7 +11,7 @@ import {
 import { useState } from 'react';
 import { getRemoteDistanceKm, useTransferRows } from '@/features/common/order';
 import { useStartSharing } from '@/features/driver/tracking';
-import { getNow, useCall, useErrorMessage, useLostReplyRecovery } from '@/shared/api';
+import { getNow, useCall, useErrorToast, useLostReplyRecovery } from '@/shared/api';
 import { useDevice } from '@/shared/device';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -26,7 +26,7 @@ export function useTripStep(order: Order) {
   const { location } = useDevice();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const getTransferRows = useTransferRows();
   const stepCall = useCall('markTripStep');
   const { ensureSharingStarted } = useStartSharing(order.id);
@@ -62,7 +62,7 @@ export function useTripStep(order: Order) {
 
     setSentStep(step);
     const outcome = await stepCall.send({ order_id: order.id, step, position });
-    if (!outcome.ok) return showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) return showErrorToast(outcome.error);
     await finishStep(step);
   }
 

@@ -1,7 +1,7 @@
 import type { FamiliarTruck } from '@camelbell/domain';
 import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Notice, Sheet, Stack } from '@/shared/ui';
+import { Button, ErrorNotice, Sheet, Stack } from '@/shared/ui';
 import { useEditTruckForm } from '../model/useEditTruckForm';
 
 export function EditTruckSheet({ truck, onClose }: { truck: FamiliarTruck; onClose: () => void }) {
@@ -27,7 +27,7 @@ export function EditTruckSheet({ truck, onClose }: { truck: FamiliarTruck; onClo
           />
         )}
       </form.AppField>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Stack gap="sm">
         <form.AppForm>
           <form.SubmitButton label={t('common:actions.save')} disabled={isOffline} />

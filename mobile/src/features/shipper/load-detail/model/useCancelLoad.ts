@@ -1,13 +1,12 @@
 import type { Load } from '@camelbell/domain';
-import { useCall, useErrorMessage } from '@/shared/api';
+import { useCall, useErrorToast } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
-import { useConfirm, useToast } from '@/shared/ui';
+import { useConfirm } from '@/shared/ui';
 
 export function useCancelLoad(load: Load) {
   const { t } = useTranslation('loadDetail');
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { send, isPending } = useCall('cancelLoad');
 
   async function cancelLoad(): Promise<void> {
@@ -22,7 +21,7 @@ export function useCancelLoad(load: Load) {
     });
     if (!isConfirmed) return;
     const outcome = await send({ load_id: load.id });
-    if (!outcome.ok) showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) showErrorToast(outcome.error);
   }
 
   return { cancelLoad: () => void cancelLoad(), isCancelling: isPending };

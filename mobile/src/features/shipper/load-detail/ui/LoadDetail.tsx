@@ -38,7 +38,12 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
     <Screen
       testID="load-detail-screen"
       topBar={topBar}
-      banner={<BookingFailureNotice threadActions={threadActions} />}
+      banner={
+        <BookingFailureNotice
+          failure={threadActions.bookingFailure}
+          onDismiss={threadActions.dismissBookingFailure}
+        />
+      }
       bottomBar={isOpen ? <OpenLoadBar load={load} /> : <ClosedLoadBar load={load} />}
     >
       {!isOpen && (

@@ -1,8 +1,8 @@
 import { collections } from '@camelbell/domain';
-import { QueryView, useLiveDocument } from '@/shared/api';
+import { QueryFallbackScreen, useLiveDocument } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Screen, TopBar } from '@/shared/ui';
+import { TopBar } from '@/shared/ui';
 import { LoadDetail } from './LoadDetail';
 
 export function LoadDetailScreen() {
@@ -13,9 +13,5 @@ export function LoadDetailScreen() {
   const topBar = <TopBar title={t('title')} onBack={navigation.goBack} />;
 
   if (loadState.data) return <LoadDetail key={loadId} load={loadState.data} topBar={topBar} />;
-  return (
-    <Screen topBar={topBar}>
-      <QueryView state={loadState}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryFallbackScreen topBar={topBar} state={loadState} />;
 }

@@ -2,7 +2,7 @@ import type { Load } from '@camelbell/domain';
 import { DealAmounts, PriceSteps } from '@/features/common/threads';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Notice, Sheet, Stack } from '@/shared/ui';
+import { ErrorNotice, Notice, Sheet, Stack } from '@/shared/ui';
 import { useTargetPriceForm } from '../model/useTargetPriceForm';
 
 export function TargetPriceSheet({ load, onClose }: { load: Load; onClose: () => void }) {
@@ -21,11 +21,9 @@ export function TargetPriceSheet({ load, onClose }: { load: Load; onClose: () =>
       <Stack gap="sm">
         <form.AppField name="price">
           {(field) => (
-            <field.TextField
+            <field.AmountField
               label={t('price.target')}
               emphasized
-              prefix="¥"
-              keyboardType="number-pad"
               selectTextOnFocus
               hint={
                 currentCny === null
@@ -39,7 +37,7 @@ export function TargetPriceSheet({ load, onClose }: { load: Load; onClose: () =>
       </Stack>
       <DealAmounts load={load} priceCny={priceCny} />
       {load.instant_booking && <Notice message={t('price.binding')} />}
-      {saveCall.errorMessage !== null && <Notice tone="danger" message={saveCall.errorMessage} />}
+      <ErrorNotice message={saveCall.errorMessage} />
       <form.AppForm>
         <form.SubmitButton label={t('price.save')} disabled={saveCall.isOffline} />
       </form.AppForm>

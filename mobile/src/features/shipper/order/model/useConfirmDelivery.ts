@@ -1,6 +1,6 @@
 import { formatInteger, type Order } from '@camelbell/domain';
 import { previewStep, useTransferRows } from '@/features/common/order';
-import { getNow, useCall, useErrorMessage, useLostReplyRecovery } from '@/shared/api';
+import { getNow, useCall, useErrorToast, useLostReplyRecovery } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useConfirm, useToast } from '@/shared/ui';
 
@@ -8,7 +8,7 @@ export function useConfirmDelivery(order: Order) {
   const { t } = useTranslation('shipperOrder');
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const getTransferRows = useTransferRows();
   const confirmCall = useCall('confirmDelivery');
   const { send, isPending, isOffline } = confirmCall;
@@ -30,7 +30,7 @@ export function useConfirmDelivery(order: Order) {
     if (!isConfirmed) return;
     const outcome = await send({ order_id: order.id });
     if (outcome.ok) reportCompletion();
-    else showToast(getErrorMessage(outcome.error), 'danger');
+    else showErrorToast(outcome.error);
   }
 
   return { confirmDelivery, isPending, isOffline };

@@ -9,7 +9,7 @@ import {
 } from '@camelbell/domain';
 import * as v from 'valibot';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Dialog, Notice, useAppForm } from '@/shared/ui';
+import { Button, Dialog, ErrorNotice, useAppForm } from '@/shared/ui';
 import type { Insurance } from '../model/useInsurance';
 
 const formSchema = v.object({ cargoValue: typedCargoValueSchema });
@@ -57,18 +57,16 @@ export function CargoValueDialog({ insurance }: { insurance: Insurance }) {
     >
       <form.AppField name="cargoValue">
         {(field) => (
-          <field.TextField
+          <field.AmountField
             label={t('insurance.cargoValue')}
             emphasized
-            prefix="¥"
-            keyboardType="number-pad"
             autoFocus
             selectTextOnFocus
             hint={getPremiumHint(field.state.value)}
           />
         )}
       </form.AppField>
-      {insurance.errorMessage !== null && <Notice tone="danger" message={insurance.errorMessage} />}
+      <ErrorNotice message={insurance.errorMessage} />
     </Dialog>
   );
 }

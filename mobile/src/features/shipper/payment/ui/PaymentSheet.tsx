@@ -9,7 +9,7 @@ import { useChargeRows } from '@/features/common/order';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useOwnWallet } from '@/shared/session';
-import { Badge, FactGrid, Notice, Receipt, Sheet, Stack, Text } from '@/shared/ui';
+import { Badge, ErrorNotice, FactGrid, Notice, Receipt, Sheet, Stack, Text } from '@/shared/ui';
 import { isPaymentUnresolved } from '../lib/paymentPhase';
 import { useInsurance } from '../model/useInsurance';
 import type { Payment } from '../model/usePayment';
@@ -71,9 +71,7 @@ export function PaymentSheet({ order, now, payment, onClose }: PaymentSheetProps
           {payment.isOffline && (
             <Notice tone="warning" icon="cloud-offline" message={t('errors:offline')} />
           )}
-          {payment.refusalMessage !== null && (
-            <Notice tone="danger" message={payment.refusalMessage} />
-          )}
+          <ErrorNotice message={payment.refusalMessage} />
           <Stack gap="sm">
             <PaymentButtons payment={payment} totalCny={totalCny} disabled={isBlocked} />
             <Text variant="meta" tone="secondary" align="center">

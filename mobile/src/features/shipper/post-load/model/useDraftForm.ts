@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { flushStorage } from '@/shared/storage';
+import { tryFlushStorage } from '@/shared/storage';
 import { createDraft, restoreDraft, setDraftValues, type Draft } from '../lib/draft';
 import { areValuesEqual, type LoadFormValues } from '../lib/formValues';
 import { deleteDraft, findDraft, saveDraft } from './draftStore';
@@ -49,8 +49,7 @@ export function useDraftForm(draftKey: string, createInitialValues: () => LoadFo
   async function reserveRequestId(): Promise<string> {
     const attempt = latestDraft.current.attempt ?? { requestId: randomUUID(), isEdited: false };
     commitDraft({ ...latestDraft.current, attempt });
-    // Full device storage must not block posting; the id in memory still covers retries.
-    await Promise.allSettled([flushStorage()]);
+    await tryFlushStorage();
     return attempt.requestId;
   }
 

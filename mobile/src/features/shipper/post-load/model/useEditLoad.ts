@@ -1,9 +1,8 @@
 import { getLoadStatus, isMaterialEdit, type Load } from '@camelbell/domain';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useCall } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
-import { useAppNavigation } from '@/shared/navigation';
+import { useAppNavigation, useLeaveConfirmation } from '@/shared/navigation';
 import { useConfirm, useToast } from '@/shared/ui';
 import { areValuesEqual, toEditValues } from '../lib/formValues';
 import { useLoadForm } from './useLoadForm';
@@ -19,15 +18,11 @@ export function useEditLoad(load: Load, cargoValueCny: number | null) {
   const loadForm = useLoadForm(initialValues, load);
   const { send, isPending, error } = useCall('editLoad');
 
-  usePreventRemove(!isSaved && !areValuesEqual(initialValues, loadForm.values), ({ data }) => {
-    void confirm({
-      title: t('edit.discardTitle'),
-      confirmLabel: t('edit.discard'),
-      cancelLabel: t('edit.keepEditing'),
-      destructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
+  useLeaveConfirmation(!isSaved && !areValuesEqual(initialValues, loadForm.values), {
+    title: t('edit.discardTitle'),
+    confirmLabel: t('edit.discard'),
+    cancelLabel: t('edit.keepEditing'),
+    destructive: true,
   });
 
   // Leaves after the render in which `isSaved` has lifted the guard above.

@@ -48,7 +48,7 @@ export function LoadFormScreen({
     <>
       <Screen
         testID="load-form"
-        topBar={<TopBar title={title} actions={actions} onBack={() => navigation.goBack()} />}
+        topBar={<TopBar title={title} actions={actions} onBack={navigation.goBack} />}
         banner={banner}
         bottomBar={bottomBar}
       >

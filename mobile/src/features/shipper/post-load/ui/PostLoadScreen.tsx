@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
-import { QueryView } from '@/shared/api';
+import { QueryFallbackScreen } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { LoadingState, Screen, TopBar } from '@/shared/ui';
+import { TopBar } from '@/shared/ui';
 import { useSourceLoad, type SourceLoad } from '../model/useSourceLoad';
 import { EditLoadForm } from './EditLoadForm';
 import { NewLoadForm } from './NewLoadForm';
@@ -18,9 +18,10 @@ function SourceLoadGate({ title, loadId, Form }: SourceLoadGateProps) {
   const { state, source } = useSourceLoad(loadId);
   if (source) return <Form title={title} source={source} />;
   return (
-    <Screen topBar={<TopBar title={title} onBack={() => navigation.goBack()} />}>
-      <QueryView state={state}>{() => <LoadingState />}</QueryView>
-    </Screen>
+    <QueryFallbackScreen
+      topBar={<TopBar title={title} onBack={navigation.goBack} />}
+      state={state}
+    />
   );
 }
 

@@ -1,8 +1,7 @@
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Dialog, Notice, Text } from '@/shared/ui';
+import { Button, Dialog, Notice, Panel, Text } from '@/shared/ui';
 import type { Posting } from '../model/usePostLoad';
-import { Panel } from './Panel';
 
 /** Asks what to do with edits made after an unanswered attempt that did create the load. */
 export function PostedLoadDialog({ posting }: { posting: Posting }) {

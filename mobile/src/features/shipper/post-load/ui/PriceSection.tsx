@@ -5,9 +5,8 @@ import {
   PREMIUM_BASIS_POINTS,
 } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
-import { Card, Divider, Section, ValueRow } from '@/shared/ui';
+import { Card, Divider, Panel, Section, ValueRow } from '@/shared/ui';
 import { estimateCharges, estimatePremium } from '../lib/estimates';
-import { Panel } from './Panel';
 import { PriceGuidanceChips } from './PriceGuidanceChips';
 import type { SectionProps } from './sectionProps';
 import { UnitPriceNotice } from './UnitPriceNotice';
@@ -32,13 +31,11 @@ export function PriceSection({
       <Section title={t('price.title')} />
       <form.AppField name="target_price_cny">
         {(field) => (
-          <field.TextField
+          <field.AmountField
             deferError
             optional={!values.instant_booking}
             label={t('fields.target_price_cny')}
             placeholder={t('price.placeholder')}
-            prefix="¥"
-            keyboardType="number-pad"
             autoFilled={autoFilledFields.includes('target_price_cny')}
           />
         )}
@@ -74,10 +71,8 @@ export function PriceSection({
       <form.AppField name="cargo_value_cny">
         {(field) =>
           values.insured && (
-            <field.TextField
+            <field.AmountField
               label={t('fields.cargo_value_cny')}
-              prefix="¥"
-              keyboardType="number-pad"
               hint={
                 premiumCny === null
                   ? undefined

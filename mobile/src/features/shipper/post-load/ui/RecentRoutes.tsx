@@ -1,5 +1,6 @@
 import { formatYuan, type Load } from '@camelbell/domain';
 import { ScrollView } from 'react-native';
+import { useCargoValue } from '@/features/common/threads';
 import { getNow } from '@/shared/api';
 import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -9,7 +10,6 @@ import type { Replacement } from '../lib/draft';
 import { toRepostValues } from '../lib/formValues';
 import { listRecentRoutes } from '../lib/recentLoads';
 import { useRecentLoads } from '../model/useRecentLoads';
-import { useCargoValue } from '../model/useSourceLoad';
 
 interface RecentRoutesProps {
   onFill: (replacement: Replacement) => void;
@@ -18,7 +18,7 @@ interface RecentRoutesProps {
 function RecentRouteCard({ load, onFill }: RecentRoutesProps & { load: Load }) {
   const { formatLane, formatDistrict, formatCity, formatTonnes, formatTruckBody } = useFormat();
   const styles = useStyles();
-  const { cargoValueCny, isCargoValueSettled } = useCargoValue(load);
+  const { cargoValueCny, isSettled } = useCargoValue(load);
   const stops = [load.origin, load.dest];
   const hasStopDetails = stops.some((place) => place.address || formatDistrict(place));
   const stopDetails = stops.map(
@@ -34,7 +34,7 @@ function RecentRouteCard({ load, onFill }: RecentRoutesProps & { load: Load }) {
       padding="md"
       gap="xxs"
       style={styles.card}
-      onPress={isCargoValueSettled || cargoValueCny !== null ? fillForm : undefined}
+      onPress={isSettled || cargoValueCny !== null ? fillForm : undefined}
     >
       <Text variant="bodyStrong" numberOfLines={1}>
         {formatLane(load)}

@@ -2,8 +2,7 @@ import type { Route } from '@camelbell/domain';
 import { useErrorMessage, type QueryState } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Notice, Row, Skeleton, Stack, Text } from '@/shared/ui';
-import { Panel } from './Panel';
+import { Notice, Panel, Row, Skeleton, Stack, Text } from '@/shared/ui';
 
 function Figure({ label, value }: { label: string; value: string | undefined }) {
   const { formatEstimate } = useFormat();

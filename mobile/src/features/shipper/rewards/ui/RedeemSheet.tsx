@@ -1,7 +1,7 @@
 import { formatInteger, type Gift } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
 import { useCurrentUser } from '@/shared/session';
-import { Notice, Sheet, Stack, ValueRow } from '@/shared/ui';
+import { ErrorNotice, Sheet, Stack, ValueRow } from '@/shared/ui';
 import { useRedeemForm } from '../model/useRedeemForm';
 import { useRewardText } from '../model/useRewardText';
 
@@ -35,7 +35,7 @@ export function RedeemSheet({ gift, pointsBalance, onClose, onRedeemed }: Redeem
           />
         )}
       </form.AppField>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <form.AppForm>
         <form.SubmitButton
           label={t('sheet.submit', { points: formatPoints(gift.points_cost) })}

@@ -1,17 +1,16 @@
 import { collections, type SavedPlace } from '@camelbell/domain';
-import { deleteOwnDocument, useAction, useErrorMessage } from '@/shared/api';
+import { deleteOwnDocument, useAction, useErrorToast } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useUserId } from '@/shared/session';
-import { useConfirm, useToast } from '@/shared/ui';
+import { useConfirm } from '@/shared/ui';
 
 export function useRemoveSavedPlace(): (savedPlace: SavedPlace) => Promise<void> {
   const { t } = useTranslation(['savedPlaces', 'common']);
   const { formatAddress } = useFormat();
   const userId = useUserId();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { send } = useAction((id: string) =>
     deleteOwnDocument(collections.savedPlaces(userId), id),
   );
@@ -25,6 +24,6 @@ export function useRemoveSavedPlace(): (savedPlace: SavedPlace) => Promise<void>
     });
     if (!isConfirmed) return;
     const outcome = await send(id);
-    if (!outcome.ok) showToast(getErrorMessage(outcome.error), 'danger');
+    if (!outcome.ok) showErrorToast(outcome.error);
   };
 }

@@ -5,6 +5,7 @@ import {
   BottomBar,
   Card,
   Divider,
+  ErrorNotice,
   Notice,
   PickerField,
   Screen,
@@ -39,7 +40,7 @@ export function PlaceDetailsStep({
       );
     if (details.isListUnavailable)
       return <Notice tone="warning" message={t('details.needsConnection')} />;
-    return saveErrorMessage === null ? null : <Notice tone="danger" message={saveErrorMessage} />;
+    return <ErrorNotice message={saveErrorMessage} />;
   }
 
   const bottomBar = (

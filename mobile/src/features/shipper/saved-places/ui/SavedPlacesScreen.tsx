@@ -66,7 +66,7 @@ export function SavedPlacesScreen() {
   return (
     <>
       <Screen
-        topBar={<TopBar title={t('title')} onBack={() => navigation.goBack()} />}
+        topBar={<TopBar title={t('title')} onBack={navigation.goBack} />}
         bottomBar={bottomBar}
       >
         <QueryView

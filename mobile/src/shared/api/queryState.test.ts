@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { ApiError } from './apiError';
+import { combineQueryStates, toQueryState } from './queryState';
+
+function buildState(data, error = null) {
+  return toQueryState(data, { error, isConfirmed: true, retry: () => undefined });
+}
+
+test.each([
+  ['ready', buildState([]), 'combined'],
+  ['stale', buildState([], new ApiError('unreachable')), 'combined'],
+  ['loading', buildState(undefined), undefined],
+  ['failed', buildState(undefined, new ApiError('unreachable')), undefined],
+])('a ready state combined with a %s one takes its status', (status, secondState, data) => {
+  const combinedState = combineQueryStates([buildState([]), secondState], () => 'combined');
+  expect(combinedState).toMatchObject({ status, data });
+});
