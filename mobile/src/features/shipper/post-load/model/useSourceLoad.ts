@@ -1,7 +1,7 @@
 import { collections, type Load } from '@camelbell/domain';
 import { useState } from 'react';
 import { useCargoValue } from '@/features/common/threads';
-import { useLiveDocument } from '@/shared/api';
+import { isQuerySettled, useLiveDocument } from '@/shared/api';
 
 export interface SourceLoad {
   load: Load;
