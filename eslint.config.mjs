@@ -5,6 +5,8 @@ import typescriptEslint from 'typescript-eslint';
 const HERMES_INTL_MESSAGE =
   'Hermes lacks most of Intl, and its output varies with the OS. Use @/shared/format.';
 
+const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -64,6 +66,38 @@ export default defineConfig(
           property,
           message: HERMES_INTL_MESSAGE,
         })),
+      ],
+    },
+  },
+  {
+    // Each of these works in Chromium, where the app is tested, and fails on a phone.
+    files: ['mobile/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'Intl', message: HERMES_INTL_MESSAGE },
+        ...BROWSER_GLOBALS,
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'iOS cannot show two modals at once. Use Dialog or FullScreenModal.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXText[value=/\\S/]',
+          message: 'A string must be inside <Text>.',
+        },
+        {
+          selector:
+            'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name="length"]',
+          message: 'A length of 0 is rendered outside <Text>. Compare it with 0.',
+        },
       ],
     },
   },

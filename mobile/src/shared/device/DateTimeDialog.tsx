@@ -19,7 +19,7 @@ export function DateTimeDialog({ title, onConfirm, onCancel, children }: DateTim
     </>
   );
   return (
-    <Dialog visible title={title} body={t('picker.timeZone')} onClose={onCancel} actions={actions}>
+    <Dialog title={title} body={t('picker.timeZone')} onClose={onCancel} actions={actions}>
       {children}
     </Dialog>
   );

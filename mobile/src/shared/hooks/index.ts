@@ -1,2 +1,3 @@
+export * from './useAndroidBackButton';
 export * from './useDebouncedValue';
 export * from './useIsScreenActive';

@@ -1,7 +1,6 @@
 export { toRegion, type Region } from './lib/regions';
 export { usePlaceSearch, type PlaceSearch } from './model/usePlaceSearch';
 export { useRegionName } from './model/useRegionName';
-export { FullScreenModal } from './ui/FullScreenModal';
 export { PlaceSearchField } from './ui/PlaceSearchField';
 export { PlaceSearchResults } from './ui/PlaceSearchResults';
 export { RegionSearchModal } from './ui/RegionSearchModal';

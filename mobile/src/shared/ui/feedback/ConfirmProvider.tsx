@@ -1,20 +1,6 @@
 import type { ReactNode } from 'react';
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
-import { useTranslation } from '../../i18n';
-import type { ValueRowProps } from '../base';
-import { Button, ValuePanel } from '../base';
-import { Dialog } from './Dialog';
-import { Notice } from './Notice';
-
-export interface ConfirmOptions {
-  title: string;
-  body?: string;
-  rows?: ValueRowProps[];
-  warning?: string;
-  confirmLabel?: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-}
+import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
@@ -47,39 +33,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmContext value={requestConfirmation}>
       {children}
-      {options && <ConfirmDialog options={options} onAnswer={handleAnswer} />}
+      {options && (
+        <ConfirmDialog
+          {...options}
+          onConfirm={() => handleAnswer(true)}
+          onCancel={() => handleAnswer(false)}
+        />
+      )}
     </ConfirmContext>
-  );
-}
-
-interface ConfirmDialogProps {
-  options: ConfirmOptions;
-  onAnswer: (isConfirmed: boolean) => void;
-}
-
-function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
-  const { t } = useTranslation();
-  const { title, body, rows = [], warning, confirmLabel, cancelLabel, destructive } = options;
-  const actions = (
-    <>
-      <Button
-        label={confirmLabel ?? t('actions.confirm')}
-        variant={destructive ? 'danger' : 'primary'}
-        onPress={() => onAnswer(true)}
-        testID="dialog-confirm"
-      />
-      <Button
-        label={cancelLabel ?? t('actions.notNow')}
-        variant="outline"
-        onPress={() => onAnswer(false)}
-        testID="dialog-cancel"
-      />
-    </>
-  );
-  return (
-    <Dialog visible title={title} body={body} onClose={() => onAnswer(false)} actions={actions}>
-      <ValuePanel rows={rows} />
-      {warning ? <Notice tone="warning" message={warning} /> : null}
-    </Dialog>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { createStyles } from '../../theme';
 import { Stack, Text } from '../base';
+import { AppModal } from './AppModal';
 
 interface DialogProps {
-  visible: boolean;
   title: string;
   body?: string;
   /** Called for Android's back button and the screen reader's escape gesture. */
@@ -14,18 +14,12 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({ visible, title, body, onClose, actions, children }: DialogProps) {
+/** Open while it is mounted. */
+export function Dialog({ title, body, onClose, actions, children }: DialogProps) {
   const styles = useStyles();
   // No animation: iOS drops a dialog or picker that is presented while another is animating out.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <AppModal transparent label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.panel} onAccessibilityEscape={onClose}>
           <ScrollView
@@ -44,7 +38,7 @@ export function Dialog({ visible, title, body, onClose, actions, children }: Dia
           </Stack>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
-export { useConfirm, type ConfirmOptions } from './ConfirmProvider';
+export { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+export { useConfirm } from './ConfirmProvider';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice } from './ErrorNotice';

@@ -49,14 +49,15 @@ function WheelSelect<Value extends OptionValue>(props: SelectFieldProps<Value>) 
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
-      <Dialog
-        visible={isOpen}
-        title={props.label}
-        onClose={closeDialog}
-        actions={<Button label={t('actions.done')} onPress={closeDialog} />}
-      >
-        <OptionPicker {...props} />
-      </Dialog>
+      {isOpen && (
+        <Dialog
+          title={props.label}
+          onClose={closeDialog}
+          actions={<Button label={t('actions.done')} onPress={closeDialog} />}
+        >
+          <OptionPicker {...props} />
+        </Dialog>
+      )}
     </View>
   );
 }

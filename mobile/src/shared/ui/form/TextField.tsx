@@ -1,6 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useContext, useState } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../../theme';
 import type { IconName } from '../base';
@@ -19,7 +19,6 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLen
   emphasized?: boolean;
   /** A control at the right edge, such as a clear button. */
   accessory?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -67,6 +66,8 @@ export function TextField({
           accessibilityHint={joinLabels(unit, error ?? hint)}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.brandText}
+          // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -103,6 +104,6 @@ const useStyles = createStyles(({ colors, spacing, typography }) => ({
     outlineWidth: 0,
   },
   emphasized: { fontSize: typography.price.fontSize, fontWeight: typography.price.fontWeight },
-  multiline: { minHeight: 88, maxHeight: 176, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
   withAccessory: { paddingRight: spacing.xs },
 }));

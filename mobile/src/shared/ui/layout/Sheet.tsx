@@ -8,8 +8,9 @@ import {
 import { NavigationContext } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useContext, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, TextInput, View } from 'react-native';
+import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks';
 import { useTranslation } from '../../i18n';
 import { createStyles, useTheme } from '../../theme';
 import { IconButton, Row, Stack, Text } from '../base';
@@ -19,26 +20,16 @@ import { TextInputContext } from '../form/TextInputContext';
 const SHEET_INPUT = { Input: Platform.OS === 'web' ? TextInput : BottomSheetTextInput };
 
 interface SheetProps {
-  visible: boolean;
   title: string;
-  /** Called when the user closes the sheet. It must set `visible` to false. */
+  /** Called when the user closes the sheet. It must unmount the sheet. */
   onClose: () => void;
   /** Set to false while a request is pending, to keep the sheet open. */
   dismissible?: boolean;
   children: ReactNode;
 }
 
-/** Mounts a new modal for each opening: one that is dismissed while hidden never opens again. */
-export function Sheet({ visible, ...sheetProps }: SheetProps) {
-  return visible ? <PresentedSheet {...sheetProps} /> : null;
-}
-
-function PresentedSheet({
-  title,
-  onClose,
-  dismissible = true,
-  children,
-}: Omit<SheetProps, 'visible'>) {
+/** Open while it is mounted: a modal that is dismissed while hidden would never open again. */
+export function Sheet({ title, onClose, dismissible = true, children }: SheetProps) {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles();
@@ -54,14 +45,9 @@ function PresentedSheet({
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (dismissible) onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismissible, onClose]);
+  useAndroidBackButton(() => {
+    if (dismissible) onClose();
+  });
 
   function handleDismiss() {
     // The modal also reports the closing animation that follows unmounting, when the ref is null.

@@ -44,7 +44,6 @@ export function CancelDialog({ step, now, onClose }: CancelDialogProps) {
 
   return (
     <Dialog
-      visible
       title={t('cancel.title')}
       body={t(`cancel.body.${stage}`)}
       onClose={onClose}

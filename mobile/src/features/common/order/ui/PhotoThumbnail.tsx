@@ -32,7 +32,6 @@ export function PhotoThumbnail({ photoId, label }: { photoId: string; label: str
       </Pressable>
       {isEnlarged && data && (
         <Dialog
-          visible
           title={label}
           onClose={closeDialog}
           actions={

@@ -47,7 +47,6 @@ export function PhotoUploader({ orderId, kind }: { orderId: string; kind: OrderP
       {upload.failure !== null && <Notice tone="danger" message={t(`photos.${upload.failure}`)} />}
       {upload.draft !== null && (
         <Dialog
-          visible
           title={t('photos.confirmTitle')}
           body={t('photos.confirmBody')}
           onClose={upload.discardDraft}

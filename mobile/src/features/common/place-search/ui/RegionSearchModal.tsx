@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { EmptyState, ListRow, Screen, TopBar } from '@/shared/ui';
+import { EmptyState, FullScreenModal, ListRow, Screen, TopBar } from '@/shared/ui';
 import { listRegions, type Region } from '../lib/regions';
 import { usePlaceSearch } from '../model/usePlaceSearch';
 import { useRegionName } from '../model/useRegionName';
-import { FullScreenModal } from './FullScreenModal';
 import { PlaceSearchField } from './PlaceSearchField';
 import { PlaceSearchResults } from './PlaceSearchResults';
 

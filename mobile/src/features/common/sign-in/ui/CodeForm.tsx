@@ -1,6 +1,7 @@
 import { SECOND_MS, signInCodeSchema } from '@camelbell/domain';
 import * as v from 'valibot';
 import { useAction, useNow } from '@/shared/api';
+import { useAndroidBackButton } from '@/shared/hooks';
 import { useTranslation } from '@/shared/i18n';
 import { signInWithCode } from '@/shared/session';
 import { Button, ErrorNotice, Row, Stack, Text, useAppForm } from '@/shared/ui';
@@ -39,6 +40,7 @@ export function CodeForm({ sentCode, codeRequest }: CodeFormProps) {
     onSubmit: ({ value }) => signIn.send(v.parse(signInCodeSchema, value.code)),
   });
   const submitForm = () => void form.handleSubmit();
+  useAndroidBackButton(codeRequest.changePhone);
 
   return (
     <Stack gap="lg">

@@ -26,7 +26,6 @@ export function OfferSheet(props: OfferFormOptions) {
 
   return (
     <Sheet
-      visible
       title={t(`sheet.title.${offerKind}`, { name: recipientName })}
       dismissible={!offerForm.isPending}
       onClose={onClose}

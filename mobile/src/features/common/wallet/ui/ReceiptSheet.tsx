@@ -11,7 +11,7 @@ export function ReceiptSheet({ txn, onClose }: { txn: WalletTxn; onClose: () => 
   const orderId = txn.order_id;
 
   return (
-    <Sheet visible title={t('receipt.title')} onClose={onClose}>
+    <Sheet title={t('receipt.title')} onClose={onClose}>
       <TxnReceipt txn={txn} />
       {orderId !== null && (
         <Button

@@ -16,7 +16,7 @@ import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
 import { ReceiptSheet } from './ReceiptSheet';
 
-/** Anchoring to a row would scroll the balance away on each new transaction or filter. */
+/** LiveList's default anchors to a row on phones, which would scroll the filter out of view. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function WalletScreen() {

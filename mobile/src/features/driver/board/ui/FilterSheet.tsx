@@ -25,7 +25,7 @@ export function FilterSheet({ board }: { board: Board }) {
     : t('filters.noTruck');
 
   return (
-    <Sheet visible title={t('filters.title')} onClose={board.closeEditor}>
+    <Sheet title={t('filters.title')} onClose={board.closeEditor}>
       <SwitchRow
         icon="truck"
         label={t('filters.fitsTruck')}

@@ -14,7 +14,7 @@ export function AddTruckSheet({ savedDriverIds, onClose }: AddTruckSheetProps) {
   const isDuplicate = addCall.error?.refusal?.code === 'already_familiar';
 
   return (
-    <Sheet visible title={t('add.title')} dismissible={!addCall.isPending} onClose={onClose}>
+    <Sheet title={t('add.title')} dismissible={!addCall.isPending} onClose={onClose}>
       <form.AppField name="plate">
         {(field) => (
           <field.TextField

@@ -61,11 +61,7 @@ export function ChooseLoadSheet({ truck, onClose }: { truck: FamiliarTruck; onCl
   }
 
   return (
-    <Sheet
-      visible
-      title={t('invite.title', { name: formatPartyName(truck.driver) })}
-      onClose={onClose}
-    >
+    <Sheet title={t('invite.title', { name: formatPartyName(truck.driver) })} onClose={onClose}>
       <QueryView
         state={mapQueryState(loadsState, (loads) =>
           loads.filter((load) => getLoadStatus(load, now) === 'open'),

@@ -13,11 +13,7 @@ export function EditTruckSheet({ truck, onClose }: { truck: FamiliarTruck; onClo
   );
 
   return (
-    <Sheet
-      visible
-      title={joinFacts(formatPartyName(truck.driver), truck.truck.plate)}
-      onClose={onClose}
-    >
+    <Sheet title={joinFacts(formatPartyName(truck.driver), truck.truck.plate)} onClose={onClose}>
       <form.AppField name="note">
         {(field) => (
           <field.TextField

@@ -13,7 +13,6 @@ export function TargetPriceSheet({ load, onClose }: { load: Load; onClose: () =>
 
   return (
     <Sheet
-      visible
       title={t(currentCny === null ? 'price.set' : 'price.raise')}
       dismissible={!saveCall.isPending}
       onClose={onClose}

@@ -49,7 +49,6 @@ export function CargoValueDialog({ insurance }: { insurance: Insurance }) {
 
   return (
     <Dialog
-      visible
       title={t('order:policy.title')}
       body={t('insurance.terms', PREMIUM_TERMS)}
       onClose={insurance.stopEditing}

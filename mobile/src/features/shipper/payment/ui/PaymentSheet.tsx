@@ -43,7 +43,7 @@ export function PaymentSheet({ order, now, payment, onClose }: PaymentSheetProps
 
   return (
     <>
-      <Sheet visible title={t('title')} dismissible={!payment.isPaying} onClose={onClose}>
+      <Sheet title={t('title')} dismissible={!payment.isPaying} onClose={onClose}>
         <Stack testID="payment-sheet">
           <Receipt
             caption={formatLane(order.load)}

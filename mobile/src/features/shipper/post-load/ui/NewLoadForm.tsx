@@ -82,7 +82,7 @@ export function NewLoadForm({ title, source }: { title: string; source?: SourceL
         )}
         {!postedLoad && <DraftNotice draftForm={draftForm} />}
       </LoadFormScreen>
-      <PostedLoadDialog posting={posting} />
+      {posting.hasConflict && <PostedLoadDialog posting={posting} />}
     </>
   );
 }

@@ -29,7 +29,6 @@ export function PostedLoadDialog({ posting }: { posting: Posting }) {
 
   return (
     <Dialog
-      visible={posting.hasConflict}
       title={t('posted.title')}
       body={t('posted.conflict')}
       actions={actions}

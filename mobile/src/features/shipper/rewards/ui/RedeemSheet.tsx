@@ -19,7 +19,7 @@ export function RedeemSheet({ gift, pointsBalance, onClose, onRedeemed }: Redeem
   const { form, isPending, isOffline, errorMessage } = useRedeemForm(gift, onRedeemed);
 
   return (
-    <Sheet visible title={getGiftName(gift)} dismissible={!isPending} onClose={onClose}>
+    <Sheet title={getGiftName(gift)} dismissible={!isPending} onClose={onClose}>
       <Stack gap="sm">
         <ValueRow label={t('balance')} value={formatInteger(pointsBalance)} />
         <ValueRow emphasized label={t('sheet.cost')} value={formatInteger(gift.points_cost)} />

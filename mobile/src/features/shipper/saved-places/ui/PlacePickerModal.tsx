@@ -1,8 +1,9 @@
 import type { Place, SavedPlace } from '@camelbell/domain';
 import { useState, type ReactNode } from 'react';
-import { FullScreenModal, usePlaceSearch } from '@/features/common/place-search';
+import { usePlaceSearch } from '@/features/common/place-search';
 import type { MarkerKind } from '@/shared/device';
-import { DiscardPlaceDialog } from './DiscardPlaceDialog';
+import { useTranslation } from '@/shared/i18n';
+import { ConfirmDialog, FullScreenModal } from '@/shared/ui';
 import { MapPinStep } from './MapPinStep';
 import { PlaceEditor } from './PlaceEditor';
 import { PlaceSearchStep } from './PlaceSearchStep';
@@ -33,6 +34,7 @@ export function PlacePickerModal({
   onKeepText,
   onClose,
 }: PlacePickerModalProps) {
+  const { t } = useTranslation('savedPlaces');
   const search = usePlaceSearch(initialText);
   const [place, setPlace] = useState(savedPlace?.place ?? null);
   const [isMapOpen, setIsMapOpen] = useState(false);
@@ -101,7 +103,14 @@ export function PlacePickerModal({
     <FullScreenModal label={title} onRequestClose={goBack}>
       {renderStep()}
       {isDiscardPromptOpen && (
-        <DiscardPlaceDialog onDiscard={closeEditor} onClose={() => setIsDiscardPromptOpen(false)} />
+        <ConfirmDialog
+          destructive
+          title={t('discard.title')}
+          confirmLabel={t('discard.confirm')}
+          cancelLabel={t('discard.cancel')}
+          onConfirm={closeEditor}
+          onCancel={() => setIsDiscardPromptOpen(false)}
+        />
       )}
     </FullScreenModal>
   );
