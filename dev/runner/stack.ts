@@ -34,7 +34,7 @@ async function runSweepLoop({ signal }: Supervisor, dataset: Dataset): Promise<v
   }
 }
 
-async function startBackend(supervisor: Supervisor, isDev: boolean): Promise<Dataset> {
+export async function startBackend(supervisor: Supervisor, isDev: boolean): Promise<Dataset> {
   await bundleFunctions(supervisor, isDev);
   fs.mkdirSync(supervisor.paths.emulatorData, { recursive: true });
   await startEmulators(supervisor, {
