@@ -63,6 +63,7 @@ export default function createConfig(): ExpoConfig {
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
+      './plugins/withoutBackgroundFetch',
       ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
