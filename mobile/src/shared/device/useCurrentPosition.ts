@@ -4,17 +4,14 @@ import { useDevice } from './context';
 import { refreshLocationAccess } from './locationAccess';
 
 /**
- * Reads the permission and the position each time the screen becomes active, without prompting.
+ * Reads the position each time the screen becomes active, without prompting.
  * `requestPosition()` prompts if necessary, and resolves to the position or null.
  */
 export function useCurrentPosition() {
   const { location } = useDevice();
   const { data, isPending, refetch } = useQuery({
     queryKey: ['currentPosition'],
-    queryFn: async () => ({
-      permission: await location.getPermission(),
-      position: await location.getCurrentPosition(),
-    }),
+    queryFn: () => location.getCurrentPosition(),
     enabled: useIsScreenActive(),
     networkMode: 'always',
   });
@@ -23,12 +20,11 @@ export function useCurrentPosition() {
     await location.requestForegroundPermission();
     void refreshLocationAccess();
     const result = await refetch();
-    return result.data?.position ?? null;
+    return result.data ?? null;
   }
 
   return {
-    position: data?.position ?? null,
-    permission: data?.permission ?? null,
+    position: data ?? null,
     isLocating: isPending,
     requestPosition,
   };

@@ -16,17 +16,16 @@ const FOLLOW_NEW_ROWS =
 
 interface LiveListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'maintainVisibleContentPosition' | 'testID'
+  'maintainVisibleContentPosition' | 'testID'
 > {
   /** The result of `useLiveList` or `useLiveQuery`. */
   state: QueryState<Item[]> & Partial<Pagination>;
   getKey: (item: Item) => string;
   /** Rows are recycled, so they must hold no state. */
-  renderItem: (item: Item, index: number) => ReactElement;
+  renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactElement;
-  footer?: ReactElement;
   gap?: Spacing;
 }
 
@@ -37,7 +36,6 @@ export function LiveList<Item>({
   renderItem,
   empty,
   header,
-  footer,
   gap = 'md',
   maintainVisibleContentPosition = FOLLOW_NEW_ROWS,
   ...listProps
@@ -59,10 +57,10 @@ export function LiveList<Item>({
         {...listProps}
         data={state.data ?? []}
         keyExtractor={getKey}
-        renderItem={({ item, index }) => <View style={rowStyle}>{renderItem(item, index)}</View>}
+        renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListEmptyComponent={placeholders[state.status]}
-        ListFooterComponent={isLoadingMore ? <Spinner /> : footer}
+        ListFooterComponent={isLoadingMore ? <Spinner /> : null}
         onEndReached={state.loadMore}
         maintainVisibleContentPosition={maintainVisibleContentPosition}
         keyboardShouldPersistTaps="handled"

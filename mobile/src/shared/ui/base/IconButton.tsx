@@ -1,11 +1,10 @@
 import { ActivityIndicator, Pressable } from 'react-native';
-import { useTranslation } from '../../i18n';
 import type { TextTone } from '../../theme';
 import { createStyles, useTheme } from '../../theme';
 import type { Action } from './Button';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
-import { UnreadCount, UnreadDot } from './Indicators';
+import { UnreadCount } from './Indicators';
 import { joinLabels } from './joinLabels';
 
 interface IconButtonProps extends Action {
@@ -13,7 +12,6 @@ interface IconButtonProps extends Action {
   /** `outline` and `primary` are squares as tall as a `Button`. */
   variant?: 'plain' | 'outline' | 'primary';
   tone?: TextTone;
-  dot?: boolean;
   count?: number;
   loading?: boolean;
   disabled?: boolean;
@@ -26,20 +24,18 @@ export function IconButton({
   onPress,
   variant = 'plain',
   tone = 'default',
-  dot,
   count = 0,
   loading,
   disabled,
   testID,
 }: IconButtonProps) {
-  const { t } = useTranslation();
   const { textColors } = useTheme();
   const styles = useStyles();
   const iconTone = variant === 'primary' ? 'onBrand' : tone;
   return (
     <Pressable
       role="button"
-      aria-label={joinLabels(label, count > 0 && String(count), dot && t('states.hasNews'))}
+      aria-label={joinLabels(label, count > 0 && String(count))}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
@@ -56,7 +52,6 @@ export function IconButton({
       ) : (
         <Icon name={icon} tone={iconTone} />
       )}
-      {dot && count === 0 && <UnreadDot style={styles.dot} />}
       <UnreadCount count={count} style={styles.count} />
     </Pressable>
   );
@@ -75,6 +70,5 @@ const useStyles = createStyles(({ colors, opacity, radii, sizes, spacing }) => (
   primary: { backgroundColor: colors.brand },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
-  dot: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   count: { position: 'absolute', top: spacing.xs, right: spacing.xxs },
 }));

@@ -4,23 +4,17 @@ import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   onRetry: () => void;
-  title?: string;
   body?: string;
   icon?: IconName;
 }
 
-export function ErrorState({
-  onRetry,
-  title,
-  body,
-  icon = 'alert-circle-outline',
-}: ErrorStateProps) {
+export function ErrorState({ onRetry, body, icon = 'alert-circle-outline' }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={icon}
       tone="danger"
-      title={title ?? t('states.failedTitle')}
+      title={t('states.failedTitle')}
       body={body ?? t('states.failedBody')}
       action={{ label: t('actions.retry'), onPress: onRetry }}
     />

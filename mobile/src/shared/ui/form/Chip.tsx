@@ -11,7 +11,6 @@ interface ChipProps extends Action {
   trailingIcon?: IconName;
   disabled?: boolean;
   'aria-label'?: string;
-  testID?: string;
 }
 
 export function Chip({
@@ -23,7 +22,6 @@ export function Chip({
   trailingIcon,
   disabled,
   'aria-label': ariaLabel = label,
-  testID,
 }: ChipProps) {
   const styles = useStyles();
   const tone = selected ? 'brand' : 'onTint';
@@ -34,7 +32,6 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      testID={testID}
       style={({ pressed }) => [
         styles.chip,
         selected && styles.selected,

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import type { FieldProps } from './Field';
@@ -8,8 +7,6 @@ import type { Option, OptionValue } from './options';
 export interface ChipOptionsProps<Value extends OptionValue> extends FieldProps {
   options: readonly (Option<Value> & { disabled?: boolean })[];
   scroll?: boolean;
-  /** Extra chips after the options, such as one that opens a picker. */
-  children?: ReactNode;
 }
 
 interface ChipGroupProps<Value extends OptionValue> extends ChipOptionsProps<Value> {
@@ -22,7 +19,6 @@ export function ChipGroup<Value extends OptionValue>({
   value,
   onChange,
   scroll,
-  children,
   ...fieldProps
 }: ChipGroupProps<Value>) {
   return (
@@ -38,7 +34,6 @@ export function ChipGroup<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
           />
         ))}
-        {children}
       </ChipRow>
     </Field>
   );
@@ -54,7 +49,6 @@ export function MultiChipGroup<Value extends OptionValue>({
   value,
   onChange,
   scroll,
-  children,
   ...fieldProps
 }: MultiChipGroupProps<Value>) {
   function toggleOption(optionValue: Value) {
@@ -76,7 +70,6 @@ export function MultiChipGroup<Value extends OptionValue>({
             onPress={() => toggleOption(option.value)}
           />
         ))}
-        {children}
       </ChipRow>
     </Field>
   );

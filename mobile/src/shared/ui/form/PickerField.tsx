@@ -14,9 +14,7 @@ export interface PickerFieldProps extends FieldProps {
   placeholder?: string;
   icon?: IconName;
   trailingIcon?: IconName;
-  disabled?: boolean;
   onPress: () => void;
-  testID?: string;
 }
 
 /** Looks like a field and opens a picker screen, sheet or dialog. */
@@ -26,9 +24,7 @@ export function PickerField({
   placeholder,
   icon,
   trailingIcon = 'chevron-forward',
-  disabled,
   onPress,
-  testID,
   ...fieldProps
 }: PickerFieldProps) {
   const { t } = useTranslation();
@@ -40,14 +36,11 @@ export function PickerField({
       <Pressable
         role="button"
         aria-label={joinLabels(fieldProps.label, text, detail)}
-        disabled={disabled}
         onPress={() => onPress()}
-        testID={testID}
         style={({ pressed }) => [
           controlStyles.box,
           fieldProps.error ? controlStyles.invalid : null,
           pressed && controlStyles.pressed,
-          disabled && controlStyles.disabled,
         ]}
       >
         {icon && <Icon name={icon} size="sm" tone="brand" />}

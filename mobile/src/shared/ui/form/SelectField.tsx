@@ -17,7 +17,6 @@ export interface SelectFieldProps<Value extends OptionValue> extends FieldProps 
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  placeholder?: string;
 }
 
 export function SelectField<Value extends OptionValue>(props: SelectFieldProps<Value>) {
@@ -67,7 +66,6 @@ function OptionPicker<Value extends OptionValue>({
   options,
   value,
   onChange,
-  placeholder,
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -89,9 +87,7 @@ function OptionPicker<Value extends OptionValue>({
       style={Platform.OS === 'ios' ? null : styles.dropdown}
       itemStyle={styles.wheelItem}
     >
-      {!hasSelection && (
-        <Picker.Item label={placeholder ?? t('form.choose')} value={PLACEHOLDER_VALUE} />
-      )}
+      {!hasSelection && <Picker.Item label={t('form.choose')} value={PLACEHOLDER_VALUE} />}
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={String(option.value)} />
       ))}

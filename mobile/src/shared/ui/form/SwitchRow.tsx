@@ -8,7 +8,6 @@ interface SwitchProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
-  testID?: string;
 }
 
 /** The bare control. `label` is for screen readers only. */

@@ -21,6 +21,5 @@ export const useControlStyles = createStyles(
     },
     invalid: { borderColor: tones.danger.text },
     pressed: { opacity: opacity.pressed },
-    disabled: { opacity: opacity.disabled },
   }),
 );

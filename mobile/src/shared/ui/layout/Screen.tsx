@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { createContext, useContext } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,12 +14,9 @@ interface ScreenProps {
   /** Pinned between the top bar and the content: a notice, tabs or filters. */
   banner?: ReactNode;
   bottomBar?: ReactNode;
-  /** Set to false if the content is a list that scrolls itself. */
+  /** Set to false if the content is a list that scrolls and pads itself. */
   scroll?: boolean;
-  /** Adds the gutter and a gap between children. Defaults to `scroll`. */
-  padded?: boolean;
   background?: 'canvas' | 'card';
-  scrollRef?: Ref<ScrollView>;
   testID?: string;
 }
 
@@ -29,9 +26,7 @@ export function Screen({
   banner,
   bottomBar,
   scroll = true,
-  padded = scroll,
   background = 'canvas',
-  scrollRef,
   testID,
 }: ScreenProps) {
   const styles = useStyles();
@@ -57,17 +52,16 @@ export function Screen({
       {banner}
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
           // Lets a keyboard scroll content that has no control. Native scroll views already do.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           style={styles.fill}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollContent, padded && styles.padded]}
+          contentContainerStyle={styles.scrollContent}
         >
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+        <View style={styles.fill}>{children}</View>
       )}
       <View style={[bottomBar ? styles.card : null, { paddingBottom: bottomInset }]}>
         {bottomBar}
@@ -80,6 +74,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   canvas: { backgroundColor: colors.canvas },
   card: { backgroundColor: colors.card },
-  scrollContent: { flexGrow: 1 },
-  padded: { gap: spacing.lg, padding: spacing.lg },
+  scrollContent: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
 }));

@@ -7,11 +7,10 @@ import type { PlaceSearch } from '../model/usePlaceSearch';
 interface PlaceSearchFieldProps {
   search: PlaceSearch;
   placeholder: string;
-  autoFocus?: boolean;
 }
 
 /** Goes in the `banner` slot of a `Screen`. */
-export function PlaceSearchField({ search, placeholder, autoFocus = true }: PlaceSearchFieldProps) {
+export function PlaceSearchField({ search, placeholder }: PlaceSearchFieldProps) {
   const { t } = useTranslation(['placeSearch', 'common']);
   const getIssueText = useIssueText();
   const styles = useStyles();
@@ -34,7 +33,7 @@ export function PlaceSearchField({ search, placeholder, autoFocus = true }: Plac
         onChangeText={search.setText}
         error={search.issue && getIssueText(search.issue)}
         accessory={search.text === '' ? null : clearButton}
-        autoFocus={autoFocus}
+        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
