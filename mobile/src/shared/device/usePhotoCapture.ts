@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from '../i18n';
 import { createUserStore, tryFlushStorage } from '../storage';
 import { useDevice } from './context';
 import type { PhotoResult, PhotoSource } from './types';
@@ -19,6 +20,7 @@ export function getInterruptedCaptureTarget(): string | null {
  * @param target Names what the photo is for, so that a recovered photo reaches nothing else.
  */
 export function usePhotoCapture(target: string, onPhoto: (base64: string) => void) {
+  const { t } = useTranslation();
   const { photoPicker } = useDevice();
   const [status, setStatus] = useState<PhotoResult['status'] | 'idle' | 'picking'>('idle');
 
@@ -45,6 +47,7 @@ export function usePhotoCapture(target: string, onPhoto: (base64: string) => voi
   return {
     pickPhoto,
     isPicking: status === 'picking',
-    failure: status === 'denied' || status === 'failed' ? status : null,
+    captureErrorMessage:
+      status === 'denied' || status === 'failed' ? t(`form.photoFailure.${status}`) : null,
   };
 }

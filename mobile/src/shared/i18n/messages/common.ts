@@ -36,6 +36,10 @@ export const common = defineMessages({
       takePhoto: 'Take photo',
       choosePhoto: 'Choose photo',
       removePhoto: 'Remove photo',
+      photoFailure: {
+        denied: 'Camera access is off. Allow it in your phone’s settings, or choose a photo.',
+        failed: 'This photo could not be read. Take or choose another.',
+      },
       stars_one: '{{count}} star',
       stars_other: '{{count}} stars',
     },
@@ -96,6 +100,10 @@ export const common = defineMessages({
       takePhoto: '拍照',
       choosePhoto: '从相册选择',
       removePhoto: '删除照片',
+      photoFailure: {
+        denied: '未获得相机权限。请在手机设置中开启，或从相册选择。',
+        failed: '无法读取这张照片，请重拍或另选一张。',
+      },
       stars_other: '{{count}}星',
     },
     money: {

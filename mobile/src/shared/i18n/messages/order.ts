@@ -105,8 +105,6 @@ export const order = defineMessages({
       confirmBody: 'The other party and support can see it, and it cannot be removed.',
       add: 'Add photo',
       discard: 'Discard',
-      denied: 'The camera is not allowed. Allow it in the phone’s settings, or choose a photo.',
-      failed: 'This photo could not be read. Try another.',
     },
   },
   zh: {
@@ -212,8 +210,6 @@ export const order = defineMessages({
       confirmBody: '对方和客服都能看到，上传后无法删除。',
       add: '上传照片',
       discard: '放弃',
-      denied: '未获得相机权限，请在手机设置中开启，或从相册选择',
-      failed: '无法读取这张照片，请换一张',
     },
   },
 });

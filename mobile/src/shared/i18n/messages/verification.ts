@@ -32,10 +32,6 @@ export const verification = defineMessages({
     submit: 'Submit for review',
     resubmit: 'Submit again',
     checkField: 'Please check “{{field}}”.',
-    camera: {
-      denied: 'Camera access is off. Allow it in your phone’s settings, or choose a photo.',
-      failed: 'This photo could not be read. Take or choose another.',
-    },
     discard: {
       title: 'Leave without submitting?',
       body: 'Your ID number and photo are not saved on this phone, so you would enter them again. The rest is kept.',
@@ -85,10 +81,6 @@ export const verification = defineMessages({
     submit: '提交审核',
     resubmit: '重新提交',
     checkField: '请检查“{{field}}”',
-    camera: {
-      denied: '未获得相机权限。请在手机设置中开启，或从相册选择。',
-      failed: '无法读取这张照片，请重拍或另选一张。',
-    },
     discard: {
       title: '还未提交，确定离开？',
       body: '身份证号和照片不会保存在手机上，下次需重新填写。其余内容会保留。',

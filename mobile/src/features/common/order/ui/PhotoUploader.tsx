@@ -1,6 +1,6 @@
 import type { OrderPhoto } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Dialog, ErrorNotice, Notice, Row } from '@/shared/ui';
+import { Button, Dialog, ErrorNotice, Row } from '@/shared/ui';
 import { usePhotoUpload } from '../model/usePhotoUpload';
 import { JpegImage } from './JpegImage';
 
@@ -44,7 +44,7 @@ export function PhotoUploader({ orderId, kind }: { orderId: string; kind: OrderP
           onPress={() => void upload.pickPhoto('gallery')}
         />
       </Row>
-      {upload.failure !== null && <Notice tone="danger" message={t(`photos.${upload.failure}`)} />}
+      <ErrorNotice message={upload.captureErrorMessage} />
       {upload.draft !== null && (
         <Dialog
           title={t('photos.confirmTitle')}

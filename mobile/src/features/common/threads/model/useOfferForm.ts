@@ -1,7 +1,6 @@
 import {
   getThreadId,
   messageSchema,
-  parseField,
   typedPriceSchema,
   type Load,
   type Thread,
@@ -10,6 +9,7 @@ import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { isCreatedByUnansweredCall, useCall, useLostReplyRecovery } from '@/shared/api';
+import { parseFieldOrNull } from '@/shared/parseFieldOrNull';
 import { useRole, useUserId } from '@/shared/session';
 import { useAppForm } from '@/shared/ui';
 import { getInitialPrice, getMidpointPrice, getNamedPrices } from '../lib/prices';
@@ -74,7 +74,6 @@ export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }:
     onSubmit: ({ value }) => sendOffer(v.parse(formSchema, value)),
   });
   const priceText = useStore(form.store, (state) => state.values.price);
-  const parsedPrice = parseField(typedPriceSchema, priceText);
 
   function acknowledgeLoadChange(): void {
     setReviewedRevision(load.revision);
@@ -84,7 +83,7 @@ export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }:
   const hasLoadChanged = load.revision !== reviewedRevision;
   return {
     form,
-    priceCny: parsedPrice.ok ? parsedPrice.value : null,
+    priceCny: parseFieldOrNull(typedPriceSchema, priceText),
     setPrice: (priceCny: number) => form.setFieldValue('price', String(priceCny)),
     midpointCny: getMidpointPrice(namedPrices),
     hasLoadChanged,

@@ -1,5 +1,4 @@
 import { usePhotoCapture } from '@/shared/device';
-import { useTranslation } from '@/shared/i18n';
 import { PhotoField, useFieldContext, useFieldError, type IconName } from '@/shared/ui';
 import type { CaptureRoute } from '../model/captureRoute';
 
@@ -13,17 +12,16 @@ interface DocumentPhotoFieldProps {
 
 /** Binds to the enclosing `form.AppField`, whose value is a base64 JPEG or the empty string. */
 export function DocumentPhotoField({ route, ...fieldProps }: DocumentPhotoFieldProps) {
-  const { t } = useTranslation('verification');
   const field = useFieldContext<string>();
   const fieldError = useFieldError();
-  const { pickPhoto, isPicking, failure } = usePhotoCapture(route, field.handleChange);
+  const { pickPhoto, isPicking, captureErrorMessage } = usePhotoCapture(route, field.handleChange);
   const base64 = field.state.value;
 
   return (
     <PhotoField
       {...fieldProps}
       uri={base64 === '' ? null : `data:image/jpeg;base64,${base64}`}
-      error={failure === null ? fieldError : t(`camera.${failure}`)}
+      error={captureErrorMessage ?? fieldError}
       loading={isPicking}
       onTakePhoto={() => void pickPhoto('camera')}
       onChoosePhoto={() => void pickPhoto('gallery')}

@@ -1,6 +1,5 @@
 import {
   hasCardCheckDigit,
-  parseField,
   typedWithdrawalAmountSchema,
   type SavedCard,
   type Wallet,
@@ -11,6 +10,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { useCall, useErrorToast } from '@/shared/api';
 import { useIssueText, useTranslation } from '@/shared/i18n';
+import { parseFieldOrNull } from '@/shared/parseFieldOrNull';
 import { useAppForm, useConfirm } from '@/shared/ui';
 import { formatCardNumber, NEW_CARD, withdrawalSchema, type Withdrawal } from '../lib/withdrawal';
 import type { WithdrawalRequest } from './useWithdrawalRequest';
@@ -76,8 +76,7 @@ export function useWithdrawForm(wallet: Wallet, request: WithdrawalRequest) {
     form.setFieldValue('cardId', wallet.cards.find(({ id }) => id !== card.id)?.id ?? NEW_CARD);
   }
 
-  const parsedAmount = parseField(typedWithdrawalAmountSchema, values.amount);
-  const amountCny = parsedAmount.ok ? parsedAmount.value : null;
+  const amountCny = parseFieldOrNull(typedWithdrawalAmountSchema, values.amount);
   return {
     form,
     amountCny,

@@ -1,11 +1,11 @@
 import {
   getOrderAt,
-  getThreadTurn,
   isOrderEnded,
   type Order,
   type OrderStatus,
   type Thread,
 } from '@camelbell/domain';
+import { isTurnOf } from '@/features/common/threads/lib/threadActions';
 
 /** Most urgent first. A delivered order needs nothing more from the driver. */
 const CURRENT_TRIP_STATUSES: OrderStatus[] = [
@@ -33,9 +33,8 @@ export function findCurrentTrip(openOrders: Order[]): Order | undefined {
 
 /** Splits the threads on loads that can still be booked by the role that must answer. */
 export function groupThreadsByTurn(threads: Thread[], now: number) {
-  const bookableThreads = threads.filter(({ load }) => now < load.load_to);
   return {
-    driver: bookableThreads.filter((thread) => getThreadTurn(thread) === 'driver'),
-    shipper: bookableThreads.filter((thread) => getThreadTurn(thread) === 'shipper'),
+    driver: threads.filter((thread) => isTurnOf(thread, 'driver', now)),
+    shipper: threads.filter((thread) => isTurnOf(thread, 'shipper', now)),
   };
 }

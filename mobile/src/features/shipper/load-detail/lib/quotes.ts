@@ -1,4 +1,5 @@
 import { getAverageRating, type Offer, type Thread } from '@camelbell/domain';
+import { getActiveOffer } from '@/features/common/threads/lib/threadActions';
 
 export const QUOTE_SORTS = ['price', 'rating', 'time'] as const;
 export type QuoteSort = (typeof QUOTE_SORTS)[number];
@@ -27,9 +28,10 @@ const COMPARATORS: Record<QuoteSort, (first: Quote, second: Quote) => number> = 
 /** The shipper's own counter-offers come last, because she cannot accept those prices. */
 export function listQuotes(threads: Thread[], sort: QuoteSort): Quote[] {
   return threads
-    .flatMap((thread) =>
-      thread.offer?.status === 'active' ? [{ thread, offer: thread.offer }] : [],
-    )
+    .flatMap((thread) => {
+      const offer = getActiveOffer(thread);
+      return offer ? [{ thread, offer }] : [];
+    })
     .sort(
       (first, second) =>
         Number(isOwnOffer(first)) - Number(isOwnOffer(second)) ||

@@ -1,4 +1,4 @@
-import { MAX_PRICE_CNY, parseField, typedPriceSchema, type Load } from '@camelbell/domain';
+import { MAX_PRICE_CNY, typedPriceSchema, type Load } from '@camelbell/domain';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import * as v from 'valibot';
@@ -6,6 +6,7 @@ import { getPriceSteps } from '@/features/common/threads';
 import { useCall, useLostReplyRecovery } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
+import { parseFieldOrNull } from '@/shared/parseFieldOrNull';
 import { useAppForm, useToast } from '@/shared/ui';
 
 const formSchema = v.object({ price: typedPriceSchema });
@@ -43,11 +44,10 @@ export function useTargetPriceForm(load: Load, onSaved: () => void) {
     onSubmit: ({ value }) => savePrice(v.parse(typedPriceSchema, value.price)),
   });
   const priceText = useStore(form.store, (state) => state.values.price);
-  const parsedPrice = parseField(typedPriceSchema, priceText);
 
   return {
     form,
-    priceCny: parsedPrice.ok ? parsedPrice.value : null,
+    priceCny: parseFieldOrNull(typedPriceSchema, priceText),
     setPrice: (priceCny: number) => form.setFieldValue('price', String(priceCny)),
     saveCall,
   };

@@ -2,43 +2,37 @@ import {
   calculateCharges,
   calculatePremium,
   calculateTotalFromUnitPrice,
-  parseField,
   SINGLE_TRUCK_WEIGHT_T,
   typedCargoValueSchema,
   typedPriceSchema,
   typedWeightSchema,
 } from '@camelbell/domain';
-import type { GenericSchema } from 'valibot';
+import { parseFieldOrNull } from '@/shared/parseFieldOrNull';
 import type { LoadFormValues } from './formValues';
 
-function parseOrNull(schema: GenericSchema<string, number>, text: string): number | null {
-  const result = parseField(schema, text);
-  return result.ok ? result.value : null;
-}
-
 export function estimatePremium(values: LoadFormValues): number | null {
-  const cargoValueCny = parseOrNull(typedCargoValueSchema, values.cargo_value_cny);
+  const cargoValueCny = parseFieldOrNull(typedCargoValueSchema, values.cargo_value_cny);
   return cargoValueCny === null ? null : calculatePremium(cargoValueCny);
 }
 
 /** Returns null unless every amount in the total is valid. */
 export function estimateCharges(values: LoadFormValues) {
-  const priceCny = parseOrNull(typedPriceSchema, values.target_price_cny);
+  const priceCny = parseFieldOrNull(typedPriceSchema, values.target_price_cny);
   if (priceCny === null) return null;
   if (!values.insured) return calculateCharges(priceCny, null);
-  const cargoValueCny = parseOrNull(typedCargoValueSchema, values.cargo_value_cny);
+  const cargoValueCny = parseFieldOrNull(typedCargoValueSchema, values.cargo_value_cny);
   return cargoValueCny === null ? null : calculateCharges(priceCny, cargoValueCny);
 }
 
 export function exceedsSingleTruck(values: LoadFormValues): boolean {
-  return (parseOrNull(typedWeightSchema, values.weight_t) ?? 0) > SINGLE_TRUCK_WEIGHT_T;
+  return (parseFieldOrNull(typedWeightSchema, values.weight_t) ?? 0) > SINGLE_TRUCK_WEIGHT_T;
 }
 
 /** Multiplies by the current weight. `isApplied` is false if the price field has another amount. */
 export function convertPricePerTonne(values: LoadFormValues, pricePerTonneCny: number) {
-  const weightT = parseOrNull(typedWeightSchema, values.weight_t);
+  const weightT = parseFieldOrNull(typedWeightSchema, values.weight_t);
   if (weightT === null) return null;
   const totalCny = calculateTotalFromUnitPrice(pricePerTonneCny, weightT);
-  const isApplied = totalCny === parseOrNull(typedPriceSchema, values.target_price_cny);
+  const isApplied = totalCny === parseFieldOrNull(typedPriceSchema, values.target_price_cny);
   return { weightT, totalCny, isApplied };
 }

@@ -1,12 +1,8 @@
-import {
-  formatYuan,
-  getShipperTotal,
-  MIN_PREMIUM_CNY,
-  PREMIUM_BASIS_POINTS,
-} from '@camelbell/domain';
+import { formatYuan, MIN_PREMIUM_CNY, PREMIUM_BASIS_POINTS } from '@camelbell/domain';
 import { useTranslation } from '@/shared/i18n';
-import { Card, Divider, Panel, Section, ValueRow } from '@/shared/ui';
+import { Card, Divider, Section } from '@/shared/ui';
 import { estimateCharges, estimatePremium } from '../lib/estimates';
+import { CostEstimate } from './CostEstimate';
 import { PriceGuidanceChips } from './PriceGuidanceChips';
 import type { SectionProps } from './sectionProps';
 import { UnitPriceNotice } from './UnitPriceNotice';
@@ -20,7 +16,7 @@ export function PriceSection({
   autoFilledFields,
   pricePerTonneCny,
 }: PriceSectionProps) {
-  const { t } = useTranslation(['postLoad', 'common']);
+  const { t } = useTranslation('postLoad');
   const { origin, dest } = values;
   const charges = estimateCharges(values);
   const premiumCny = estimatePremium(values);
@@ -82,23 +78,7 @@ export function PriceSection({
           )
         }
       </form.AppField>
-      {charges && (
-        <Panel testID="cost-estimate">
-          <ValueRow label={t('common:money.freight')} value={charges.freight_cny} />
-          <ValueRow label={t('common:money.infoFee')} value={charges.info_fee_cny} />
-          {values.insured && (
-            <ValueRow label={t('common:money.premium')} value={charges.premium_cny} />
-          )}
-          <Divider dashed />
-          <ValueRow
-            emphasized
-            tone="brand"
-            label={t('price.total')}
-            value={getShipperTotal(charges)}
-            hint={t('price.totalHint')}
-          />
-        </Panel>
-      )}
+      {charges && <CostEstimate charges={charges} />}
     </Card>
   );
 }
