@@ -8,10 +8,10 @@ import { defineTrackingTask } from '@/features/driver/tracking';
 import { version } from '../../mobile/package.json';
 import { BrowserDateTimePicker } from './src/BrowserDateTimePicker';
 import { browserNetworkMonitor } from './src/browserNetworkMonitor';
-import { followDesk } from './src/desk';
+import { subscribeToDesk } from './src/desk';
 import { deviceStorage } from './src/deviceStorage';
 import { emulatorServices, signInFromUrl } from './src/emulators';
-import { followAppState } from './src/location/fakeAppState';
+import { subscribeToAppState } from './src/location/fakeAppState';
 import { createFakeLocation } from './src/location/fakeLocation';
 import { restrictPageToLoopback } from './src/loopbackPolicy';
 import { LazyMap } from './src/map/LazyMap';
@@ -37,9 +37,9 @@ async function startDevApp(): Promise<void> {
   restrictPageToLoopback();
   // Off by default on the web, where a hidden tab's controls would stay focusable.
   enableScreens();
-  await followDesk();
+  await subscribeToDesk();
   await signInFromUrl();
-  followAppState();
+  subscribeToAppState();
   defineTrackingTask(appProps);
   registerRootComponent(() => createElement(App, appProps));
 }

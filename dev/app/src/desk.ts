@@ -39,7 +39,7 @@ function handleEvent(event: ControlEvent, datasetId: string | null): void {
 }
 
 /** Follows the desk's clock, Reset, SMS and device state. Resolves when the app may start. */
-export async function followDesk(): Promise<void> {
+export async function subscribeToDesk(): Promise<void> {
   await syncWithDesk().catch((error: unknown) => console.warn('The desk is unreachable.', error));
   const datasetId = await deviceStorage.getItem(DATASET_ID_KEY);
   // Hydrating later would overwrite the desk's clock offset with the saved one.

@@ -6,7 +6,7 @@ import { AccountLoadingScreen } from './AccountLoadingScreen';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { SignedInApp } from './SignedInApp';
 
-/** Shows Sign in, or the signed-in app once the user's document is at hand. */
+/** Shows Sign in, or the signed-in app once the user's document has loaded. */
 export function SessionGate() {
   const userId = useSessionUserId();
   const userState = useLiveDocument(collections.users, userId);

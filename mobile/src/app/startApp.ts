@@ -14,7 +14,7 @@ export interface AppProps {
   settings: AppSettings;
 }
 
-let startup: Promise<void> | null = null;
+let startupPromise: Promise<void> | null = null;
 
 async function runStartup({ firebase, storage, device }: AppProps): Promise<void> {
   await Promise.all([restoreSession(firebase, storage), restoreCache(storage)]);
@@ -30,9 +30,9 @@ async function runStartup({ firebase, storage, device }: AppProps): Promise<void
  * Android can mount the app several times in one.
  */
 export function startApp(props: AppProps): Promise<void> {
-  startup ??= runStartup(props).catch((error: unknown) => {
-    startup = null;
+  startupPromise ??= runStartup(props).catch((error: unknown) => {
+    startupPromise = null;
     throw error;
   });
-  return startup;
+  return startupPromise;
 }

@@ -14,7 +14,7 @@ function applyAppState(): void {
 }
 
 /** Lets the desk send the app to the background, where it is dimmed and takes no input. */
-export function followAppState(): void {
+export function subscribeToAppState(): void {
   applyAppState();
   subscribeToTruckState('app_state', applyAppState);
 }

@@ -1,5 +1,5 @@
 import { BoardScreen } from '@/features/driver/board/ui/BoardScreen';
-import { DriverHomeScreen } from '@/features/driver/home/ui/DriverHomeScreen';
+import { HomeScreen } from '@/features/driver/home/ui/HomeScreen';
 import { DriverLoadScreen } from '@/features/driver/load/ui/DriverLoadScreen';
 import { ReturnLoadsScreen } from '@/features/driver/return-loads/ui/ReturnLoadsScreen';
 import { TripScreen } from '@/features/driver/trip/ui/TripScreen';
@@ -13,7 +13,7 @@ import { Tabs, useTabOptions } from './tabs';
 function DriverTabs() {
   return (
     <Tabs.Navigator screenOptions={useTabOptions()}>
-      <Tabs.Screen name="DriverHome" getComponent={() => DriverHomeScreen} />
+      <Tabs.Screen name="DriverHome" getComponent={() => HomeScreen} />
       <Tabs.Screen name="Board" getComponent={() => BoardScreen} />
       <Tabs.Screen name="Trips" getComponent={() => TripsScreen} />
       {commonTabs}

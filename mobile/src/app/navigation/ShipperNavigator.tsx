@@ -1,5 +1,5 @@
 import { FamiliarTrucksScreen } from '@/features/shipper/familiar-trucks/ui/FamiliarTrucksScreen';
-import { ShipperHomeScreen } from '@/features/shipper/home/ui/ShipperHomeScreen';
+import { HomeScreen } from '@/features/shipper/home/ui/HomeScreen';
 import { LoadDetailScreen } from '@/features/shipper/load-detail/ui/LoadDetailScreen';
 import { OrderScreen } from '@/features/shipper/order/ui/OrderScreen';
 import { PostLoadScreen } from '@/features/shipper/post-load/ui/PostLoadScreen';
@@ -13,7 +13,7 @@ import { Tabs, useTabOptions } from './tabs';
 function ShipperTabs() {
   return (
     <Tabs.Navigator screenOptions={useTabOptions()}>
-      <Tabs.Screen name="ShipperHome" getComponent={() => ShipperHomeScreen} />
+      <Tabs.Screen name="ShipperHome" getComponent={() => HomeScreen} />
       <Tabs.Screen name="Shipments" getComponent={() => ShipmentsScreen} />
       {commonTabs}
     </Tabs.Navigator>

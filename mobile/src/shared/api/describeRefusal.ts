@@ -2,7 +2,7 @@ import { formatInteger, formatYuan, type Refusal } from '@camelbell/domain';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../format';
 
-interface Wording {
+interface RefusalFormatters {
   t: TFunction<'errors'>;
   getIssueText: (issueCode: string) => string;
   formatCity: Formatters['formatCity'];
@@ -28,7 +28,7 @@ const OFFER_END_CAUSES = [
 
 export function describeRefusal(
   refusal: Refusal,
-  { t, getIssueText, formatCity }: Wording,
+  { t, getIssueText, formatCity }: RefusalFormatters,
 ): string {
   switch (refusal.code) {
     case 'invalid_input':

@@ -3,7 +3,7 @@ import { useIssueText, useTranslation } from '../i18n';
 import { toApiError } from './apiError';
 import { describeRefusal } from './describeRefusal';
 
-/** Returns a function that words any error of a call or a read in the app's language. */
+/** Returns a function that translates any error of a call or a read into the app's language. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation('errors');
   const getIssueText = useIssueText();

@@ -24,7 +24,7 @@ export function useSavePreferences() {
 }
 
 /**
- * Copies the app's language to the preferences, from which the server words SMS. It writes once per
+ * Copies the app's language to the preferences, which set the language of SMS. It writes once per
  * choice, so that two phones with different languages do not overwrite each other in a loop.
  */
 export function useLanguageSync(): void {

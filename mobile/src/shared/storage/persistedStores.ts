@@ -25,7 +25,7 @@ const USER_KEY_PREFIX = 'user/';
 const deviceStoreReloaders: (() => void)[] = [];
 const userStoreReloaders: (() => void)[] = [];
 let storageUserId: string | null = null;
-let opening: Promise<void> | null = null;
+let openPromise: Promise<void> | null = null;
 
 const toUserKey = (name: string) => `${USER_KEY_PREFIX}${storageUserId}/${name}`;
 
@@ -75,16 +75,16 @@ export function createUserStore<State extends object>(options: PersistedStoreOpt
 
 /** Hydrates the stores. Idempotent; the app awaits it before its first screen. */
 export function openStorage(storage: KeyValueStorage): Promise<void> {
-  opening ??= loadStoredValues(storage).then(
+  openPromise ??= loadStoredValues(storage).then(
     () => {
       [...deviceStoreReloaders, ...userStoreReloaders].forEach((reload) => reload());
     },
     (error: unknown) => {
-      opening = null;
+      openPromise = null;
       throw error;
     },
   );
-  return opening;
+  return openPromise;
 }
 
 /** Switches every user store to the state saved for `userId`. */

@@ -25,13 +25,13 @@ export function useLiveSource<Data>(
   const shouldListen = useIsScreenActive() && isEnabled;
 
   // `queryKey` and `source` are new objects on each render; only `keyHash` restarts the listener.
-  const latest = useRef({ queryKey, source });
+  const latestInputRef = useRef({ queryKey, source });
   useEffect(() => {
-    latest.current = { queryKey, source };
+    latestInputRef.current = { queryKey, source };
   });
   useEffect(() => {
-    if (!shouldListen || latest.current.source === null) return;
-    return retainListener(latest.current.queryKey, latest.current.source);
+    if (!shouldListen || latestInputRef.current.source === null) return;
+    return retainListener(latestInputRef.current.queryKey, latestInputRef.current.source);
   }, [keyHash, shouldListen]);
 
   const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
@@ -39,7 +39,7 @@ export function useLiveSource<Data>(
   const isOffline = useIsOffline() && isEnabled;
 
   const state = useMemo(() => {
-    // Saved data that the user may no longer read, such as a load booked by a rival, is withheld.
+    // Saved data that the user may no longer read, such as a load that has closed, is withheld.
     const isDenied = syncStatus.error?.kind === 'refusal';
     return toQueryState(isDenied ? undefined : data, {
       error: isOffline ? new ApiError('offline') : syncStatus.error,

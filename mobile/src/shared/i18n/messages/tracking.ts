@@ -10,7 +10,7 @@ export const tracking = defineMessages({
       },
       stale: 'Location not updated since {{time}}',
       staleCause: {
-        silence: 'The truck may have no signal. You can call the driver.',
+        ping_timeout: 'The truck may have no signal. You can call the driver.',
         listener: 'This phone is not receiving updates. Check your connection.',
       },
       notStarted: 'The truck appears here once the driver shares its location.',
@@ -86,7 +86,7 @@ export const tracking = defineMessages({
       },
       stale: '位置自{{time}}起未更新',
       staleCause: {
-        silence: '车辆可能没有信号，可致电司机。',
+        ping_timeout: '车辆可能没有信号，可致电司机。',
         listener: '本机收不到最新位置，请检查网络。',
       },
       notStarted: '司机共享位置后，这里会显示车辆。',

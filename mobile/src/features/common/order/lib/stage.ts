@@ -7,7 +7,7 @@ import {
   type Role,
 } from '@camelbell/domain';
 
-/** The situations that the screens word differently. */
+/** The order states that have messages of their own. */
 export type OrderStage =
   | Exclude<OrderStatus, 'picked_up' | 'cancelled'>
   | 'arrived'

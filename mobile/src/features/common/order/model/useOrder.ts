@@ -5,7 +5,7 @@ import { mapQueryState, useLiveDocument, useNow } from '@/shared/api';
 export function useOrder(orderId: string) {
   const storedState = useLiveDocument(collections.orders, orderId);
   const now = useNow(storedState.data?.status === 'awaiting_payment' ? SECOND_MS : MINUTE_MS);
-  // An unconfirmed copy may have been paid or disputed since, so its deadline proves nothing.
+  // An unconfirmed copy may have been paid or disputed since, so its deadline is not applied.
   const state = mapQueryState(storedState, (order) =>
     order && storedState.isConfirmed ? getOrderAt(order, now) : order,
   );

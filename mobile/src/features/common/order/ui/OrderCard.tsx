@@ -22,7 +22,7 @@ export function OrderCard({ order: storedOrder, now, footer }: OrderCardProps) {
   const navigation = useAppNavigation();
   const role = useRole();
 
-  // A saved copy may have been paid or disputed since, so its deadline proves nothing.
+  // A saved copy may have been paid or disputed since, so its deadline is not applied.
   const order = useConnectivity() === 'online' ? getOrderAt(storedOrder, now) : storedOrder;
   const isWaiting = isOrderWaitingFor(order, role, now);
   const isUnpaid = order.status === 'awaiting_payment';

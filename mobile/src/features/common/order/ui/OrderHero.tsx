@@ -15,7 +15,7 @@ interface OrderHeroProps {
   children?: ReactNode;
 }
 
-/** Says where the order stands and what happens next. */
+/** Shows the order's status and its next step. */
 export function OrderHero({ order, now, children }: OrderHeroProps) {
   const { t } = useTranslation(['orderStage', 'order']);
   const { formatYuan } = useFormat();

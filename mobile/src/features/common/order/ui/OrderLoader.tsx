@@ -18,7 +18,7 @@ interface OrderLoaderProps {
   Content: ComponentType<LoadedOrderProps>;
 }
 
-/** Reads the order that the route names, and renders `Content` once it is there. */
+/** Reads the order that the route names, and renders `Content` once it has loaded. */
 export function OrderLoader({ title, Content }: OrderLoaderProps) {
   const { formatLane } = useFormat();
   const navigation = useAppNavigation();

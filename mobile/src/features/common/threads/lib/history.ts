@@ -25,10 +25,11 @@ const OUTCOME_BY_EVENT: Partial<Record<ThreadEvent, OfferOutcome>> = {
 
 /** The next offer or event ends an offer, so the outcome follows from `laterMessages` alone. */
 function getOfferOutcome(offer: Message, laterMessages: Message[]): OfferOutcome {
-  const ending = laterMessages.find(({ content }) => content.kind !== 'text');
-  if (ending === undefined) return 'active';
-  if (ending.content.kind === 'event') return OUTCOME_BY_EVENT[ending.content.event] ?? 'inactive';
-  return ending.from_role === offer.from_role ? 'inactive' : 'countered';
+  const endingMessage = laterMessages.find(({ content }) => content.kind !== 'text');
+  if (endingMessage === undefined) return 'active';
+  if (endingMessage.content.kind === 'event')
+    return OUTCOME_BY_EVENT[endingMessage.content.event] ?? 'inactive';
+  return endingMessage.from_role === offer.from_role ? 'inactive' : 'countered';
 }
 
 /** `messages` and the result are newest first. */
@@ -44,7 +45,7 @@ export function buildHistoryRows(messages: Message[]): HistoryRow[] {
   }));
 }
 
-/** Returns the key in the `threadEvents` namespace that words `event` for `readerRole`. */
+/** Returns the key in the `threadEvents` namespace of `event` for `readerRole`. */
 export function getEventKey(event: ThreadEvent, fromRole: Role | null, readerRole: Role) {
   if (event === 'offer_withdrawn' || event === 'offer_declined' || event === 'booked') {
     return fromRole === readerRole ? (`own.${event}` as const) : (`other.${event}` as const);

@@ -4,7 +4,7 @@ import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
 import { getEventKey } from '../lib/history';
 
-/** Returns a function that words any message of `thread` as one line for the user. */
+/** Returns a function that formats any message of `thread` as one line for the user. */
 export function useMessageText(thread: Thread): (message: Message) => string {
   const { t } = useTranslation('threads');
   const { t: translateEvent } = useTranslation('threadEvents');

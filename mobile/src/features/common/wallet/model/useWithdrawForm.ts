@@ -45,7 +45,7 @@ export function useWithdrawForm(wallet: Wallet, request: WithdrawalRequest) {
     return outcome.ok ? outcome.result.card.id : null;
   }
 
-  async function withdraw({ amount, cardId, cardNumber }: Withdrawal): Promise<void> {
+  async function submitWithdrawal({ amount, cardId, cardNumber }: Withdrawal): Promise<void> {
     addCard.reset();
     const savedCardId = cardId === NEW_CARD ? await saveCard(cardNumber) : cardId;
     if (savedCardId !== null) await request.sendWithdrawal(amount, savedCardId);
@@ -59,7 +59,7 @@ export function useWithdrawForm(wallet: Wallet, request: WithdrawalRequest) {
   const form = useAppForm({
     defaultValues,
     validators: { onMount: withdrawalSchema, onChange: withdrawalSchema },
-    onSubmit: ({ value }) => withdraw(v.parse(withdrawalSchema, value)),
+    onSubmit: ({ value }) => submitWithdrawal(v.parse(withdrawalSchema, value)),
   });
   const values = useStore(form.store, (state) => state.values);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);

@@ -26,9 +26,9 @@ export function useWithdrawalRequest() {
 
   // The transaction is stored under the request id, so it reveals the outcome of a lost reply.
   const txnState = useLiveDocument(collections.walletTxns(userId), requestId);
-  // Every transaction is `pending` while the call asks the bank, which is not yet a result.
-  const isAskingBank = withdrawBalance.isPending && txnState.data?.status === 'pending';
-  const txn = isAskingBank ? null : (txnState.data ?? null);
+  // Every transaction is `pending` during the gateway request, which is not yet a result.
+  const isGatewayRequestPending = withdrawBalance.isPending && txnState.data?.status === 'pending';
+  const txn = isGatewayRequestPending ? null : (txnState.data ?? null);
   const hasResult = txn !== null;
 
   useEffect(() => {

@@ -2,12 +2,12 @@ import type { Region } from '@/features/common/place-search';
 import { createUserStore } from '@/shared/storage';
 import { addRecentRegion, DEFAULT_FILTERS, type BoardFilters } from '../lib/filters';
 
-interface FilterState {
+interface BoardFilterStore {
   filters: BoardFilters;
   recentRegions: Region[];
 }
 
-export const useFilterStore = createUserStore<FilterState>({
+export const useFilterStore = createUserStore<BoardFilterStore>({
   name: 'boardFilters',
   version: 1,
   initialState: { filters: DEFAULT_FILTERS, recentRegions: [] },

@@ -8,7 +8,7 @@ import {
 } from '@camelbell/domain';
 import { isOverCapacity } from '@/features/driver/board/lib/ranking';
 
-/** Where a driver stands with a load. It selects the bottom bar. */
+/** The state of a load for one driver. It selects the bottom bar. */
 export type LoadSituation =
   | { kind: 'own_order'; orderId: string }
   | { kind: 'closed'; status: Exclude<LoadStatus, 'open'> }

@@ -26,7 +26,7 @@ export function recordFixes(fixes: LocationFix[]): boolean {
   const candidates = fixes
     .filter((fix) => v.is(coordinatesSchema, fix))
     .map((fix) => toPing(fix, now))
-    .sort((a, b) => a.recorded_at - b.recorded_at);
+    .sort((first, second) => first.recorded_at - second.recorded_at);
 
   let hasEnqueued = false;
   for (const { orderId, lastPing } of listTrips()) {

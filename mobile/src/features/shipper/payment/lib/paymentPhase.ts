@@ -7,7 +7,7 @@ export type PaymentPhase =
   /** Pay got no reply, and the server has no record of it. */
   | { status: 'not_received' };
 
-export interface PaymentEvidence {
+export interface PaymentPhaseInput {
   order: Order;
   /** The server's latest answer since the last Pay. */
   outcome: PaymentOutcome | null;
@@ -19,12 +19,12 @@ export function isOrderPaid(order: Order): boolean {
   return findTimelineEntry(order, 'pay') !== undefined;
 }
 
-/** Decides what to tell the shipper. A missing answer is never reported as a failure. */
+/** A missing response is never reported as a failure. */
 export function getPaymentPhase({
   order,
   outcome,
   orderAtLostReply,
-}: PaymentEvidence): PaymentPhase {
+}: PaymentPhaseInput): PaymentPhase {
   if (isOrderPaid(order)) return { status: 'paid' };
   if (outcome === null) {
     if (order.pending_collection_id !== null) return { status: 'pending' };
@@ -46,7 +46,7 @@ export type PaymentNoticeKind =
   | 'pending_after_cancellation'
   | 'credited_after_cancellation';
 
-/** Returns null if the order's own status says all there is to say. */
+/** Returns null if `order.status` needs no further notice. */
 export function getPaymentNoticeKind(order: Order, phase: PaymentPhase): PaymentNoticeKind | null {
   if (order.status === 'awaiting_payment') return phase.status === 'unpaid' ? null : phase.status;
   if (phase.status === 'credited_to_wallet') return 'credited_after_cancellation';

@@ -20,7 +20,7 @@ const NO_ATTEMPT: PaymentAttempt = { sequence: 0, outcome: null, orderAtLostRepl
 export type Payment = ReturnType<typeof usePayment>;
 
 /**
- * Only `pay` moves money, and only a press calls it. `refreshPayment` runs by itself: after each
+ * Only `submitPayment` moves money, and only a press calls it. `refreshPayment` runs by itself: after each
  * attempt, when the order's collection changes, on reconnection and when the app returns.
  */
 export function usePayment(order: Order) {
@@ -50,7 +50,7 @@ export function usePayment(order: Order) {
     await Linking.openURL(checkoutUrl).catch(() => showToast(t('checkoutFailed'), 'danger'));
   }
 
-  async function pay(): Promise<void> {
+  async function submitPayment(): Promise<void> {
     const reply = await payOrder.send({ order_id: order.id, total_cny: getShipperTotal(order) });
     const outcome = reply.ok ? reply.result : null;
     const orderAtLostReply = !reply.ok && reply.error.isOutcomeUnknown ? order : null;
@@ -70,7 +70,7 @@ export function usePayment(order: Order) {
       outcome: refresh.data ?? attempt.outcome,
       orderAtLostReply: attempt.orderAtLostReply,
     }),
-    pay,
+    submitPayment,
     openCheckout,
     checkPayment,
     isPaying: payOrder.isPending,

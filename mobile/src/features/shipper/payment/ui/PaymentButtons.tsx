@@ -13,7 +13,7 @@ interface PaymentButtonsProps {
 export function PaymentButtons({ payment, totalCny, disabled }: PaymentButtonsProps) {
   const { t } = useTranslation('payment');
   const { phase, isPaying, isChecking } = payment;
-  const pay = () => void payment.pay();
+  const submitPayment = () => void payment.submitPayment();
 
   if (isPaying || !isPaymentUnresolved(phase)) {
     return (
@@ -22,7 +22,7 @@ export function PaymentButtons({ payment, totalCny, disabled }: PaymentButtonsPr
         label={t('pay', { amount: formatYuan(totalCny) })}
         loading={isPaying}
         disabled={disabled}
-        onPress={pay}
+        onPress={submitPayment}
       />
     );
   }
@@ -36,7 +36,7 @@ export function PaymentButtons({ payment, totalCny, disabled }: PaymentButtonsPr
           onPress={() => void payment.openCheckout(phase.checkout_url)}
         />
       ) : (
-        <Button label={t('resume')} disabled={disabled} onPress={pay} />
+        <Button label={t('resume')} disabled={disabled} onPress={submitPayment} />
       )}
       <Button
         variant="outline"

@@ -13,7 +13,7 @@ export function DraftNotice({ draftForm }: { draftForm: DraftForm }) {
   const { draft, isRestored, updateDraft } = draftForm;
   const { replacement } = draft;
 
-  /** Repeats the parsed values that are below the fold. */
+  /** Repeats the parsed values that are outside the viewport. */
   function describePaste({ values, parsedFields, pricePerTonneCny }: PasteReplacement) {
     const weight = values.weight_t && formatTonnes(Number(values.weight_t));
     const total = values.target_price_cny && formatYuan(Number(values.target_price_cny));

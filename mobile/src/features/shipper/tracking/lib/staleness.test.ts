@@ -14,9 +14,9 @@ const WITHOUT_PING = { status: 'ready', error: null, data: null };
 
 test.each([
   [STALE_LOCATION_MS - 1, null],
-  [STALE_LOCATION_MS, { since: PING_TIME, cause: 'silence' }],
-])('%i ms of silence gives %j', (silenceMs, expected) => {
-  expect(getStaleness(ARRIVED_ORDER, WITH_PING, PING_TIME + silenceMs)).toEqual(expected);
+  [STALE_LOCATION_MS, { since: PING_TIME, cause: 'ping_timeout' }],
+])('a ping age of %i ms gives %j', (pingAgeMs, expected) => {
+  expect(getStaleness(ARRIVED_ORDER, WITH_PING, PING_TIME + pingAgeMs)).toEqual(expected);
 });
 
 test('a listener error makes a recent ping stale', () => {
@@ -27,7 +27,7 @@ test('a listener error makes a recent ping stale', () => {
   });
 });
 
-test('without a ping, silence counts from the first trip step', () => {
+test('without a ping, the timeout counts from the first trip step', () => {
   expect(getStaleness(ARRIVED_ORDER, WITHOUT_PING, NOW + STALE_LOCATION_MS).since).toBe(NOW);
 });
 

@@ -3,7 +3,7 @@ import type { QueryState } from '@/shared/api';
 
 interface Staleness {
   since: number;
-  cause: 'silence' | 'listener';
+  cause: 'ping_timeout' | 'listener';
 }
 
 /** Returns null while the position is current, or while none is due yet. */
@@ -16,5 +16,5 @@ export function getStaleness(
   const since = tracking.data?.latest_ping?.recorded_at ?? order.arrived_at;
   if (tracking.error !== null) return { since: since ?? order.updated_at, cause: 'listener' };
   if (tracking.status === 'loading' || since === null) return null;
-  return now - since >= STALE_LOCATION_MS ? { since, cause: 'silence' } : null;
+  return now - since >= STALE_LOCATION_MS ? { since, cause: 'ping_timeout' } : null;
 }

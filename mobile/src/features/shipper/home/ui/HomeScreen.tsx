@@ -16,7 +16,7 @@ import {
   Wordmark,
 } from '@/shared/ui';
 import type { FeedItem } from '../lib/feed';
-import { useShipperHome } from '../model/useShipperHome';
+import { useHomeSummary } from '../model/useHomeSummary';
 import { NearbyTrucksCard } from './NearbyTrucksCard';
 import { PointsButton } from './PointsButton';
 
@@ -26,11 +26,11 @@ const TILES = [
   { tab: 'done', icon: 'checkmark-done', tone: 'success' },
 ] as const;
 
-export function ShipperHomeScreen() {
+export function HomeScreen() {
   const { t } = useTranslation(['shipperHome', 'shipments', 'common']);
   const navigation = useAppNavigation();
   const { now, indicators, nearbyTrucks, unansweredQuotes, hasNeverPosted, feedState } =
-    useShipperHome();
+    useHomeSummary();
   const emptyKey = hasNeverPosted ? 'empty' : 'idle';
 
   function openShipments(tab: ShipmentsTab): void {

@@ -14,14 +14,14 @@ import { findCurrentTrip, groupThreadsByTurn, listOpenOrders } from '../lib/acti
 const MAX_SUGGESTED_LOADS = 5;
 const SUGGESTION_FILTERS: BoardFilters = { ...DEFAULT_FILTERS, fitsTruck: true, sort: 'nearest' };
 
-export function useDriverHome() {
+export function useHomeSummary() {
   const driverId = useUserId();
   const driver = useDriverContext();
   const ordersState = useLiveList(selectOwnOrders('driver', driverId, OPEN_ORDER_STATUSES));
   const { data: threads } = useLiveList(selectActiveThreads('driver', driverId));
   const search = useLoadSearch(SUGGESTION_FILTERS, driver);
 
-  // A saved order may have been paid since, so its deadline proves nothing.
+  // A saved order may have been paid since, so its deadline is not applied.
   const openOrders =
     ordersState.data && ordersState.isConfirmed
       ? listOpenOrders(ordersState.data, driver.now)

@@ -5,7 +5,7 @@ import { useUserId } from '@/shared/session';
 import { useFeedItems } from './useFeedItems';
 import { useNearbyTrucks } from './useNearbyTrucks';
 
-export function useShipperHome() {
+export function useHomeSummary() {
   const now = useNow();
   const shipments = useActiveShipments(now);
   const { loadsState, ordersState, unansweredQuotes, indicators } = shipments;

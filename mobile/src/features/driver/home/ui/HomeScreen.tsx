@@ -9,15 +9,15 @@ import {
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, CountTiles, Screen, Section, TopBar, Wordmark, type CountTile } from '@/shared/ui';
-import { useDriverHome } from '../model/useDriverHome';
+import { useHomeSummary } from '../model/useHomeSummary';
 import { EarningsCard } from './EarningsCard';
 import { SuggestedLoads } from './SuggestedLoads';
 import { WaitingThreads } from './WaitingThreads';
 
-export function DriverHomeScreen() {
+export function HomeScreen() {
   const { t } = useTranslation('driverHome');
   const navigation = useAppNavigation();
-  const { driver, tripCount, currentTrip, threadsByTurn, suggestionsState } = useDriverHome();
+  const { driver, tripCount, currentTrip, threadsByTurn, suggestionsState } = useHomeSummary();
   const { now } = driver;
   const availabilityControl = useAvailabilityControl(now);
 
