@@ -30,13 +30,16 @@ export function createQuantityFormatters(t: TFunction) {
     return joinFacts(plate, formatTruckBody(truck_type, length_m), formatTonnes(capacity_t));
   }
 
-  function formatCargo(load: LoadSummary): string {
+  function formatCargoRequirements(load: LoadSummary): string {
     return joinFacts(
-      load.cargo_name,
       formatTonnes(load.weight_t),
       load.volume_m3 !== null && formatVolume(load.volume_m3),
       formatTruckBody(load.truck_type, load.min_length_m),
     );
+  }
+
+  function formatCargo(load: LoadSummary): string {
+    return joinFacts(load.cargo_name, formatCargoRequirements(load));
   }
 
   return {
@@ -50,6 +53,7 @@ export function createQuantityFormatters(t: TFunction) {
     formatEstimate,
     formatTruckBody,
     formatTruck,
+    formatCargoRequirements,
     formatCargo,
   };
 }

@@ -78,7 +78,7 @@ export const errors = defineMessages({
     },
     notVerified: {
       unverified: 'Finish verification to start making deals.',
-      pending: 'Your verification is being reviewed. You can make deals once it is approved.',
+      pending: 'You can make deals once your verification is approved.',
       rejected: 'Your verification was rejected. See the reason and submit it again.',
     },
     limit: {

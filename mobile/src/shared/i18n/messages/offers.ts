@@ -42,7 +42,7 @@ export const offers = defineMessages({
     midpoint: 'Meet in the middle: {{amount}}',
     amounts: {
       total: { shipper: 'You pay', driver: 'You receive' },
-      infoFeePayer: 'The shipper pays this to you. You pay nothing.',
+      infoFeePayer: 'The shipper pays this to you.',
     },
     partLoad: {
       title: 'This overlaps another trip',
@@ -114,7 +114,7 @@ export const offers = defineMessages({
     midpoint: '各让一步：{{amount}}',
     amounts: {
       total: { shipper: '您共需支付', driver: '您实际到手' },
-      infoFeePayer: '由货主付给您，您无需支付任何费用',
+      infoFeePayer: '由货主付给您，您无需付费',
     },
     partLoad: {
       title: '与您的另一趟行程冲突',

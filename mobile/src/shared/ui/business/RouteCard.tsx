@@ -41,7 +41,7 @@ export const RouteCard = memo(function RouteCard({
   testID,
 }: RouteCardProps) {
   const { t } = useTranslation();
-  const { formatCargo, formatWindow, formatYuan } = useFormat();
+  const { formatCargoRequirements, formatWindow, formatYuan } = useFormat();
   const styles = useStyles();
   const content = (
     <>
@@ -53,9 +53,14 @@ export const RouteCard = memo(function RouteCard({
           <Text variant="label" tone={finished ? 'secondary' : 'default'}>
             {formatWindow(load, now)}
           </Text>
-          <Text variant="meta" tone="secondary">
-            {formatCargo(load)}
-          </Text>
+          <View style={styles.cargo}>
+            <Text variant="meta" tone={finished ? 'secondary' : 'default'} numberOfLines={1}>
+              {load.cargo_name}
+            </Text>
+            <Text variant="meta" tone="secondary">
+              {formatCargoRequirements(load)}
+            </Text>
+          </View>
         </Stack>
         <Stack gap="none" align="flex-end">
           <Text
@@ -101,6 +106,7 @@ export const RouteCard = memo(function RouteCard({
 const useStyles = createStyles(({ colors, opacity, spacing }) => ({
   body: { gap: spacing.md, padding: spacing.lg },
   facts: { flexGrow: 1, flexBasis: '50%' },
+  cargo: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   finished: { backgroundColor: colors.canvas },
   pressed: { opacity: opacity.pressed },

@@ -29,6 +29,6 @@ export function FactGrid({ facts }: { facts: Fact[] }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '50%', paddingRight: spacing.sm },
+  cell: { width: '50%', paddingRight: spacing.md },
   wideCell: { width: '100%' },
 }));
