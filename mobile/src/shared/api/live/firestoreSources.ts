@@ -71,8 +71,10 @@ export function createDocumentSource<Document>(
   });
 }
 
+/** Hooks call this on every render, so the query is built only when the source starts. */
 export function createQuerySource<Document>(spec: QuerySpec<Document>): LiveSource<Document[]> {
-  return createRowsSource(buildQuery(spec), (snapshot) => snapshot.data() as Document);
+  return (observer) =>
+    createRowsSource(buildQuery(spec), (snapshot) => snapshot.data() as Document)(observer);
 }
 
 export function createPageSource<Document>(

@@ -1,21 +1,17 @@
-import { HANDLING_TAGS, SINGLE_TRUCK_WEIGHT_T, TRUCK_TYPES } from '@camelbell/domain';
+import { SINGLE_TRUCK_WEIGHT_T } from '@camelbell/domain';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { Card, Notice, Row, Section, Stack } from '@/shared/ui';
 import { exceedsSingleTruck } from '../lib/estimates';
-import { ChipGrid } from './ChipGrid';
+import { HandlingField } from './HandlingField';
 import { LengthField } from './LengthField';
 import type { SectionProps } from './sectionProps';
+import { TruckTypeField } from './TruckTypeField';
 
 export function CargoSection({ loadForm, autoFilledFields }: SectionProps) {
   const { t } = useTranslation(['postLoad', 'common']);
   const { formatTonnes } = useFormat();
   const { form, values } = loadForm;
-  const truckTypeChips = TRUCK_TYPES.map((truckType) => ({
-    label: t(`common:truckType.${truckType}`),
-    selected: truckType === values.truck_type,
-    onPress: () => form.setFieldValue('truck_type', truckType),
-  }));
 
   return (
     <Card gap="lg">
@@ -62,30 +58,17 @@ export function CargoSection({ loadForm, autoFilledFields }: SectionProps) {
           message={t('cargo.splitHint', { weight: formatTonnes(SINGLE_TRUCK_WEIGHT_T) })}
         />
       )}
-      <form.AppField name="truck_type">
-        {(field) => (
-          <field.Field
-            label={t('fields.truck_type')}
-            autoFilled={autoFilledFields.includes('truck_type')}
-          >
-            <ChipGrid label={t('fields.truck_type')} columnCount={3} chips={truckTypeChips} />
-          </field.Field>
-        )}
-      </form.AppField>
-      <LengthField loadForm={loadForm} autoFilledFields={autoFilledFields} />
-      <form.AppField name="handling_tags">
-        {(field) => (
-          <field.MultiChipGroup
-            optional
-            label={t('common:load.handling')}
-            options={HANDLING_TAGS.map((tag) => ({
-              value: tag,
-              label: t(`common:handlingTag.${tag}`),
-            }))}
-            autoFilled={autoFilledFields.includes('handling_tags')}
-          />
-        )}
-      </form.AppField>
+      <TruckTypeField
+        form={form}
+        value={values.truck_type}
+        autoFilled={autoFilledFields.includes('truck_type')}
+      />
+      <LengthField
+        form={form}
+        value={values.min_length_m}
+        autoFilled={autoFilledFields.includes('min_length_m')}
+      />
+      <HandlingField form={form} autoFilled={autoFilledFields.includes('handling_tags')} />
     </Card>
   );
 }

@@ -1,12 +1,16 @@
 import { COMMON_TRUCK_LENGTHS_M } from '@camelbell/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { Field } from '@/shared/ui';
 import { ChipGrid } from './ChipGrid';
-import type { SectionProps } from './sectionProps';
+import type { MemoizedFieldProps } from './sectionProps';
 
-export function LengthField({ loadForm: { form, values }, autoFilledFields }: SectionProps) {
+export const LengthField = memo(function LengthField({
+  form,
+  value,
+  autoFilled,
+}: MemoizedFieldProps<'min_length_m'>) {
   const { t } = useTranslation(['postLoad', 'common']);
   const { formatMetres } = useFormat();
   const [isTyping, setIsTyping] = useState(false);
@@ -18,7 +22,7 @@ export function LengthField({ loadForm: { form, values }, autoFilledFields }: Se
       label: formatMetres(lengthM),
     })),
   ];
-  const isCustom = isTyping || presets.every(({ text }) => text !== values.min_length_m);
+  const isCustom = isTyping || presets.every(({ text }) => text !== value);
 
   function selectPreset(text: string): void {
     setIsTyping(false);
@@ -28,7 +32,7 @@ export function LengthField({ loadForm: { form, values }, autoFilledFields }: Se
   const chips = [
     ...presets.map((preset) => ({
       label: preset.label,
-      selected: !isCustom && preset.text === values.min_length_m,
+      selected: !isCustom && preset.text === value,
       onPress: () => selectPreset(preset.text),
     })),
     { label: t('cargo.otherLength'), selected: isCustom, onPress: () => setIsTyping(true) },
@@ -37,7 +41,7 @@ export function LengthField({ loadForm: { form, values }, autoFilledFields }: Se
   return (
     <form.AppField name="min_length_m">
       {(field) => (
-        <Field label={label} autoFilled={autoFilledFields.includes('min_length_m')}>
+        <Field label={label} autoFilled={autoFilled}>
           <ChipGrid label={label} columnCount={4} chips={chips} />
           {isCustom && (
             <field.TextField
@@ -55,4 +59,4 @@ export function LengthField({ loadForm: { form, values }, autoFilledFields }: Se
       )}
     </form.AppField>
   );
-}
+});

@@ -48,7 +48,12 @@ export function RouteSection({
         {loadForm.route && <RouteEstimate route={loadForm.route} />}
       </Section>
       <Divider />
-      <WindowField loadForm={loadForm} autoFilledFields={autoFilledFields} />
+      <WindowField
+        form={loadForm.form}
+        value={loadForm.values.window}
+        autoFilled={autoFilledFields.includes('window')}
+        now={loadForm.now}
+      />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { getChinaDayStart, MAX_LOADING_HORIZON_MS, type LoadingWindow } from '@camelbell/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { DateTimePicker } from '@/shared/device';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -13,15 +13,19 @@ import {
   TIME_SLOTS,
 } from '../lib/loadingWindow';
 import { ChipGrid } from './ChipGrid';
-import type { SectionProps } from './sectionProps';
+import type { MemoizedFieldProps } from './sectionProps';
 
 const WINDOW_BOUNDS = ['load_from', 'load_to'] as const;
 
-export function WindowField({ loadForm: { form, values, now }, autoFilledFields }: SectionProps) {
+export const WindowField = memo(function WindowField({
+  form,
+  value: window,
+  autoFilled,
+  now,
+}: MemoizedFieldProps<'window'> & { now: number }) {
   const { t } = useTranslation(['postLoad', 'common']);
   const { formatDate, formatDay, formatTime, formatWeekday } = useFormat();
   const [pickerBound, setPickerBound] = useState<keyof LoadingWindow | null>(null);
-  const { window } = values;
   const selectedDayStart = getChinaDayStart(window.load_from);
   const setWindow = (nextWindow: LoadingWindow) => form.setFieldValue('window', nextWindow);
 
@@ -50,10 +54,7 @@ export function WindowField({ loadForm: { form, values, now }, autoFilledFields 
   return (
     <form.AppField name="window">
       {(field) => (
-        <field.Field
-          label={t('common:load.window')}
-          autoFilled={autoFilledFields.includes('window')}
-        >
+        <field.Field label={t('common:load.window')} autoFilled={autoFilled}>
           <ChipGrid label={t('window.day')} columnCount={3} chips={dayChips} />
           <ChipGrid label={t('window.timeOfDay')} columnCount={4} chips={slotChips} />
           <Row align="flex-start">
@@ -87,4 +88,4 @@ export function WindowField({ loadForm: { form, values, now }, autoFilledFields 
       )}
     </form.AppField>
   );
-}
+});
