@@ -33,10 +33,12 @@ const SORT_KEYS: Record<BoardSort, (load: Load, position: Coordinates | null) =>
 
 /** Ties go to the newer load. */
 export function sortLoads(loads: Load[], sort: BoardSort, position: Coordinates | null): Load[] {
-  const getKey = (load: Load) => SORT_KEYS[sort](load, position);
-  return [...loads].sort(
-    (first, second) => getKey(first) - getKey(second) || second.created_at - first.created_at,
-  );
+  return loads
+    .map((load) => ({ load, key: SORT_KEYS[sort](load, position) }))
+    .sort(
+      (first, second) => first.key - second.key || second.load.created_at - first.load.created_at,
+    )
+    .map(({ load }) => load);
 }
 
 function isLoadableOnDay(load: Load, dayStart: number): boolean {
