@@ -1,2 +1,2 @@
-export { tryFlushStorage, type KeyValueStorage } from './keyValueStorage';
+export { flushStorage, tryFlushStorage, type KeyValueStorage } from './keyValueStorage';
 export * from './persistedStores';
