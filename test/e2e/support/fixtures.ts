@@ -6,6 +6,7 @@ import { getConsoleUrl, getPhoneUrl } from '../../../dev/control/addresses';
 import type { Account, Scenario, StaffAccount } from '../../../dev/scenario';
 import { createScenario } from '../../../dev/scenario';
 import { createHttpTransport } from '../../../dev/scenario/httpTransport';
+import { trackFirestoreSessions } from './firestoreSessions';
 import { guardContext } from './guards';
 import { callControl, stackPorts } from './stack';
 
@@ -53,23 +54,26 @@ export const test = baseTest.extend<TestFixtures, { scenario: Scenario }>({
   },
 
   context: async ({ context, violations }, provide) => {
+    const endSessions = trackFirestoreSessions(context);
     await guardContext(context, violations);
     await provide(context);
+    await endSessions();
   },
 
   openPage: async ({ browser, violations }, provide) => {
-    const contexts: BrowserContext[] = [];
+    const contexts: { context: BrowserContext; endSessions: () => Promise<unknown> }[] = [];
     await provide(async (url, { language = 'en', ...options } = {}) => {
       const context = await browser.newContext({ locale: LOCALES[language], ...options });
-      contexts.push(context);
+      contexts.push({ context, endSessions: trackFirestoreSessions(context) });
       await guardContext(context, violations);
       const page = await context.newPage();
       await page.goto(url);
       return page;
     });
-    for (const context of contexts) {
+    for (const { context, endSessions } of contexts) {
       for (const page of context.pages()) await page.unrouteAll({ behavior: 'ignoreErrors' });
       await context.close();
+      await endSessions();
     }
   },
 
