@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useId, useLayoutEffect, type ReactNode } from 'react';
 // eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule requires.
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
@@ -28,6 +29,9 @@ function enqueueModal(modalId: string): () => void {
  */
 export function AppModal(props: AppModalProps) {
   const isInsideModal = useContext(IsInsideModalContext);
+  const isScreenFocused = useIsFocused();
+  // A modal of a hidden screen would block the queue.
+  if (!isScreenFocused) return null;
   if (!isInsideModal) return <QueuedModal {...props} />;
   return Platform.OS === 'ios' ? <ModalOverlay {...props} /> : <NativeModal {...props} />;
 }

@@ -20,8 +20,8 @@ const NO_ATTEMPT: PaymentAttempt = { sequence: 0, outcome: null, orderAtLostRepl
 export type Payment = ReturnType<typeof usePayment>;
 
 /**
- * Only `submitPayment` moves money, and only a press calls it. `refreshPayment` runs by itself: after each
- * attempt, when the order's collection changes, on reconnection and when the app returns.
+ * Only `submitPayment` moves money, and only a press calls it. `refreshPayment` is automatic: after
+ * each attempt, when the order's collection changes, on reconnection and on resume.
  */
 export function usePayment(order: Order) {
   const { t } = useTranslation('payment');
