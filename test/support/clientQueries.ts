@@ -35,6 +35,7 @@ export const QUERY_ARGUMENTS: Record<string, unknown[][]> = {
   selectFamiliarTrucks: [[ID]],
   selectGifts: [[]],
   selectInactiveLoadThreads: [[ID, ID]],
+  selectLatestExpiredLoads: [[ID]],
   selectLatestOwnLoad: [[ID]],
   selectMessages: [[ID]],
   selectOpenLoads: listCombinations(BOARD_CRITERIA, [null, AREA], [LIMIT]),

@@ -1,7 +1,9 @@
 import { collections, type Load, type LoadStatus } from '@camelbell/domain';
+import { selectRecentLoads } from './posting';
 import type { ListSpec, QuerySpec } from './querySpec';
 
 const LOAD_PAGE_SIZE = 20;
+const LATEST_EXPIRED_LOAD_COUNT = 3;
 
 function selectLoadsByStatus(shipperId: string, statuses: LoadStatus[]): ListSpec<Load> {
   return {
@@ -24,11 +26,10 @@ export function selectOwnEndedLoads(shipperId: string): ListSpec<Load> {
   return selectLoadsByStatus(shipperId, ['cancelled', 'expired']);
 }
 
+export function selectLatestExpiredLoads(shipperId: string): QuerySpec<Load> {
+  return { ...selectLoadsByStatus(shipperId, ['expired']), limit: LATEST_EXPIRED_LOAD_COUNT };
+}
+
 export function selectLatestOwnLoad(shipperId: string): QuerySpec<Load> {
-  return {
-    collection: collections.loads,
-    filters: [{ field: 'shipper_id', operator: '==', value: shipperId }],
-    orderBy: { field: 'created_at', direction: 'desc' },
-    limit: 1,
-  };
+  return { ...selectRecentLoads(shipperId), limit: 1 };
 }

@@ -67,7 +67,7 @@ export const RouteCard = memo(function RouteCard({
             variant={priceCny === null ? 'bodyStrong' : 'price'}
             tone={finished ? 'secondary' : 'brand'}
           >
-            {priceCny === null ? t('money.negotiable') : formatYuan(priceCny)}
+            {priceCny === null ? !finished && t('money.negotiable') : formatYuan(priceCny)}
           </Text>
           {priceCaption ? (
             <Text variant="meta" tone="secondary">

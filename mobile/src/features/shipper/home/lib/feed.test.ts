@@ -1,6 +1,6 @@
 import { buildOrder, LOAD, NOW } from '@camelbell/domain/src/testing/fixtures';
 import { expect, test } from 'vitest';
-import { MAX_FEED_LENGTH, mergeOrders, needsMoreLoads, rankFeed, type FeedItem } from './feed';
+import { MAX_FEED_LENGTH, mergeById, needsMoreLoads, rankFeed, type FeedItem } from './feed';
 
 function buildLoadItem(updatedAt: number, needsAction = false): FeedItem {
   return { kind: 'load', document: { ...LOAD, updated_at: updatedAt }, needsAction };
@@ -40,5 +40,5 @@ test('no page is needed once quoted loads fill the feed', () => {
 
 test('an order in both query results is listed once', () => {
   const [latest, older] = [buildOrder(), { ...buildOrder(), id: 'older' }];
-  expect(mergeOrders([latest], [latest, older])).toEqual([latest, older]);
+  expect(mergeById([latest], [latest, older])).toEqual([latest, older]);
 });

@@ -29,8 +29,11 @@ export function needsMoreLoads(listedLoads: Load[], quotedLoadIds: string[]): bo
   return listedQuotedCount < Math.min(quotedLoadIds.length, MAX_FEED_LENGTH);
 }
 
-/** Appends those of `olderOrders` that `latestOrders` does not hold. */
-export function mergeOrders(latestOrders: Order[], olderOrders: Order[]): Order[] {
-  const latestIds = new Set(latestOrders.map(({ id }) => id));
-  return [...latestOrders, ...olderOrders.filter(({ id }) => !latestIds.has(id))];
+/** Appends those of `additions` that `documents` does not hold. */
+export function mergeById<Document extends { id: string }>(
+  documents: Document[],
+  additions: Document[],
+): Document[] {
+  const ids = new Set(documents.map(({ id }) => id));
+  return [...documents, ...additions.filter(({ id }) => !ids.has(id))];
 }

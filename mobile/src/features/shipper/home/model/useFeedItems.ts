@@ -4,8 +4,10 @@ import { isOrderWaitingFor } from '@/features/common/order';
 import type { ActiveShipments } from '@/features/shipper/shipments';
 import { useLiveQuery } from '@/shared/api';
 import { selectOwnOrders } from '@/shared/api/queries/orders';
+import { selectLatestExpiredLoads } from '@/shared/api/queries/shipperLoads';
 import { useUserId } from '@/shared/session';
-import { mergeOrders, needsMoreLoads, rankFeed, type FeedItem } from '../lib/feed';
+import { listLoadsToRepost } from '../lib/expiredLoads';
+import { mergeById, needsMoreLoads, rankFeed, type FeedItem } from '../lib/feed';
 
 /** The statuses in which an order can wait for the shipper. */
 const WAITING_STATUSES: OrderStatus[] = ['awaiting_payment', 'delivered', 'disputed'];
@@ -25,13 +27,18 @@ export function useFeedItems(
   const { data: waitingOrders = [] } = useLiveQuery(
     ordersState.hasMore ? selectOwnOrders('shipper', userId, WAITING_STATUSES) : null,
   );
+  const orders = mergeById(ordersState.data ?? [], waitingOrders);
 
-  const loadItems = loads.map((load): FeedItem => ({
+  const { data: expiredLoads = [] } = useLiveQuery(selectLatestExpiredLoads(userId));
+  const activeLoads = [...loads, ...orders.map((order) => order.load)];
+  const loadsToRepost = listLoadsToRepost(expiredLoads, activeLoads, now);
+
+  const loadItems = mergeById(loads, loadsToRepost).map((load): FeedItem => ({
     kind: 'load',
     document: load,
-    needsAction: unansweredQuotes.has(load.id),
+    needsAction: load.status === 'expired' || unansweredQuotes.has(load.id),
   }));
-  const orderItems = mergeOrders(ordersState.data ?? [], waitingOrders).map((order): FeedItem => ({
+  const orderItems = orders.map((order): FeedItem => ({
     kind: 'order',
     document: order,
     needsAction: isOrderWaitingFor(order, 'shipper', now),

@@ -25,6 +25,7 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
   const { cargoValueCny } = useCargoValue(load);
   const status = getLoadStatus(load, now);
   const isOpen = status === 'open';
+  const showsTargetPrice = isOpen || (status !== 'booked' && load.target_price_cny !== null);
   // The map would push the first quote off a small screen.
   const isMapBelowQuotes = isOpen && load.quote_count > 0;
 
@@ -57,7 +58,7 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
         badge={<LoadStatusBadge status={status} />}
         time={formatAge(load.created_at, now)}
       >
-        {status !== 'booked' && (
+        {showsTargetPrice && (
           <ValueRow
             label={t(load.instant_booking ? 'price.fixed' : 'price.target')}
             value={load.target_price_cny ?? t('common:money.negotiable')}
