@@ -6,6 +6,7 @@ import {
   OrderLoader,
   type LoadedOrderProps,
 } from '@/features/common/order';
+import { SaveTruckButton } from '@/features/shipper/familiar-trucks';
 import {
   PaymentNotice,
   PaymentSheet,
@@ -59,6 +60,7 @@ function OrderContent({ order, now, screenProps }: LoadedOrderProps) {
       </OrderHero>
       <OrderDetails order={order} now={now}>
         {isOrderTrackable(order) && <TrackingPanel order={order} />}
+        {order.status === 'completed' && <SaveTruckButton order={order} />}
       </OrderDetails>
       {paymentSheet.isOpen && (
         <PaymentSheet order={order} now={now} payment={payment} onClose={paymentSheet.close} />
