@@ -4,20 +4,19 @@ import { useAppSettings } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { useCurrentUser } from '@/shared/session';
-import { ListGroup, ListRow, Notice, Screen, Text, TopBar } from '@/shared/ui';
+import { ListGroup, ListRow, Screen, Text, TopBar } from '@/shared/ui';
 import { DriverGroup } from './DriverGroup';
 import { ProfileCard } from './ProfileCard';
 import { ShipperGroup } from './ShipperGroup';
 
 export function MeScreen() {
-  const { t } = useTranslation(['me', 'settings', 'deleteAccount', 'errors']);
+  const { t } = useTranslation(['me', 'settings', 'deleteAccount']);
   const navigation = useAppNavigation();
-  const { role, suspended: isSuspended } = useCurrentUser();
+  const { role } = useCurrentUser();
   const { appVersion } = useAppSettings();
 
   return (
     <Screen testID="me-screen" topBar={<TopBar title={t('title')} />}>
-      {isSuspended && <Notice tone="danger" message={t('errors:refusal.account_suspended')} />}
       <ProfileCard />
       <VerificationNotice />
       {role === 'shipper' ? <ShipperGroup /> : <DriverGroup />}

@@ -5,10 +5,24 @@ import { Notice } from '@/shared/ui';
 
 const STATUS_TONES = { unverified: 'warning', pending: 'progress', rejected: 'danger' } as const;
 
+/** Says why the account cannot post, quote or pay, and leads to the remedy. */
 export function VerificationNotice() {
-  const { t } = useTranslation(['errors', 'navigation']);
+  const { t } = useTranslation(['errors', 'navigation', 'supportChat']);
   const navigation = useAppNavigation();
-  const { verify_status: status } = useCurrentUser();
+  const { verify_status: status, suspended: isSuspended } = useCurrentUser();
+
+  if (isSuspended) {
+    return (
+      <Notice
+        tone="danger"
+        message={t('refusal.account_suspended')}
+        action={{
+          label: t('supportChat:title'),
+          onPress: () => navigation.navigate('SupportChat'),
+        }}
+      />
+    );
+  }
   if (status === 'verified') return null;
 
   return (
