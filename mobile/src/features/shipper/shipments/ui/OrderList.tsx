@@ -1,3 +1,4 @@
+import type { Order } from '@camelbell/domain';
 import { OrderCard } from '@/features/common/order';
 import { LiveList, useLiveList } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
@@ -8,6 +9,11 @@ import { RepostButton } from './RepostButton';
 interface OrderListProps {
   listName: 'openOrders' | 'completedOrders' | 'cancelledOrders';
   now: number;
+}
+
+/** The load of an unpaid or cancelled order can reopen, and a repost would then duplicate it. */
+function canRepost({ status }: Order): boolean {
+  return status !== 'awaiting_payment' && status !== 'cancelled';
 }
 
 export function OrderList({ listName, now }: OrderListProps) {
@@ -22,7 +28,7 @@ export function OrderList({ listName, now }: OrderListProps) {
         <OrderCard
           order={order}
           now={now}
-          footer={order.status !== 'awaiting_payment' && <RepostButton loadId={order.load_id} />}
+          footer={canRepost(order) && <RepostButton loadId={order.load_id} />}
         />
       )}
       empty={
