@@ -5,7 +5,7 @@ import { useMapPalette } from './palette';
 
 const PIN_PATH = 'M0 0C-3 -6 -9 -10 -9 -17a9 9 0 1 1 18 0C9 -10 3 -6 0 0Z';
 const TRUCK_PATH = 'M-8 -5h10v8h-10zM3 -2.5h3l2 3v2.5h-5z';
-const ORIGIN_COLOR = '#0F172A';
+const DESTINATION_COLOR = '#0F172A';
 
 function MarkerShape({ kind }: { kind: MarkerKind }) {
   const { brand } = useMapPalette();
@@ -23,7 +23,7 @@ function MarkerShape({ kind }: { kind: MarkerKind }) {
     <>
       <path
         d={PIN_PATH}
-        fill={kind === 'origin' ? ORIGIN_COLOR : brand}
+        fill={kind === 'origin' ? brand : DESTINATION_COLOR}
         stroke="white"
         strokeWidth={1.5}
       />
