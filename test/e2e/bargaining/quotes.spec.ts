@@ -1,4 +1,4 @@
-import { collections } from '@camelbell/domain';
+import { collections, SECOND_MS } from '@camelbell/domain';
 import { expect, expectAccessible, setOffline, test } from '../support';
 import { createQuotedLoad, getButton, openLoadDetail } from './steps';
 
@@ -54,6 +54,20 @@ test('a quote raised during the confirmation books nothing and shows the new pri
 
   await expect(page.getByTestId('booking-failure')).toContainText('The price changed to ¥2,800.');
   expect(await scenario.listDocuments(collections.orders, { load_id: load.id })).toEqual([]);
+});
+
+test('a double tap on Accept does not confirm the booking', async ({ scenario, openPhone }) => {
+  const { shipper } = await createQuotedLoad(scenario);
+  const page = await openPhone(shipper);
+  const acceptButton = getButton(await openLoadDetail(page), 'Accept');
+  await acceptButton.click({ trial: true });
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10 * SECOND_MS);
+
+  await acceptButton.click({ force: true });
+  await page.getByTestId('dialog-confirm').click({ force: true });
+
+  await expect(page.getByTestId('dialog-confirm')).toBeVisible();
 });
 
 test('offline, quotes stay visible and their actions are disabled until reconnection', async ({

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { createStyles } from '../../theme';
 import { Stack, Text } from '../base';
 import { AppModal } from './AppModal';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface DialogProps {
   title: string;
@@ -33,12 +35,26 @@ export function Dialog({ title, body, onClose, actions, children }: DialogProps)
             {body ? <Text tone="secondary">{body}</Text> : null}
             {children}
           </ScrollView>
-          <Stack gap="sm" style={styles.actions}>
-            {actions}
-          </Stack>
+          <DialogActions>{actions}</DialogActions>
         </View>
       </KeyboardAvoidingView>
     </AppModal>
+  );
+}
+
+/** Ignores the second tap of a double tap on the control that opened the dialog. */
+function DialogActions({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Stack gap="sm" style={[styles.actions, !acceptsTaps && styles.inert]}>
+      {children}
+    </Stack>
   );
 }
 
@@ -60,5 +76,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.card,
   },
   content: { gap: spacing.md, padding: spacing.xl },
+  inert: { pointerEvents: 'none' },
   actions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 }));
