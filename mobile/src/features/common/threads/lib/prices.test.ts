@@ -5,6 +5,7 @@ import {
   getMidpointPrice,
   getNamedPrices,
   getPriceSteps,
+  getRepeatedCounterPrice,
   getRoleTotal,
   isOfferAtLeastAsGood,
   listCounterPrices,
@@ -96,3 +97,14 @@ test.each([
 ] as const)('getRoleTotal of insured freight for the %s is %i', (role, expected) => {
   expect(getRoleTotal(calculateCharges(2000, 100_000), role)).toBe(expected);
 });
+
+test.each([
+  { shipper: null, driver: 2400, expected: 2100 },
+  { shipper: null, driver: 2100, expected: null },
+  { shipper: 2200, driver: 2400, expected: null },
+])(
+  'after a counter-offer of 2100 to a rival, prices $shipper and $driver suggest $expected',
+  ({ expected, ...prices }) => {
+    expect(getRepeatedCounterPrice({ last_prices_cny: prices }, 2100)).toBe(expected);
+  },
+);

@@ -29,6 +29,18 @@ export function getInitialPrice(prices: NamedPrices, role: Role): number | null 
   return prices[role] ?? prices[getOtherRole(role)];
 }
 
+/**
+ * Returns `lastCounterCny`, the shipper's counter-offer to another driver, if it suits as her first
+ * counter-offer on `thread`, and otherwise null.
+ */
+export function getRepeatedCounterPrice(
+  { last_prices_cny: prices }: Pick<Thread, 'last_prices_cny'>,
+  lastCounterCny: number | null,
+): number | null {
+  if (lastCounterCny === null || prices.shipper !== null || prices.driver === null) return null;
+  return lastCounterCny < prices.driver ? lastCounterCny : null;
+}
+
 export function isPriceInRange(priceCny: number): boolean {
   return priceCny >= MIN_PRICE_CNY && priceCny <= MAX_PRICE_CNY;
 }

@@ -24,12 +24,21 @@ export interface OfferFormOptions {
   thread: Thread | null;
   /** Defaults to the user's last price, or else the other party's. */
   initialPriceCny?: number | null;
+  /** Called with the price of each attempt, before its outcome is known. */
+  onSubmitPrice?: (priceCny: number) => void;
   onClose: () => void;
   /** Called after `onClose` once the server has stored the offer. */
   onSent?: () => void;
 }
 
-export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }: OfferFormOptions) {
+export function useOfferForm({
+  load,
+  thread,
+  initialPriceCny,
+  onSubmitPrice,
+  onClose,
+  onSent,
+}: OfferFormOptions) {
   const role = useRole();
   const userId = useUserId();
   const latestOfferId = thread?.offer?.id ?? null;
@@ -48,6 +57,7 @@ export function useOfferForm({ load, thread, initialPriceCny, onClose, onSent }:
   }));
 
   async function sendOffer({ price, message }: v.InferOutput<typeof formSchema>): Promise<void> {
+    onSubmitPrice?.(price);
     const outcome = await sendWithConflictPrompt({
       load_id: load.id,
       driver_id: driverId,

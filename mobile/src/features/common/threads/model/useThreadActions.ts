@@ -2,6 +2,7 @@ import type { Load, Thread } from '@camelbell/domain';
 import { useState } from 'react';
 import { useCall, useErrorToast } from '@/shared/api';
 import { useRole } from '@/shared/session';
+import { getRepeatedCounterPrice } from '../lib/prices';
 import { listThreadActions, type ThreadAction } from '../lib/threadActions';
 import { useInviteDrivers } from './useInviteDrivers';
 import { useOfferActions } from './useOfferActions';
@@ -9,6 +10,7 @@ import { useOfferActions } from './useOfferActions';
 export interface OfferSheetRequest {
   thread: Thread;
   initialPriceCny: number | null;
+  onSubmitPrice: (priceCny: number) => void;
 }
 
 /** The actions on the threads of `load`, and the state of the offer sheet that some of them open. */
@@ -19,10 +21,11 @@ export function useThreadActions(load: Load, now: number) {
   const invitations = useInviteDrivers();
   const declineInvitationCall = useCall('declineInvitation');
   const [offerSheet, setOfferSheet] = useState<OfferSheetRequest | null>(null);
+  const [lastSentPriceCny, setLastSentPriceCny] = useState<number | null>(null);
 
   function openOfferSheet(thread: Thread, initialPriceCny: number | null): void {
     offerActions.dismissBookingFailure();
-    setOfferSheet({ thread, initialPriceCny });
+    setOfferSheet({ thread, initialPriceCny, onSubmitPrice: setLastSentPriceCny });
   }
 
   async function declineInvitation(): Promise<void> {
@@ -37,7 +40,10 @@ export function useThreadActions(load: Load, now: number) {
       case 'counter':
       case 'revise':
       case 'propose':
-        openOfferSheet(thread, null);
+        openOfferSheet(
+          thread,
+          getRepeatedCounterPrice(thread, role === 'shipper' ? lastSentPriceCny : null),
+        );
         break;
       case 'accept':
         if (offer) offerActions.acceptOffer(thread, offer);

@@ -26,6 +26,7 @@ export function ThreadOfferSheet({ load, request, onClose }: ThreadOfferSheetPro
       load={load}
       thread={thread}
       initialPriceCny={request.initialPriceCny}
+      onSubmitPrice={request.onSubmitPrice}
       onClose={onClose}
     />
   );
