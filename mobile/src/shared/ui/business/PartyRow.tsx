@@ -15,7 +15,7 @@ export function PartyRow({ profile, truck, trailing }: PartyRowProps) {
   const { formatTripCounts, formatTruck } = useFormat();
   const tripCounts = formatTripCounts(profile);
   return (
-    <Row gap="md" align="flex-start">
+    <Row gap="md" align={truck ? 'flex-start' : 'center'}>
       <Avatar name={profile.surname} />
       <Stack flex gap="xxs">
         <Row align="flex-start">

@@ -20,7 +20,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   return (
-    <Stack gap="lg" align="center" justify="center" style={styles.container}>
+    <Stack gap="lg" align="center" style={styles.container}>
       <Avatar icon={icon} tone={tone} size="lg" />
       <Stack gap="xs">
         <Text variant="title" align="center">
@@ -38,5 +38,5 @@ export function EmptyState({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  container: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  container: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
 }));

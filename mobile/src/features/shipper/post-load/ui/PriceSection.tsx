@@ -28,6 +28,7 @@ export function PriceSection({
       <form.AppField name="target_price_cny">
         {(field) => (
           <field.AmountField
+            emphasized
             deferError
             optional={!values.instant_booking}
             label={t('fields.target_price_cny')}
