@@ -1,4 +1,5 @@
 import type { Language } from '@camelbell/domain';
+import type { MapProps } from '@/shared/device';
 import { useLanguage } from '@/shared/i18n';
 import { toScreenPoint, type Camera, type Point } from './camera';
 import { LAND_PATH, MAP_PLACES, type MapPlace } from './mapData';
@@ -7,6 +8,9 @@ import { useMapPalette } from './palette';
 const MIN_SCALE_FOR_COUNTIES = 150;
 const CHARACTER_WIDTH_PX: Record<Language, number> = { zh: 11, en: 6.5 };
 const LABEL_GAP_PX = { x: 18, y: 30 };
+const OVERLAY_GAP_PX = { x: 12, y: 22 };
+const PIN_HEAD_OFFSET_PX = 18;
+const TEXT_CENTER_OFFSET_PX = 10;
 
 interface Label extends Point {
   place: MapPlace;
@@ -24,13 +28,36 @@ function isOverlapping(first: Label, second: Label): boolean {
   );
 }
 
-function selectLabels(camera: Camera, language: Language): Label[] {
+/** Returns screen points on the markers and along the route, which would cover a label. */
+function listOverlayPoints({ markers, routePath = [] }: MapProps, camera: Camera): Point[] {
+  const markerPoints = markers.map(({ kind, position }) => {
+    const { x, y } = toScreenPoint(position, camera);
+    return { x, y: kind === 'truck' ? y : y - PIN_HEAD_OFFSET_PX };
+  });
+  const routePoints = routePath.map((position) => toScreenPoint(position, camera));
+  const midpoints = routePoints.map((point, index) => {
+    const next = routePoints[index + 1] ?? point;
+    return { x: (point.x + next.x) / 2, y: (point.y + next.y) / 2 };
+  });
+  return [...markerPoints, ...routePoints, ...midpoints];
+}
+
+function isCovered({ x, y, halfWidth }: Label, point: Point): boolean {
+  return (
+    Math.abs(x - point.x) < halfWidth + OVERLAY_GAP_PX.x &&
+    Math.abs(y + TEXT_CENTER_OFFSET_PX - point.y) < OVERLAY_GAP_PX.y
+  );
+}
+
+function selectLabels(camera: Camera, language: Language, overlayPoints: Point[]): Label[] {
   const labels: Label[] = [];
   for (const place of MAP_PLACES) {
     if (!place.isCity && camera.scale < MIN_SCALE_FOR_COUNTIES) break;
     const halfWidth = (place.names[language].length * CHARACTER_WIDTH_PX[language]) / 2;
     const label = { ...toScreenPoint(place.point, camera), place, halfWidth };
-    if (isVisible(label, camera) && !labels.some((other) => isOverlapping(label, other))) {
+    if (!isVisible(label, camera) || overlayPoints.some((point) => isCovered(label, point)))
+      continue;
+    if (!labels.some((other) => isOverlapping(label, other))) {
       labels.push(label);
     }
   }
@@ -38,10 +65,11 @@ function selectLabels(camera: Camera, language: Language): Label[] {
 }
 
 /** Sea, land and place names. It draws no borders. */
-export function BaseLayer({ camera }: { camera: Camera }) {
+export function BaseLayer({ camera, ...mapProps }: MapProps & { camera: Camera }) {
   const palette = useMapPalette();
   const { language } = useLanguage();
   const origin = toScreenPoint({ x: 0, y: 0 }, camera);
+  const labels = selectLabels(camera, language, listOverlayPoints(mapProps, camera));
   return (
     <g aria-hidden>
       <rect width={camera.width} height={camera.height} fill={palette.sea} />
@@ -53,7 +81,7 @@ export function BaseLayer({ camera }: { camera: Camera }) {
         strokeLinejoin="round"
         vectorEffect="non-scaling-stroke"
       />
-      {selectLabels(camera, language).map(({ place, x, y }) => (
+      {labels.map(({ place, x, y }) => (
         <g key={place.code} transform={`translate(${x} ${y})`} fill={palette.label}>
           <circle r={place.isCity ? 2.5 : 1.5} opacity={0.6} />
           <text

@@ -61,7 +61,7 @@ function MapCanvas({ size, ...props }: MapProps & { size: Size }) {
         onPointerUp={handlePointerUp}
         onWheel={({ deltaY }) => zoomBy(2 ** (-deltaY / WHEEL_PX_PER_DOUBLING))}
       >
-        <BaseLayer camera={camera} />
+        <BaseLayer {...props} camera={camera} />
         <OverlayLayer {...props} camera={camera} />
       </svg>
       {props.interactive && (
