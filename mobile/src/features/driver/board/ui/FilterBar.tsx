@@ -38,30 +38,32 @@ export function FilterBar({ board }: { board: Board }) {
 
   return (
     <Stack gap="none" style={styles.bar}>
-      <ChipRow scroll style={styles.chips}>
-        <FilterChip
-          name={t('common:load.origin')}
-          value={originCity ? getRegionName(originCity) : radiusLabel}
-          onPress={() => board.openEditor('origin')}
-        />
-        <FilterChip
-          name={t('common:load.dest')}
-          value={dest && getRegionName(dest)}
-          onPress={() => board.openEditor('dest')}
-        />
-        <FilterChip
-          name={t('filters.truck')}
-          value={fitsTruck ? t('filters.fitsTruck') : truckTypeLabel}
-          onPress={() => board.openEditor('sheet')}
-        />
-        {loadingDay !== null && (
+      <Stack style={styles.chips}>
+        <ChipRow scroll>
           <FilterChip
-            name={t('filters.loadingDay')}
-            value={formatDay(loadingDay, board.driver.now)}
+            name={t('common:load.origin')}
+            value={originCity ? getRegionName(originCity) : radiusLabel}
+            onPress={() => board.openEditor('origin')}
+          />
+          <FilterChip
+            name={t('common:load.dest')}
+            value={dest && getRegionName(dest)}
+            onPress={() => board.openEditor('dest')}
+          />
+          <FilterChip
+            name={t('filters.truck')}
+            value={fitsTruck ? t('filters.fitsTruck') : truckTypeLabel}
             onPress={() => board.openEditor('sheet')}
           />
-        )}
-      </ChipRow>
+          {loadingDay !== null && (
+            <FilterChip
+              name={t('filters.loadingDay')}
+              value={formatDay(loadingDay, board.driver.now)}
+              onPress={() => board.openEditor('sheet')}
+            />
+          )}
+        </ChipRow>
+      </Stack>
       <UnderlinedTabs
         options={BOARD_SORTS.map((sort) => ({ value: sort, label: t(`sort.${sort}`) }))}
         value={board.savedSort}

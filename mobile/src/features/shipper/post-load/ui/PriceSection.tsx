@@ -28,7 +28,7 @@ export function PriceSection({
       <form.AppField name="target_price_cny">
         {(field) => (
           <field.AmountField
-            emphasized
+            emphasized={field.state.value !== ''}
             deferError
             optional={!values.instant_booking}
             label={t('fields.target_price_cny')}
