@@ -73,7 +73,11 @@ async function pickOnIos(openPicker, dateTime) {
   openPicker();
   const picker = await waitFor(() => screen.UNSAFE_getByType('RNDateTimePicker'));
   fireEvent(picker, 'change', { nativeEvent: { timestamp: toEpochMs(dateTime) } });
-  fireEvent.press(screen.getByText('Done'));
+  // A dialog ignores presses just after it opens.
+  await waitFor(() => {
+    fireEvent.press(screen.getByText('Done'));
+    expect(screen.queryByText('Done')).not.toBeOnTheScreen();
+  });
 }
 
 test('the native date picker sets the loading time in China time', async () => {

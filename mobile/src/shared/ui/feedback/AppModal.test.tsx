@@ -54,5 +54,5 @@ test('a full-screen modal that opens from a tab has no tab bar', () => {
       </FullScreenModal>
     </BottomTabBarHeightContext>,
   );
-  expect(renderContent).toHaveBeenLastCalledWith(undefined);
+  expect(renderContent.mock.lastCall[0]).toBeUndefined();
 });
