@@ -1,7 +1,7 @@
 import type { Language } from '@camelbell/domain';
 import type { MapProps } from '@/shared/device';
 import { useLanguage } from '@/shared/i18n';
-import { toScreenPoint, type Camera, type Point } from './camera';
+import { toScreenPoint, toWorldPoint, type Camera, type Point } from './camera';
 import { LAND_PATH, MAP_PLACES, type MapPlace } from './mapData';
 import { useMapPalette } from './palette';
 
@@ -31,10 +31,10 @@ function isOverlapping(first: Label, second: Label): boolean {
 /** Returns screen points on the markers and along the route, which would cover a label. */
 function listOverlayPoints({ markers, routePath = [] }: MapProps, camera: Camera): Point[] {
   const markerPoints = markers.map(({ kind, position }) => {
-    const { x, y } = toScreenPoint(position, camera);
+    const { x, y } = toScreenPoint(toWorldPoint(position), camera);
     return { x, y: kind === 'truck' ? y : y - PIN_HEAD_OFFSET_PX };
   });
-  const routePoints = routePath.map((position) => toScreenPoint(position, camera));
+  const routePoints = routePath.map((position) => toScreenPoint(toWorldPoint(position), camera));
   const midpoints = routePoints.map((point, index) => {
     const next = routePoints[index + 1] ?? point;
     return { x: (point.x + next.x) / 2, y: (point.y + next.y) / 2 };
