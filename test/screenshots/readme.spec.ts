@@ -2,6 +2,7 @@ import path from 'node:path';
 import { collections } from '@camelbell/domain';
 import { SAMPLE_PLACES } from '../../dev/sample/places';
 import { lightTheme } from '../../mobile/src/shared/theme/theme';
+import { createParties } from '../e2e/board/steps';
 import { test, TYPICAL_LOAD, TYPICAL_POSTING } from './support';
 
 const IMAGE_PATH = path.join(__dirname, '../../docs/images/screens.png');
@@ -39,7 +40,17 @@ function renderGallery(screens: { caption: string; image: Buffer }[]): string {
 }
 
 test('readme', async ({ launchApp, scenario, page }) => {
-  const [shipper, driver] = await Promise.all([scenario.createShipper(), scenario.createDriver()]);
+  const { shipper, driver } = await createParties(scenario);
+  for (const score of [5, 5, 4]) {
+    const { order } = await scenario.createDeal({
+      shipper,
+      driver,
+      stage: 'completed',
+      price_cny: 3700,
+    });
+    for (const party of [shipper, driver])
+      await party.call('rateOrder', { order_id: order.id, score });
+  }
   const screens: { caption: string; image: Buffer }[] = [];
   async function addScreen(source, caption: string) {
     await source.page.setViewportSize(VIEWPORT);
@@ -55,7 +66,7 @@ test('readme', async ({ launchApp, scenario, page }) => {
   const load = await scenario.postLoad(shipper, { ...TYPICAL_LOAD, cargo_name: 'Tiles' });
   const quote = await scenario.quoteLoad(driver, load, 4200);
   await scenario.counterOffer(shipper, quote, 3600);
-  const offer = await scenario.counterOffer(driver, quote, 3800, 'I can load at 8 sharp.');
+  await scenario.counterOffer(driver, quote, 3800, 'I can load at 8 sharp.');
   await phone.tapTestId('messages-button');
   await phone.tapTestId('thread-card');
   await phone.waitForTestId('offer-bubble');

@@ -10,6 +10,8 @@ const LARGE_VIEWPORT = { width: 430, height: 932 };
 const TALL_VIEWPORT = { width: 360, height: 2220 };
 /** Sheets and lists animate and measure in JavaScript, which Playwright cannot wait for. */
 const LAYOUT_DELAY_MS = 600;
+/** Excludes spinners, because a list that has more pages always ends with one. */
+const SKELETON_SELECTOR = '[role="progressbar"]:not([aria-valuemax])';
 const HIDE_SMS_BANNER_CSS = '[aria-label="Incoming SMS"] { display: none }';
 
 /** Drives the app by message key, so that one spec serves both languages. */
@@ -73,7 +75,7 @@ export class Phone {
     stateName: string,
     { tall = false, dark = false, loading = false } = {},
   ): Promise<void> {
-    const skeleton = this.page.getByLabel(this.translate('states.loading'), { exact: true });
+    const skeleton = this.page.locator(SKELETON_SELECTOR);
     await skeleton
       .filter({ visible: true })
       .first()
