@@ -12,7 +12,13 @@ export { mapListState, useLiveList, type ListState } from './live/useLiveList';
 export { useLiveDocument, useLiveQuery } from './live/useLiveQuery';
 export { useIsOffline } from './network';
 export { deleteOwnDocument, setOwnDocument } from './ownDocuments';
-export { combineQueryStates, isQuerySettled, mapQueryState, type QueryState } from './queryState';
+export {
+  combineQueryStates,
+  isQuerySettled,
+  mapQueryState,
+  treatMissingAsLoading,
+  type QueryState,
+} from './queryState';
 export { useConnectivity } from './ui/Connectivity';
 export { LiveList } from './ui/LiveList';
 export { QueryFallbackScreen } from './ui/QueryFallbackScreen';

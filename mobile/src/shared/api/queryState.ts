@@ -57,3 +57,8 @@ export function combineQueryStates<Data>(
 export function isQuerySettled(state: QueryState<unknown>): boolean {
   return state.isConfirmed || state.error !== null;
 }
+
+/** For a document that is known to exist, whose creation the listener may not have reported yet. */
+export function treatMissingAsLoading<Data>(state: QueryState<Data | null>): QueryState<Data> {
+  return toQueryState(state.data ?? undefined, state);
+}

@@ -1,5 +1,10 @@
 import { collections } from '@camelbell/domain';
-import { QueryFallbackScreen, useLiveDocument, type QueryState } from '@/shared/api';
+import {
+  QueryFallbackScreen,
+  treatMissingAsLoading,
+  useLiveDocument,
+  type QueryState,
+} from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
 import { TopBar } from '@/shared/ui';
@@ -10,7 +15,8 @@ export function ThreadScreen() {
   const { t } = useTranslation('threads');
   const navigation = useAppNavigation();
   const { loadId, driverId } = useRouteParams<'Thread'>();
-  const threadState = useThread(loadId, driverId);
+  // The reply to a first quote opens this screen, and can arrive before the new thread does.
+  const threadState = treatMissingAsLoading(useThread(loadId, driverId));
   const loadState = useLiveDocument(collections.loads, loadId);
 
   if (threadState.data && loadState.data) {
