@@ -53,7 +53,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Positioned under the top bar, where neither the keyboard nor a sheet covers it. */
+/** Positioned over the top bar's title, clear of the keyboard, sheets and the updated content. */
 function Toast({ message, tone }: ToastProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -73,9 +73,9 @@ function Toast({ message, tone }: ToastProps) {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   overlay: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    marginTop: sizes.topBar + spacing.sm,
+    left: sizes.touchTarget,
+    right: sizes.touchTarget,
+    marginTop: spacing.xs,
     alignItems: 'center',
     pointerEvents: 'none',
   },
