@@ -33,3 +33,8 @@ test.each([
 ])('has a name for every %s', (key, values) => {
   expect(Object.keys(common.zh[key]).sort()).toEqual([...values].sort());
 });
+
+test('Chinese messages have no space between a character and a placeholder', () => {
+  const messagesJson = JSON.stringify(i18n.getDataByLanguage('zh'));
+  expect(messagesJson.match(/\p{Script=Han}+ \{\{\w+|\w+\}\} \p{Script=Han}+/gu)).toBeNull();
+});

@@ -118,7 +118,7 @@ export const orderStage = defineMessages({
         title: '货主未支付，请勿出发',
         body: '请等货主把运费付到平台托管，逾期未付订单自动取消。',
       },
-      paid_escrow: { title: '运费已托管，请前往装货地', body: '到场后请点“到达装货地”。' },
+      paid_escrow: { title: '货主已支付，请前往装货地', body: '到场后请点“到达装货地”。' },
       arrived: { title: '请装货', body: '装完请点“装货完成”，信息费立即到账。' },
       in_transit: { title: '请送往卸货地', body: '卸完货请点“确认送达”。' },
       delivered: {

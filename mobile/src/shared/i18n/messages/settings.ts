@@ -96,7 +96,7 @@ export const settings = defineMessages({
     credits: {
       title: '数据来源',
       intro: '地点搜索和里程估算使用了以下开放数据。',
-      geoNames: '地点坐标，已与行政区划匹配并取整。依 CC BY 4.0许可使用。',
+      geoNames: '地点坐标，已与行政区划匹配并取整。依 CC BY 4.0 许可使用。',
       licence: 'GeoNames 数据的许可协议',
       naturalEarth: '海岸线，属于公有领域。',
       chinaDivision: '行政区划名称和代码，源自国家统计局。',

@@ -32,7 +32,7 @@ export const signIn = defineMessages({
         submit: 'Continue as a driver',
       },
       choose: 'Choose a role',
-      changePhone: 'Use another number',
+      changePhone: 'Change number',
     },
   },
   zh: {
@@ -66,7 +66,7 @@ export const signIn = defineMessages({
         submit: '以司机身份继续',
       },
       choose: '请选择身份',
-      changePhone: '换个手机号登录',
+      changePhone: '更换手机号',
     },
   },
 });

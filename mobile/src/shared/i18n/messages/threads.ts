@@ -75,7 +75,7 @@ export const threads = defineMessages({
     list: {
       title: '消息',
       unread: '未读',
-      tabs: { all: '全部', own_turn: '待我回复', other_turn: '等对方', booked: '已成交' },
+      tabs: { all: '全部', own_turn: '待回复', other_turn: '等对方', booked: '已成交' },
       emptyTab: {
         own_turn: '没有待回复的消息',
         other_turn: '没有等对方回复的消息',

@@ -61,7 +61,7 @@ export const trip = defineMessages({
     held: '已为您托管',
     agreed: '成交金额（未支付）',
     frozen: '冻结金额',
-    feePayer: '含信息费{{amount}}，由货主付给您。接单无需向任何人交费。',
+    feePayer: '含信息费{{amount}}，由货主支付。接单不用交钱。',
     feeReceived: '货主支付的信息费{{amount}}已付给您。',
     stop: { origin: '装货地', dest: '卸货地' },
     copyAddress: '复制地址',

@@ -32,9 +32,9 @@ export const wallet = defineMessages({
     withdrawalStatus: {
       done: 'The money has been sent to your card.',
       pending:
-        'The bank has not confirmed yet. The amount stays frozen, and comes back to your balance if the payout fails.',
+        'The bank has not confirmed yet. The amount stays frozen, and comes back to your balance if the withdrawal fails.',
       failed:
-        'The bank declined the payout. The amount is back in your balance. Check the card, or use another.',
+        'The bank declined the withdrawal. The amount is back in your balance. Check the card, or use another.',
     },
     withdraw: {
       title: 'Withdraw',
