@@ -26,6 +26,9 @@ test('sign-in', async ({ launchApp, scenario }) => {
   await phone.tapButton('verification:later');
   await phone.waitForTestId('verification-notice');
   await phone.capture('home-unverified');
+  await scenario.postLoad(await scenario.createShipper());
+  await phone.tapTestId('card-quote');
+  await phone.capture('verification-dialog');
 });
 
 test('verification', async ({ launchApp, scenario }) => {

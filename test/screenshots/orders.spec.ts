@@ -32,6 +32,9 @@ test('order', async ({ launchApp, scenario }) => {
   await phone.capture('picked-up');
   await scenario.advanceOrder(deal, 'in_transit');
   await phone.capture('in-transit', { tall: true, dark: true });
+  await deal.driver.call('setTrackingMode', { order_id: order.id, mode: 'foreground' });
+  await phone.waitForText('tracking:panel.limited');
+  await phone.capture('tracking-limited');
   await setOffline(phone.page, true);
   await phone.capture('tracking-stale');
   await setOffline(phone.page, false);
@@ -77,6 +80,7 @@ test('dispute', async ({ launchApp, scenario }) => {
   await phone.waitForTestId('order-card');
   await phone.capture('shipments-cancelled');
   await phone.tapTestId('order-card');
+  await phone.waitForTestId('order-hero');
   await phone.capture('order-cancelled');
   await phone.goBack();
   await phone.tapTestId('tab-Wallet');

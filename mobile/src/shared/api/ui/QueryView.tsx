@@ -9,7 +9,9 @@ export function QueryFailure({ state }: { state: QueryState<unknown> }) {
   const getErrorMessage = useErrorMessage();
   const message = getErrorMessage(state.error);
   if (state.error?.kind === 'refusal') return <EmptyState title={message} />;
-  return <ErrorState icon="cloud-offline-outline" body={message} onRetry={state.retry} />;
+  return (
+    <ErrorState offline={state.error?.kind === 'offline'} body={message} onRetry={state.retry} />
+  );
 }
 
 /** Shown only for a fault of this query alone; the connectivity banner covers the others. */

@@ -132,8 +132,8 @@ export const errors = defineMessages({
     banner: {
       offline: '当前没有网络，暂不能发货、报价和支付。',
       offlineSignedOut: '当前没有网络，请联网后登录。',
-      unreachable: '无法连接服务，显示的内容可能不是最新的。',
-      stale: '刷新失败，内容可能不是最新的。',
+      unreachable: '无法连接服务，内容可能未更新。',
+      stale: '刷新失败，内容可能未更新。',
       retry: '重试',
     },
     crash: {

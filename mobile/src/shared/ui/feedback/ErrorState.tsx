@@ -1,19 +1,18 @@
 import { useTranslation } from '../../i18n';
-import type { IconName } from '../base';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   onRetry: () => void;
   body?: string;
-  icon?: IconName;
+  offline?: boolean;
 }
 
-export function ErrorState({ onRetry, body, icon = 'alert-circle-outline' }: ErrorStateProps) {
+export function ErrorState({ onRetry, body, offline }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={icon}
-      tone="danger"
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={offline ? 'neutral' : 'danger'}
       title={t('states.failedTitle')}
       body={body ?? t('states.failedBody')}
       action={{ label: t('actions.retry'), onPress: onRetry }}

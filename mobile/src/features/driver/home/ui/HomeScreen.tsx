@@ -32,14 +32,14 @@ export function HomeScreen() {
     },
     {
       icon: 'pricetag',
-      tone: 'info',
+      tone: 'brand',
       label: t('tiles.quoted'),
       count: threadsByTurn?.shipper.length ?? null,
       onPress: () => navigation.navigate('Threads', { tab: 'other_turn' }),
     },
     {
       icon: 'truck',
-      tone: 'success',
+      tone: 'info',
       label: t('tiles.trips'),
       count: tripCount,
       onPress: () => navigation.navigate('Tabs', { screen: 'Trips', params: { tab: 'under_way' } }),

@@ -52,7 +52,7 @@ function TripContent({ order, now, screenProps }: LoadedOrderProps) {
     return (
       <Button
         variant="secondary"
-        icon="swap-horizontal"
+        icon="return-down-back"
         label={t('returnLoads')}
         onPress={openReturnLoads}
       />
@@ -75,7 +75,7 @@ function TripContent({ order, now, screenProps }: LoadedOrderProps) {
         {isOrderTrackable(order) && <RouteMap load={order.load} />}
         {nextStep && (
           <ListGroup>
-            <ListRow icon="swap-horizontal" title={t('returnLoads')} onPress={openReturnLoads} />
+            <ListRow icon="return-down-back" title={t('returnLoads')} onPress={openReturnLoads} />
             {nextStep === 'arrive' && (
               <ListRow
                 icon="cube-outline"
