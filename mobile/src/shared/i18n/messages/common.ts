@@ -25,6 +25,7 @@ export const common = defineMessages({
     },
     states: {
       loading: 'Loading',
+      updating: '{{label}} · Updating…',
       failedTitle: 'This did not load',
       failedBody: 'Check your connection and try again.',
       hasNews: 'new activity',
@@ -89,6 +90,7 @@ export const common = defineMessages({
     },
     states: {
       loading: '加载中',
+      updating: '{{label}} · 更新中…',
       failedTitle: '加载失败',
       failedBody: '请检查网络后重试。',
       hasNews: '有新动态',

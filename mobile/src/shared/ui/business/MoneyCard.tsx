@@ -1,5 +1,6 @@
 import { formatYuan } from '@camelbell/domain';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { createStyles } from '../../theme';
 import { Card, Icon, Row, Stack, Text } from '../base';
 
@@ -8,12 +9,22 @@ interface MoneyCardProps {
   amountCny: number;
   /** A number `value` is an amount in yuan. */
   figures?: { label: string; value: string | number; testID?: string }[];
+  /** Marks the amounts as a saved copy that the server may be about to replace. */
+  updating?: boolean;
   onPress?: () => void;
   /** Set on the hero amount. */
   testID?: string;
 }
 
-export function MoneyCard({ caption, amountCny, figures = [], onPress, testID }: MoneyCardProps) {
+export function MoneyCard({
+  caption,
+  amountCny,
+  figures = [],
+  updating,
+  onPress,
+  testID,
+}: MoneyCardProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Card padding="xl" gap="lg" onPress={onPress} style={styles.card}>
@@ -22,7 +33,7 @@ export function MoneyCard({ caption, amountCny, figures = [], onPress, testID }:
       <Row>
         <Stack flex gap="xs">
           <Text variant="label" tone="onBrandSecondary">
-            {caption}
+            {updating ? t('states.updating', { label: caption }) : caption}
           </Text>
           <Text variant="hero" tone="accent" maxFontSizeMultiplier={1.5} testID={testID}>
             {formatYuan(amountCny)}

@@ -4,7 +4,7 @@ import { useAppNavigation } from '@/shared/navigation';
 import { useRole, useVerificationGate } from '@/shared/session';
 import { Button, MoneyCard, Stack, Text } from '@/shared/ui';
 
-export function BalanceCard({ wallet }: { wallet: Wallet }) {
+export function BalanceCard({ wallet, updating }: { wallet: Wallet; updating: boolean }) {
   const { t } = useTranslation('wallet');
   const navigation = useAppNavigation();
   const role = useRole();
@@ -23,6 +23,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }) {
         caption={t('available')}
         amountCny={wallet.available_cny}
         figures={role === 'driver' ? [incoming, frozen] : [frozen]}
+        updating={updating}
         testID="wallet-available"
       />
       <Text variant="meta" tone="secondary">

@@ -1,4 +1,4 @@
-import { LiveList, QueryView, useNow } from '@/shared/api';
+import { isQuerySettled, LiveList, QueryView, useNow } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useOwnWallet, useRole } from '@/shared/session';
 import {
@@ -36,7 +36,7 @@ export function WalletScreen() {
   const header = (
     <>
       <QueryView state={walletState} loading={<LoadingState cardCount={1} />}>
-        {(wallet) => <BalanceCard wallet={wallet} />}
+        {(wallet) => <BalanceCard wallet={wallet} updating={!isQuerySettled(walletState)} />}
       </QueryView>
       <Section title={t('transactions')}>
         <ChipGroup

@@ -1,4 +1,5 @@
-import { QueryFallbackScreen } from '@/shared/api';
+import { useState } from 'react';
+import { isQuerySettled, QueryFallbackScreen } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { useOwnWallet } from '@/shared/session';
@@ -11,6 +12,9 @@ export function WithdrawScreen() {
   const { t } = useTranslation(['wallet', 'common']);
   const navigation = useAppNavigation();
   const walletState = useOwnWallet();
+  // The form waits for the server's balance once. Waiting again would discard what was typed.
+  const [isFormReady, setIsFormReady] = useState(false);
+  if (!isFormReady && isQuerySettled(walletState)) setIsFormReady(true);
   const request = useWithdrawalRequest();
   const { txn } = request;
   const topBar = <TopBar title={t('withdraw.title')} onBack={navigation.goBack} />;
@@ -44,7 +48,7 @@ export function WithdrawScreen() {
       </Screen>
     );
   }
-  if (walletState.data)
+  if (isFormReady && walletState.data)
     return <WithdrawForm wallet={walletState.data} request={request} topBar={topBar} />;
   return <QueryFallbackScreen topBar={topBar} state={walletState} />;
 }

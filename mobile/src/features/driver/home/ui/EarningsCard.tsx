@@ -1,5 +1,5 @@
 import { formatInteger } from '@camelbell/domain';
-import { QueryView } from '@/shared/api';
+import { isQuerySettled, QueryView } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { useOwnProfile, useOwnWallet } from '@/shared/session';
@@ -21,6 +21,7 @@ export function EarningsCard() {
           caption={t('money.available')}
           amountCny={wallet.available_cny}
           figures={[{ label: t('money.incoming'), value: wallet.incoming_cny }, ...tripFigures]}
+          updating={!isQuerySettled(walletState)}
           onPress={() => navigation.navigate('Tabs', { screen: 'Wallet' })}
           testID="home-balance"
         />
