@@ -1,5 +1,5 @@
 import type { Order } from '@camelbell/domain';
-import { HOUR_MS, MINUTE_MS } from '@camelbell/domain';
+import { decodePolyline, HOUR_MS, MINUTE_MS } from '@camelbell/domain';
 import type { Account, OrderStage } from '../scenario';
 import type { SampleContext } from './context';
 import type { LoadRow } from './loads';
@@ -45,10 +45,11 @@ export const RECENT_ORDERS: SampleOrder[] = [
 
 /** Uploads one ping for each point of the route that the truck has passed since `departedAt`. */
 async function uploadRoutePings(driver: Account, order: Order, departedAt: number, now: number) {
-  const { route_path, duration_min } = order.load;
-  const intervalMs = Math.floor((duration_min * MINUTE_MS) / route_path.length);
+  const { route_polyline, duration_min } = order.load;
+  const routePath = decodePolyline(route_polyline);
+  const intervalMs = Math.floor((duration_min * MINUTE_MS) / routePath.length);
   const passedCount = Math.max(1, Math.floor((now - departedAt) / intervalMs));
-  const pings = route_path.slice(0, passedCount).map((point, index) => ({
+  const pings = routePath.slice(0, passedCount).map((point, index) => ({
     ...point,
     speed_kmh: 78,
     recorded_at: now - (passedCount - 1 - index) * intervalMs,

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { collections } from '@camelbell/domain';
+import { collections, decodePolyline } from '@camelbell/domain';
 import { SAMPLE_PLACES } from '../../dev/sample/places';
 import { lightTheme } from '../../mobile/src/shared/theme/theme';
 import { createParties } from '../e2e/board/steps';
@@ -79,7 +79,8 @@ test('readme', async ({ launchApp, scenario, page }) => {
 
   const [order] = await scenario.listDocuments(collections.orders, { load_id: load.id });
   await scenario.advanceOrder({ shipper, driver, order }, 'picked_up');
-  const position = load.route_path[Math.floor(load.route_path.length / 2)];
+  const routePath = decodePolyline(load.route_polyline);
+  const position = routePath[Math.floor(routePath.length / 2)];
   const ping = { ...position, speed_kmh: 78, recorded_at: await scenario.getServerTime() };
   await driver.call('uploadPings', { order_id: order.id, pings: [ping] });
   await phone.waitForTestId('marker-truck');

@@ -1,3 +1,4 @@
 export * from './cells';
 export * from './distance';
 export * from './path';
+export * from './polyline';

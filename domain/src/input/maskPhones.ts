@@ -94,7 +94,7 @@ function foldSpelledDigits(text: string): string {
 /** Masks the ranges of `text` at which `format` matches `foldedText`, a string of equal length. */
 function maskFormat(text: string, foldedText: string, format: PhoneFormat): string {
   const searchText = foldedText.replace(PROTECTED_PATTERN, (value) => 'x'.repeat(value.length));
-  const pattern = new RegExp(format.pattern);
+  const { pattern } = format;
   let maskedText = '';
   let copiedLength = 0;
   for (let match = pattern.exec(searchText); match; match = pattern.exec(searchText)) {

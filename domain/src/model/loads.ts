@@ -1,5 +1,5 @@
 import type { Profile } from './accounts';
-import type { Coordinates, Place } from './places';
+import type { Place } from './places';
 import type { TruckType } from './trucks';
 
 export type LoadStatus = 'open' | 'booked' | 'cancelled' | 'expired';
@@ -33,7 +33,8 @@ export interface LoadSummary {
 export interface LoadDetails extends LoadSummary {
   handling_tags: HandlingTag[];
   notes: string;
-  route_path: Coordinates[];
+  /** See `decodePolyline`. */
+  route_polyline: string;
   route_approximate: boolean;
 }
 
@@ -111,7 +112,7 @@ export function toLoadDetails(load: LoadDetails): LoadDetails {
     ...toLoadSummary(load),
     handling_tags: load.handling_tags,
     notes: load.notes,
-    route_path: load.route_path,
+    route_polyline: load.route_polyline,
     route_approximate: load.route_approximate,
   };
 }

@@ -69,7 +69,7 @@ export const LOAD: Load = {
   duration_min: 600,
   handling_tags: [],
   notes: '',
-  route_path: [],
+  route_polyline: '',
   route_approximate: false,
   target_price_cny: 2000,
   instant_booking: false,

@@ -8,6 +8,7 @@ import type {
   Role,
   Thread,
 } from '@camelbell/domain';
+import { decodePolyline, encodePolyline } from '@camelbell/domain';
 import { roundCoordinates } from '../places';
 
 /** Copies of shared documents without one party's personal data. Each function is idempotent. */
@@ -26,7 +27,8 @@ function redactStops<Summary extends LoadSummary>(load: Summary): Summary {
 }
 
 function redactLoadDetails<Details extends LoadDetails>(load: Details): Details {
-  return { ...redactStops(load), notes: '', route_path: load.route_path.map(redactCoordinates) };
+  const routePath = decodePolyline(load.route_polyline).map(redactCoordinates);
+  return { ...redactStops(load), notes: '', route_polyline: encodePolyline(routePath) };
 }
 
 /** Removes `role`'s name from a shared document, with her addresses or his plate. */

@@ -1,5 +1,5 @@
 import type { Load, LoadingWindow, LoadInput, PlaceRef } from '@camelbell/domain';
-import { findWindowIssue, getGeoCells, maskPhones } from '@camelbell/domain';
+import { encodePolyline, findWindowIssue, getGeoCells, maskPhones } from '@camelbell/domain';
 import { estimateRoute, resolvePlace } from '../places';
 import { createInputRefusal } from '../platform/input';
 
@@ -23,7 +23,7 @@ export function buildLoadFields(input: LoadInput) {
     insured: cargo_value_cny !== null,
     distance_km: route.distance_km,
     duration_min: route.duration_min,
-    route_path: route.path,
+    route_polyline: encodePolyline(route.path),
     route_approximate: route.approximate,
     geo_cells: getGeoCells(origin),
   } satisfies Partial<Load>;

@@ -135,6 +135,16 @@ export async function getOwnThread(
   return thread;
 }
 
+/** `getOwnThread`, with the documents that a change of its status updates in the same round trip. */
+export async function getOwnThreadForUpdate(tx: Transaction, user: UserWithRole, key: ThreadKey) {
+  await tx.prefetch([
+    tx.doc(collections.threads, getThreadId(key.load_id, key.driver_id)),
+    tx.doc(collections.loads, key.load_id),
+    tx.doc(driverActivities, key.driver_id),
+  ]);
+  return getOwnThread(tx, user, key);
+}
+
 /** Returns the offer if it is still the thread's active one, and otherwise says what replaced it. */
 export function requireActiveOffer({ offer }: ThreadDraft, offerId: string): Offer {
   if (offer?.status !== 'active') {

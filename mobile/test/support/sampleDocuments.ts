@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES, getThreadId, HOUR_MS } from '@camelbell/domain';
+import { DEFAULT_PREFERENCES, encodePolyline, getThreadId, HOUR_MS } from '@camelbell/domain';
 import {
   applyCommands,
   buildOrder,
@@ -86,7 +86,12 @@ function seedThread(load, { shipper, driver, truck }) {
 /** Stores both accounts, an open load with a quote, an unpaid order and one in transit. */
 export function seedDocuments() {
   const loadingWindow = { load_from: now + HOUR_MS, load_to: now + 5 * HOUR_MS };
-  const load = { ...LOAD, ...TIMES, ...loadingWindow, route_path: [FOSHAN, CHANGSHA] };
+  const load = {
+    ...LOAD,
+    ...TIMES,
+    ...loadingWindow,
+    route_polyline: encodePolyline([FOSHAN, CHANGSHA]),
+  };
   const unpaidOrder = { ...buildOrder(), ...TIMES, load, payment_due_at: now + HOUR_MS / 2 };
   const commands = [PAY, MARK_LOADED, PING].map((command) => ({ ...command, now }));
   const order = applyCommands(commands, unpaidOrder);

@@ -1,4 +1,5 @@
 import {
+  decodePolyline,
   formatChinaTimestamp,
   MINUTE_MS,
   MOVING_PING_INTERVAL_MS,
@@ -27,7 +28,7 @@ test(
       await expect.poll(() => marker.boundingBox(), { timeout: 30_000 }).not.toEqual(markerBox);
     }
 
-    const path = order.load.route_path;
+    const path = decodePolyline(order.load.route_polyline);
     const device = await createDevice({ position: path[Math.floor(path.length / 2)] });
     const driverPage = await openPhone(driver, { device });
     await expectMarkerToFollowPing(() => startSharing(driverPage));

@@ -25,7 +25,6 @@ export async function seedDeliveredOrders(
       id,
       shipper_id: getBulkId('shipper', index % pairCount),
       driver_id: getBulkId('driver', index % pairCount),
-      load: { ...template.load, route_path: [] },
     };
     const entry: JournalEntry = {
       id,

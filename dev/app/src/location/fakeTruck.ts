@@ -1,5 +1,6 @@
 import {
   collections,
+  decodePolyline,
   HOUR_MS,
   listPathSegments,
   projectOntoPath,
@@ -20,7 +21,7 @@ const DRIVE_INTERVAL_MS = 3 * SECOND_MS;
 function getRoutePath(): Coordinates[] {
   const orderId = listTrips().at(-1)?.orderId;
   const queryKey = ['document', getSessionUserId(), collections.orders.path, orderId];
-  return queryClient.getQueryData<Order>(queryKey)?.load.route_path ?? [];
+  return decodePolyline(queryClient.getQueryData<Order>(queryKey)?.load.route_polyline ?? '');
 }
 
 /** Returns null beyond the end of `path`. */

@@ -7,7 +7,7 @@ import {
 } from '@camelbell/domain';
 import { LABEL_SEPARATOR, NUMERAL, parseOrNull, RANGE_SEPARATOR } from './numerals';
 import type { PostingScanner } from './scanner';
-import { createPattern, getMatchRange, getUniqueValue } from './scanner';
+import { createPattern, findMatches, getMatchRange, getUniqueValue } from './scanner';
 
 const CURRENCY_PREFIX = '(?:(?:¥|rmb|cny) ?)';
 const CURRENCY_SUFFIX = String.raw`(?: ?(?:元|块钱?|(?:yuan|rmb|cny)\b))`;
@@ -84,7 +84,7 @@ function extractFreightAmounts(scanner: PostingScanner): string[] {
     scanner.consumeAll(createPattern(`(?:到付|现金|现付):?${MONEY}`));
   }
   const currencyAmounts = scanner.consumeAll(CURRENCY_PRICE_PATTERN).map(getAmountText);
-  const bareMatches = [...scanner.remainingText.matchAll(BARE_PRICE_PATTERN)].filter(([text]) =>
+  const bareMatches = findMatches(scanner.remainingText, BARE_PRICE_PATTERN).filter(([text]) =>
     BARE_PRICE_FORM.test(text),
   );
   for (const match of bareMatches) scanner.consumeRange(getMatchRange(match));

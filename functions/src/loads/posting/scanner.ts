@@ -17,7 +17,7 @@ export class PostingScanner {
 
   /** Consumes and returns every match of `pattern`, which must have the global flag. */
   consumeAll(pattern: RegExp): RegExpExecArray[] {
-    const matches = [...this.remainingText.matchAll(pattern)];
+    const matches = findMatches(this.remainingText, pattern);
     for (const match of matches) this.consumeRange(getMatchRange(match));
     return matches;
   }
@@ -26,6 +26,16 @@ export class PostingScanner {
 export interface TextRange {
   startIndex: number;
   endIndex: number;
+}
+
+/**
+ * Like `matchAll`, for a global `pattern` that matches no empty string. `matchAll` copies its
+ * pattern, and compiling these copies again after a garbage collection takes about 200 ms.
+ */
+export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
 }
 
 export function getMatchRange(match: RegExpExecArray): TextRange {

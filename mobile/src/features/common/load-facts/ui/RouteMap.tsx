@@ -1,4 +1,5 @@
-import type { LoadDetails } from '@camelbell/domain';
+import { decodePolyline, type LoadDetails } from '@camelbell/domain';
+import { useMemo } from 'react';
 import { MapView, type MapMarker } from '@/shared/device';
 import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -14,6 +15,7 @@ interface RouteMapProps {
 export function RouteMap({ load, truckMarker, height = DEFAULT_HEIGHT }: RouteMapProps) {
   const { t } = useTranslation();
   const { formatPlace } = useFormat();
+  const routePath = useMemo(() => decodePolyline(load.route_polyline), [load.route_polyline]);
 
   const stopMarkers = (['origin', 'dest'] as const).map((stop): MapMarker => ({
     id: stop,
@@ -23,5 +25,5 @@ export function RouteMap({ load, truckMarker, height = DEFAULT_HEIGHT }: RouteMa
   }));
   const markers = truckMarker ? [...stopMarkers, truckMarker] : stopMarkers;
 
-  return <MapView height={height} markers={markers} routePath={load.route_path} />;
+  return <MapView height={height} markers={markers} routePath={routePath} />;
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@camelbell/domain';
+import { encodePolyline, HOUR_MS, MINUTE_MS } from '@camelbell/domain';
 import {
   applyCommands,
   CHANGSHA,
@@ -15,9 +15,9 @@ import { estimateArrival } from './arrival';
 // The route is 690 km and takes 10 hours.
 const MIDPOINT = { lat: (FOSHAN.lat + CHANGSHA.lat) / 2, lng: (FOSHAN.lng + CHANGSHA.lng) / 2 };
 
-function buildTrip(commands, route_path = [FOSHAN, CHANGSHA]) {
+function buildTrip(commands, routePath = [FOSHAN, CHANGSHA]) {
   const order = applyCommands(commands);
-  return { ...order, load: { ...order.load, route_path } };
+  return { ...order, load: { ...order.load, route_polyline: encodePolyline(routePath) } };
 }
 
 function buildPing({ lat, lng }, recorded_at) {

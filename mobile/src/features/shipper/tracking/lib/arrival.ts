@@ -1,4 +1,5 @@
 import {
+  decodePolyline,
   findTimelineEntry,
   MINUTE_MS,
   projectOntoPath,
@@ -17,7 +18,7 @@ interface ArrivalEstimate {
 }
 
 function getRemainingFraction(load: LoadDetails, position: Coordinates): number {
-  const projection = projectOntoPath(load.route_path, position);
+  const projection = projectOntoPath(decodePolyline(load.route_polyline), position);
   if (projection === null) return 1;
   const { travelledKm, remainingKm, offsetKm } = projection;
   // A truck beside the route line converges on it, and does not drive straight back to it.
