@@ -32,7 +32,7 @@ test('order', async ({ launchApp, scenario }) => {
   await phone.capture('picked-up');
   await scenario.advanceOrder(deal, 'in_transit');
   await phone.capture('in-transit', { tall: true, dark: true });
-  await deal.driver.call('setTrackingMode', { order_id: order.id, mode: 'foreground' });
+  await deal.driver.call('reportTrackingMode', { order_id: order.id, mode: 'foreground' });
   await phone.waitForText('tracking:panel.limited');
   await phone.capture('tracking-limited');
   await setOffline(phone.page, true);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { Language } from '@camelbell/domain';
-import type { Locator, Page, ViewportSize } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { i18n } from '../../../mobile/src/shared/i18n/i18n';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
