@@ -3,10 +3,10 @@ import { defineMessages } from '@camelbell/domain';
 export const loadFacts = defineMessages({
   en: {
     cargoTitle: 'Cargo details',
-    approximateRoute: 'Rough distance: a stop has no exact position.',
+    approximateRoute: 'The distance is a rough estimate.',
   },
   zh: {
     cargoTitle: '货物信息',
-    approximateRoute: '装卸地没有精确位置，里程仅供参考',
+    approximateRoute: '里程为粗略估算，仅供参考',
   },
 });
