@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@camelbell/domain';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useIsScreenActive } from '../hooks';
 import { getNow, useClockStore } from './clock';
 
@@ -10,7 +10,8 @@ export function useNow(intervalMs: number = MINUTE_MS): number {
 
   useEffect(() => {
     if (!isActive) return;
-    const updateNow = () => setNow(getNow());
+    // A new time renders every card, which must not delay a tap or a scroll.
+    const updateNow = () => startTransition(() => setNow(getNow()));
     updateNow();
     const timer = setInterval(updateNow, intervalMs);
     const unsubscribe = useClockStore.subscribe(updateNow);

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { startTransition, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 
 /** True while the app is in the foreground. */
 export function useIsAppActive(): boolean {
@@ -10,17 +10,20 @@ export function useIsAppActive(): boolean {
 /** True while the app is in the foreground and the enclosing screen, if any, is focused. */
 export function useIsScreenActive(): boolean {
   const navigation = useContext(NavigationContext);
-  const subscribeToFocus = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  const isFocused = useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+  const [isFocused, setIsFocused] = useState(() => navigation?.isFocused() ?? true);
+
+  useEffect(() => {
+    if (!navigation) return;
+    // As a transition, the new screen is painted before both screens render again.
+    const updateFocus = () => startTransition(() => setIsFocused(navigation.isFocused()));
+    updateFocus();
+    const removeFocusListener = navigation.addListener('focus', updateFocus);
+    const removeBlurListener = navigation.addListener('blur', updateFocus);
+    return () => {
+      removeFocusListener();
+      removeBlurListener();
+    };
+  }, [navigation]);
+
   return useIsAppActive() && isFocused;
 }

@@ -1,15 +1,16 @@
-import type { Load } from '@camelbell/domain';
-import { mapQueryState, useLiveQuery, type QueryState } from '@/shared/api';
+import { mapQueryState, useLiveQuery } from '@/shared/api';
 import { MAX_MAP_TRUCKS, selectAvailableTrucks } from '@/shared/api/queries/trucks';
 import { useCurrentPosition } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { useToast } from '@/shared/ui';
 import { filterAvailableTrucks, getSearchArea } from '../lib/nearbyTrucks';
+import { useLatestLoad } from './useLatestLoad';
 
-export function useNearbyTrucks(latestLoadState: QueryState<Load | null>, now: number) {
+export function useNearbyTrucks(now: number) {
   const { t } = useTranslation('shipperHome');
   const showToast = useToast();
   const { position, requestPosition } = useCurrentPosition();
+  const latestLoadState = useLatestLoad();
 
   const lastOrigin = latestLoadState.data?.origin ?? null;
   const area = getSearchArea(position, lastOrigin);
@@ -29,5 +30,3 @@ export function useNearbyTrucks(latestLoadState: QueryState<Load | null>, now: n
     locateUser: () => void locateUser(),
   };
 }
-
-export type NearbyTrucks = ReturnType<typeof useNearbyTrucks>;

@@ -29,8 +29,7 @@ const TILES = [
 export function HomeScreen() {
   const { t } = useTranslation(['shipperHome', 'shipments', 'common']);
   const navigation = useAppNavigation();
-  const { now, indicators, nearbyTrucks, unansweredQuotes, hasNeverPosted, feedState } =
-    useHomeSummary();
+  const { now, indicators, unansweredQuotes, hasNeverPosted, feedState } = useHomeSummary();
   const emptyKey = hasNeverPosted ? 'empty' : 'idle';
 
   function openShipments(tab: ShipmentsTab): void {
@@ -69,7 +68,7 @@ export function HomeScreen() {
       topBar={<TopBar leading={<Wordmark />} actions={topBarActions} />}
     >
       <VerificationNotice />
-      <NearbyTrucksCard nearby={nearbyTrucks} now={now} />
+      <NearbyTrucksCard now={now} />
       {!hasNeverPosted && <CountTiles tiles={tiles} />}
       <Button icon="add" label={t('postLoad')} onPress={() => navigation.navigate('PostLoad')} />
       <QueryView

@@ -1,5 +1,5 @@
 import type { AvailableTruck } from '@camelbell/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { MapView, type MapMarker } from '@/shared/device';
 import { joinFacts, useFormat } from '@/shared/format';
@@ -7,11 +7,13 @@ import { useTranslation } from '@/shared/i18n';
 import { createStyles } from '@/shared/theme';
 import { Card, IconButton, Row, Stack, Text } from '@/shared/ui';
 import { getMapViewport } from '../lib/nearbyTrucks';
-import type { NearbyTrucks } from '../model/useNearbyTrucks';
+import { useNearbyTrucks } from '../model/useNearbyTrucks';
 
 const MAP_HEIGHT = 148;
 
-export function NearbyTrucksCard({ nearby, now }: { nearby: NearbyTrucks; now: number }) {
+/** Memoized, so that Home's other queries do not render every marker again. */
+export const NearbyTrucksCard = memo(function NearbyTrucksCard({ now }: { now: number }) {
+  const nearby = useNearbyTrucks(now);
   const { t } = useTranslation(['shipperHome', 'common']);
   const { formatAge, formatCity, formatPartyName, formatTruckBody } = useFormat();
   const styles = useStyles();
@@ -84,7 +86,7 @@ export function NearbyTrucksCard({ nearby, now }: { nearby: NearbyTrucks; now: n
       </Row>
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   card: { overflow: 'hidden' },

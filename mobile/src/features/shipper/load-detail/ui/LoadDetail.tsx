@@ -1,5 +1,5 @@
 import { getLoadStatus, type Load } from '@camelbell/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { CargoFacts, RouteMap, RouteSummary } from '@/features/common/load-facts';
 import {
   BookingFailureNotice,
@@ -28,6 +28,8 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
   const showsTargetPrice = isOpen || (status !== 'booked' && load.target_price_cny !== null);
   // The map would push the first quote off a small screen.
   const isMapBelowQuotes = isOpen && load.quote_count > 0;
+  // False in the first render, so that the screen opens before its lower sections are built.
+  const showsLowerSections = useDeferredValue(true, false);
 
   const insuredValue = cargoValueCny === null ? null : formatYuan(cargoValueCny);
   const insuranceFact: Fact = {
@@ -69,10 +71,14 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
       </RouteSummary>
       {!isMapBelowQuotes && <RouteMap load={load} />}
       {isOpen && <QuoteSection load={load} now={now} threadActions={threadActions} />}
-      {isMapBelowQuotes && <RouteMap load={load} />}
-      {isOpen && <MatchingTruckSection load={load} now={now} />}
-      <OtherThreadSection load={load} now={now} />
-      <CargoFacts load={load} extraFacts={[insuranceFact]} />
+      {showsLowerSections && (
+        <>
+          {isMapBelowQuotes && <RouteMap load={load} />}
+          {isOpen && <MatchingTruckSection load={load} now={now} />}
+          <OtherThreadSection load={load} now={now} />
+          <CargoFacts load={load} extraFacts={[insuranceFact]} />
+        </>
+      )}
       {threadActions.offerSheet && (
         <ThreadOfferSheet
           load={load}
