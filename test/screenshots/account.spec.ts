@@ -106,6 +106,7 @@ test('shipper-account', async ({ launchApp, scenario }) => {
 
   await phone.tapButton('supportChat:title');
   await phone.fillField('threads:composer.label', '司机还没到，仓库六点关门，该怎么处理？');
+  await phone.waitForText('supportChat:emptyTitle');
   await phone.capture('support-empty');
   await phone.tapButton('actions.send');
   await phone.page
@@ -120,7 +121,10 @@ test('shipper-account', async ({ launchApp, scenario }) => {
   await phone.capture('sign-out-dialog');
   await phone.tapTestId('dialog-cancel');
   await phone.tapButton('deleteAccount:title');
-  await scenario.createDeal({ shipper, driver });
+  const offer = await scenario.quoteLoad(driver, await scenario.postLoad(shipper));
   await phone.waitForTestId('push-banner');
-  await phone.capture('deletion-with-push-banner');
+  await phone.capture('push-banner');
+  await scenario.acceptOffer(shipper, offer);
+  await phone.waitForText('deleteAccount:blockersTitle');
+  await phone.capture('deletion-blocked');
 });

@@ -77,7 +77,7 @@ export const errors = defineMessages({
       unknown: 'This offer has ended. See the conversation for the reason.',
     },
     notVerified: {
-      unverified: 'Finish verification to start making deals.',
+      unverified: 'Verify your real name to start making deals.',
       pending: 'You can make deals once your verification is approved.',
       rejected: 'Your verification was rejected. See the reason and submit it again.',
     },
