@@ -19,8 +19,8 @@ export default defineConfig({
   // dependencies would order them too, but `--grep` does not filter a dependency's tests.
   workers: 1,
   projects: [
-    { name: 'main', grepInvert: CLOCK_TAG },
-    ...(canMoveClock ? [{ name: 'clock', grep: CLOCK_TAG }] : []),
+    { name: 'main', grepInvert: CLOCK_TAG, outputDir: 'test-results/main' },
+    ...(canMoveClock ? [{ name: 'clock', grep: CLOCK_TAG, outputDir: 'test-results/clock' }] : []),
   ],
   use: {
     launchOptions: getChromiumLaunchOptions(),

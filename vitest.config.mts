@@ -23,6 +23,8 @@ function defineEmulatorProject(name: string) {
 
 export default defineConfig({
   test: {
+    // The default on two cores is one worker, which would mostly wait for the emulator.
+    maxWorkers: 4,
     silent: 'passed-only',
     projects: [
       {

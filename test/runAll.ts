@@ -10,8 +10,9 @@ import { listUndeclaredIndexes } from './support/indexUsage';
 
 const SUITES = [
   { command: 'vitest', args: ['run'], directory: '.' },
-  { command: 'jest', args: ['--passWithNoTests'], directory: 'mobile' },
-  { command: 'playwright', args: ['test'], directory: '.' },
+  { command: 'jest', args: ['--maxWorkers=2'], directory: 'mobile' },
+  { command: 'playwright', args: ['test', '--project=main', '--workers=2'], directory: '.' },
+  { command: 'playwright', args: ['test', '--project=clock'], directory: '.' },
 ];
 
 /** `npm test`: starts one test stack, runs every suite on it, then checks the indexes. */

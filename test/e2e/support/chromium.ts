@@ -1,7 +1,13 @@
 import which from 'which';
 import { CHROMIUM_LOOPBACK_ARGUMENTS } from '../../../dev/runner/loopback';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell opens a page with less than half the CPU time of the full browser. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function getChromiumLaunchOptions() {
   const executablePath =
