@@ -25,17 +25,17 @@ const SMS_BY_STATUS: Partial<Record<OrderStatus, (order: Order, recipient: Role)
     const freight = formatYuan(order.freight_cny);
     if (recipient === 'shipper') {
       return {
-        zh: `已按 ${freight} 成交，请在 ${PAYMENT_MINUTES} 分钟内付款，逾期自动取消。`,
+        zh: `已按 ${freight} 成交，请在 ${PAYMENT_MINUTES} 分钟内支付，逾期自动取消。`,
         en: `booked at ${freight}. Pay within ${PAYMENT_MINUTES} minutes, or it is cancelled.`,
       };
     }
     return {
-      zh: `已按 ${freight} 成交。货主尚未付款，请勿出发。`,
+      zh: `已按 ${freight} 成交。货主尚未支付，请勿出发。`,
       en: `booked at ${freight}. Not paid yet, do not set off.`,
     };
   },
   paid_escrow: (order) => ({
-    zh: `货主已付款，平台为您担保 ${formatYuan(getDriverTotal(order))}，可以出发装货。`,
+    zh: `货主已支付，平台为您托管 ${formatYuan(getDriverTotal(order))}，可以出发装货。`,
     en: `paid. ${formatYuan(getDriverTotal(order))} is held for you. You can set off.`,
   }),
   cancelled: () => ({
@@ -47,7 +47,7 @@ const SMS_BY_STATUS: Partial<Record<OrderStatus, (order: Order, recipient: Role)
     en: `delivered. Please confirm; the freight is released in ${RELEASE_HOURS} hours.`,
   }),
   disputed: () => ({
-    zh: '订单有纠纷，担保款已冻结。请打开驼铃说明情况。',
+    zh: '订单有纠纷，托管款已冻结。请打开驼铃说明情况。',
     en: 'the order is disputed and its money is frozen. Open Camelbell to respond.',
   }),
 };

@@ -33,7 +33,7 @@ describe('recipients', () => {
     await world.service.runSweep();
 
     expect(listSmsTexts(world, deal.driver)).toEqual(
-      matchFragments('请勿出发', '担保 ¥2,100', '纠纷'),
+      matchFragments('请勿出发', '托管 ¥2,100', '纠纷'),
     );
     expect(listSmsTexts(world, deal.shipper)).toEqual(matchFragments('已送达'));
   });
@@ -48,7 +48,7 @@ describe('recipients', () => {
 
     await world.service.runSweep();
 
-    expect(listSmsTexts(world, shipper)).toEqual(matchFragments('¥1,800 成交，请在 30 分钟内付款'));
+    expect(listSmsTexts(world, shipper)).toEqual(matchFragments('¥1,800 成交，请在 30 分钟内支付'));
     expect(listSmsTexts(world, driver)).toEqual([]);
   });
 
