@@ -52,6 +52,8 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
     // Chromium treats a fulfilled document as public, and would block its requests to loopback.
     await page.context().grantPermissions(['local-network-access']);
     await page.route(isAppFileUrl, serveAppFile);
+    // A font requested before this route would fail with the network.
+    await page.evaluate('document.fonts.ready');
   }
   await page.context().setOffline(isOffline);
   if (!isOffline) await page.unroute(isAppFileUrl, serveAppFile);
