@@ -2,7 +2,7 @@ import type { User } from '@camelbell/domain';
 import { collections } from '@camelbell/domain';
 import { requireFound } from '../platform/reader';
 import type { Transaction } from '../platform/transaction';
-import { scheduleCleanup } from './cleanup';
+import { endDriverListings, scheduleCleanup } from './cleanup';
 import { identities } from './registries';
 
 /** Marks the ID number of a verified user, and returns every account that shares it. */
@@ -28,6 +28,7 @@ export async function saveSuspension(
   for (const user of users) {
     tx.set(tx.doc(collections.users, user.id), { ...user, suspended });
     if (suspended) scheduleCleanup(tx, user.id, now);
+    if (suspended && user.role === 'driver') await endDriverListings(tx, user.id, now);
   }
   return users;
 }

@@ -87,7 +87,7 @@ const decideDispute = defineHandler(
       const [driverWallet] = await tx.getAll([
         tx.doc(collections.wallets, order.driver_id),
         tx.doc(collections.wallets, order.shipper_id),
-        ...listProfileRefs(tx, order),
+        ...(decision.event === 'decide_for_driver' ? listProfileRefs(tx, order) : []),
       ]);
       const step = requireStep(order, {
         ...decision,

@@ -7,6 +7,7 @@ import {
   readPlate,
   RefusalError,
 } from '@camelbell/domain';
+import { driverActivities } from '../accounts/activity';
 import { startCleanup } from '../accounts/cleanup';
 import { phoneOwners, plateOwners } from '../accounts/registries';
 import { saveSuspension } from '../accounts/suspension';
@@ -55,13 +56,17 @@ const setSuspension = defineHandler('setSuspension', async (input, context) => {
   assertNotOwnCase(staff, [input.user_id]);
   const { suspended } = input;
   const users = await db.transact(async (tx) => {
-    const subject = await tx.getRequired(tx.doc(collections.users, input.user_id));
+    const subjectRef = tx.doc(collections.users, input.user_id);
+    await tx.prefetch([subjectRef, tx.doc(driverActivities, input.user_id)]);
+    const subject = await tx.getRequired(subjectRef);
     // Deletion erased the ID number's hash, so the change would reach nobody.
     if (subject.deleted_at !== null) throw new RefusalError({ code: 'not_found' });
     logAction(tx, subject.id, input.reason, suspended ? 'suspended' : 'reinstated');
     return saveSuspension(tx, subject, suspended, now);
   });
-  if (suspended) await Promise.all(users.map((user) => startCleanup(context, user)));
+  // A shipper's open loads can be too many for the transaction above.
+  const shipper = users.find(({ role }) => role === 'shipper');
+  if (suspended && shipper) await startCleanup(context, shipper);
   return null;
 });
 
