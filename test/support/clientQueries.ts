@@ -32,6 +32,7 @@ export const QUERY_ARGUMENTS: Record<string, unknown[][]> = {
   selectActiveThreads: listCombinations(ROLES, [ID]),
   selectAvailableTrucks: [[null], [AREA]],
   selectBookedThreads: listCombinations(ROLES, [ID]),
+  selectOwnAvailability: [[ID]],
   selectFamiliarTrucks: [[ID]],
   selectGifts: [[]],
   selectInactiveLoadThreads: [[ID, ID]],

@@ -29,6 +29,18 @@ export function selectAvailableTrucks(area: SearchArea | null): QuerySpec<Availa
   };
 }
 
+/**
+ * A query, not a document listener: on the emulator, a listener on the missing document sometimes
+ * missed its creation while Home's other listeners were starting.
+ */
+export function selectOwnAvailability(driverId: string): QuerySpec<AvailableTruck> {
+  return {
+    collection: collections.availableTrucks,
+    filters: [{ field: 'driver_id', operator: '==', value: driverId }],
+    limit: 1,
+  };
+}
+
 export function selectFamiliarTrucks(shipperId: string): ListSpec<FamiliarTruck> {
   return {
     collection: collections.familiarTrucks(shipperId),
