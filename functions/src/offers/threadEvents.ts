@@ -29,8 +29,19 @@ export async function recordThreadEvent(
   await saveThread(tx, { ...thread, status, offer }, { from: by ?? null, content, now });
 }
 
-export function listThreadsOfLoad(tx: Transaction, loadId: string): Promise<Thread[]> {
-  return tx.list(tx.collection(collections.threads).where('load_id', '==', loadId));
+/**
+ * Creating a thread also writes its load, so locking the load fixes the set of threads. The query
+ * can then run outside the transaction, where it takes no range lock on other loads' threads.
+ */
+export async function listThreadsOfLoad(tx: Transaction, loadId: string): Promise<Thread[]> {
+  await tx.prefetch([tx.doc(collections.loads, loadId)]);
+  const { docs } = await tx
+    .collection(collections.threads)
+    .where('load_id', '==', loadId)
+    .select()
+    .get();
+  const threads = await tx.getAll(docs.map(({ id }) => tx.doc(collections.threads, id)));
+  return threads.filter((thread) => thread !== null);
 }
 
 /** Reads in one round trip what ending the active offers of `threads` needs. */
