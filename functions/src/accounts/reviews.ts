@@ -1,7 +1,6 @@
 import type { ReviewSummary, Truck } from '@camelbell/domain';
 import { collections, defineCollection, RefusalError } from '@camelbell/domain';
-import { requireLiveUser } from '../platform/access';
-import { defineHandler } from '../platform/handler';
+import { defineTransaction } from '../platform/handler';
 import { computeKeyedHash } from '../platform/hash';
 import { createInputRefusal } from '../platform/input';
 import { savePhoto } from '../platform/photos';
@@ -33,18 +32,15 @@ export function saveVehicle(
   });
 }
 
-export const submitVerification = defineHandler('submitVerification', (input, context) => {
-  const { transactOnce, settings, user: caller, now } = context;
-  const truck = caller.role === 'driver' ? input.truck : null;
-  if (caller.role === 'driver' && !truck) throw createInputRefusal('truck', 'required');
-
-  return transactOnce(async (tx) => {
-    const userRef = tx.doc(collections.users, caller.id);
-    const user = requireLiveUser(await tx.get(userRef));
+export const submitVerification = defineTransaction('submitVerification', {
+  listRefs: () => [],
+  async run(input, { tx, settings, user, now }) {
+    const truck = user.role === 'driver' ? input.truck : null;
+    if (user.role === 'driver' && !truck) throw createInputRefusal('truck', 'required');
     if (user.verify_status === 'pending' || user.verify_status === 'verified') {
       throw new RefusalError({ code: 'verification_already_submitted' });
     }
-    tx.set(userRef, {
+    tx.set(tx.doc(collections.users, user.id), {
       ...user,
       legal_name: input.legal_name,
       id_number_hash: computeKeyedHash(settings, 'id_number', input.id_number),
@@ -55,7 +51,7 @@ export const submitVerification = defineHandler('submitVerification', (input, co
       id: input.request_id,
       kind: 'identity',
       user_id: user.id,
-      role: caller.role,
+      role: user.role,
       phone: user.phone,
       legal_name: input.legal_name,
       truck,
@@ -64,30 +60,28 @@ export const submitVerification = defineHandler('submitVerification', (input, co
     openReview(tx, review, input.photo);
     if (truck) saveVehicle(tx, review, truck, false);
     return null;
-  });
+  },
 });
 
-export const submitVehicleChange = defineHandler(
-  'submitVehicleChange',
-  ({ request_id, truck, photo }, { transactOnce, user, now }) =>
-    transactOnce(async (tx) => {
-      const vehicleRef = tx.doc(collections.vehicles, user.id);
-      const vehicle = await tx.getRequired(vehicleRef);
-      if (vehicle.pending_change)
-        throw new RefusalError({ code: 'verification_already_submitted' });
+export const submitVehicleChange = defineTransaction('submitVehicleChange', {
+  listRefs: (tx, _input, userId) => [tx.doc(collections.vehicles, userId)],
+  async run({ request_id, truck, photo }, { tx, user, now }) {
+    const vehicleRef = tx.doc(collections.vehicles, user.id);
+    const vehicle = await tx.getRequired(vehicleRef);
+    if (vehicle.pending_change) throw new RefusalError({ code: 'verification_already_submitted' });
 
-      tx.set(vehicleRef, { ...vehicle, pending_change: truck, change_reject_reason: null });
-      const review: ReviewSummary = {
-        id: request_id,
-        kind: 'vehicle',
-        user_id: user.id,
-        role: user.role,
-        phone: user.phone,
-        legal_name: requireFound(user.legal_name),
-        truck,
-        created_at: now,
-      };
-      openReview(tx, review, photo);
-      return null;
-    }),
-);
+    tx.set(vehicleRef, { ...vehicle, pending_change: truck, change_reject_reason: null });
+    const review: ReviewSummary = {
+      id: request_id,
+      kind: 'vehicle',
+      user_id: user.id,
+      role: user.role,
+      phone: user.phone,
+      legal_name: requireFound(user.legal_name),
+      truck,
+      created_at: now,
+    };
+    openReview(tx, review, photo);
+    return null;
+  },
+});

@@ -8,11 +8,11 @@ import {
   MAX_UNDELIVERED_FOR_INSTANT_BOOKING,
   RefusalError,
 } from '@camelbell/domain';
+import { applyOrderDeadline } from '../loads/currentLoad';
 import { updateLoad } from '../loads/store';
 import { notifyBooking } from '../orders/notifications';
 import { saveOrder } from '../orders/store';
-import { isActiveUser } from '../platform/access';
-import { defineHandler } from '../platform/handler';
+import { defineTransaction } from '../platform/handler';
 import { assertBelowLimit } from '../platform/rateLimit';
 import { requireFound } from '../platform/reader';
 import type { Transaction } from '../platform/transaction';
@@ -21,12 +21,12 @@ import type { Negotiation } from './negotiation';
 import {
   assertLoadRevision,
   countLiveTrips,
+  getLoadLockKeys,
   getNegotiation,
   getOwnThread,
   hasConflictingTrip,
-  prepareNegotiation,
+  listNegotiationRefs,
   requireActiveOffer,
-  transactOnLoad,
 } from './negotiation';
 import {
   closeThreads,
@@ -48,16 +48,13 @@ async function bookLoad(
   { load, thread, vehicle, activity }: Negotiation,
   { orderId, freightCny, by, now }: Acceptance,
 ): Promise<Order> {
-  const [threads, [shipperUser, shipper, cargoValue]] = await Promise.all([
+  const [threads, [shipper, cargoValue]] = await Promise.all([
     listThreadsOfLoad(tx, load.id),
     tx.getAll([
-      // Read in the transaction even if she is the caller, to serialize with her account's deletion.
-      tx.doc(collections.users, load.shipper_id),
       tx.doc(collections.profiles, load.shipper_id),
       tx.doc(collections.cargoValues, load.id),
     ]),
   ]);
-  if (!isActiveUser(shipperUser)) throw new RefusalError({ code: 'counterparty_unavailable' });
 
   const order = createOrder({
     orderId,
@@ -94,10 +91,11 @@ async function bookLoad(
   return order;
 }
 
-export const acceptOffer = defineHandler('acceptOffer', (input, context) =>
-  transactOnLoad(context, input.load_id, async (tx) => {
-    const { user, now } = context;
-    await prepareNegotiation(tx, input, now);
+export const acceptOffer = defineTransaction('acceptOffer', {
+  listRefs: listNegotiationRefs,
+  getLockKeys: getLoadLockKeys,
+  async run(input, { tx, user, now }) {
+    await applyOrderDeadline(tx, input.load_id, now);
     const thread = await getOwnThread(tx, user, input);
     if (thread.offer?.id === input.offer_id) {
       if (thread.offer.from_role === user.role) throw new RefusalError({ code: 'own_offer' });
@@ -116,8 +114,8 @@ export const acceptOffer = defineHandler('acceptOffer', (input, context) =>
       now,
     });
     return { order_id: order.id };
-  }),
-);
+  },
+});
 
 function assertInstantBookingTerms({ load, vehicle }: Negotiation, priceCny: number) {
   if (!load.instant_booking || load.target_price_cny === null) {
@@ -130,11 +128,12 @@ function assertInstantBookingTerms({ load, vehicle }: Negotiation, priceCny: num
   if (!fits) throw new RefusalError({ code: 'truck_mismatch', mismatches });
 }
 
-export const bookInstantly = defineHandler('bookInstantly', (input, context) =>
-  transactOnLoad(context, input.load_id, async (tx) => {
-    const { user, now } = context;
+export const bookInstantly = defineTransaction('bookInstantly', {
+  listRefs: (tx, { load_id }, userId) => listNegotiationRefs(tx, { load_id, driver_id: userId }),
+  getLockKeys: getLoadLockKeys,
+  async run(input, { tx, user, now }) {
     const key = { load_id: input.load_id, driver_id: user.id };
-    await prepareNegotiation(tx, key, now);
+    await applyOrderDeadline(tx, input.load_id, now);
     const stored = await tx.get(tx.doc(collections.threads, getThreadId(input.load_id, user.id)));
     if (stored?.order_id && stored.offer?.price_cny === input.price_cny) {
       return { order_id: stored.order_id };
@@ -163,5 +162,5 @@ export const bookInstantly = defineHandler('bookInstantly', (input, context) =>
       { orderId: input.request_id, freightCny: input.price_cny, by: 'driver', now },
     );
     return { order_id: order.id };
-  }),
-);
+  },
+});

@@ -16,8 +16,7 @@ import { driverActivities } from '../accounts/activity';
 import { applyOrderDeadline } from '../loads/currentLoad';
 import { assertLoadOpen } from '../loads/store';
 import { isActiveUser } from '../platform/access';
-import type { TransactionBody } from '../platform/database';
-import type { BaseCallContext, UserWithRole } from '../platform/handler';
+import type { UserWithRole } from '../platform/handler';
 import type { Transaction } from '../platform/transaction';
 import type { ThreadDraft } from './threadStore';
 
@@ -35,16 +34,12 @@ export interface Negotiation {
   activity: DriverActivity;
 }
 
-/** `transactOnce` for the calls that many drivers make on one load at the same moment. */
-export function transactOnLoad<Result>(
-  { mutex, transactOnce }: BaseCallContext<Result>,
-  loadId: string,
-  body: TransactionBody<Result>,
-): Promise<Result> {
-  return mutex.runExclusive([loadId], () => transactOnce(body));
+/** The `getLockKeys` of the calls that many drivers make on one load at the same moment. */
+export function getLoadLockKeys({ load_id }: { load_id: string }): string[] {
+  return [load_id];
 }
 
-/** The documents that `getNegotiation` reads first, for callers that add to the round trip. */
+/** The documents that `getNegotiation` reads first. */
 export function listNegotiationRefs(tx: Transaction, { load_id, driver_id }: ThreadKey) {
   return [
     tx.doc(collections.loads, load_id),
@@ -54,12 +49,6 @@ export function listNegotiationRefs(tx: Transaction, { load_id, driver_id }: Thr
     tx.doc(collections.vehicles, driver_id),
     tx.doc(driverActivities, driver_id),
   ] as const;
-}
-
-/** Reads a negotiation's documents in one round trip and brings its load up to `now`. */
-export async function prepareNegotiation(tx: Transaction, key: ThreadKey, now: number) {
-  await tx.prefetch(listNegotiationRefs(tx, key));
-  await applyOrderDeadline(tx, key.load_id, now);
 }
 
 function createThread(load: Load, driver: Profile, vehicle: Vehicle, now: number): ThreadDraft {
@@ -97,7 +86,7 @@ export async function getNegotiation(
   key: ThreadKey,
   now: number,
 ): Promise<Negotiation> {
-  await prepareNegotiation(tx, key, now);
+  await applyOrderDeadline(tx, key.load_id, now);
   const [load, storedThread, driverUser, driver, vehicle, activity] = await tx.getAll(
     listNegotiationRefs(tx, key),
   );
@@ -106,8 +95,7 @@ export async function getNegotiation(
   }
   assertLoadOpen(load, now);
 
-  const shipperUser =
-    user.role === 'shipper' ? user : await tx.get(tx.doc(collections.users, load.shipper_id));
+  const shipperUser = await tx.get(tx.doc(collections.users, load.shipper_id));
   assertPartiesMayDeal(shipperUser, driverUser);
   if (!driver || !activity || !vehicle?.verified) {
     throw new RefusalError({ code: 'counterparty_unavailable' });
@@ -135,14 +123,13 @@ export async function getOwnThread(
   return thread;
 }
 
-/** `getOwnThread`, with the documents that a change of its status updates in the same round trip. */
-export async function getOwnThreadForUpdate(tx: Transaction, user: UserWithRole, key: ThreadKey) {
-  await tx.prefetch([
-    tx.doc(collections.threads, getThreadId(key.load_id, key.driver_id)),
-    tx.doc(collections.loads, key.load_id),
-    tx.doc(driverActivities, key.driver_id),
-  ]);
-  return getOwnThread(tx, user, key);
+/** A thread, and the documents that a change of its status updates. */
+export function listThreadRefs(tx: Transaction, { load_id, driver_id }: ThreadKey) {
+  return [
+    tx.doc(collections.threads, getThreadId(load_id, driver_id)),
+    tx.doc(collections.loads, load_id),
+    tx.doc(driverActivities, driver_id),
+  ];
 }
 
 /** Returns the offer if it is still the thread's active one, and otherwise says what replaced it. */

@@ -88,6 +88,11 @@ export async function runCommand(tx: Transaction, order: Order, command: OrderCo
   if (step) await applyStep(tx, step);
 }
 
+/** The `listRefs` of a call that starts by reading the order that it names. */
+export function listOrderRefs(tx: Transaction, { order_id }: { order_id: string }): Ref[] {
+  return [tx.doc(collections.orders, order_id)];
+}
+
 /** Reads an order and applies a passed deadline first, so that a late sweep changes no outcome. */
 export async function getCurrentOrder(tx: Transaction, orderId: string, now: number) {
   const order = await tx.getRequired(tx.doc(collections.orders, orderId));

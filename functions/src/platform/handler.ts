@@ -4,14 +4,16 @@ import type {
   CallName,
   CallResult,
   ParsedCallInput,
+  RefusalError,
   Role,
   SupportCallName,
   User,
 } from '@camelbell/domain';
 import type { ServerContext } from './context';
 import type { TransactionBody } from './database';
-import type { KeyedMutex } from './keyedMutex';
+import type { Ref } from './reader';
 import type { StaffCaller } from './staff';
+import type { Transaction } from './transaction';
 
 export type UserWithRole = User & { role: Role };
 
@@ -29,18 +31,34 @@ type Caller<Name extends CallName> = Name extends AppCallName
 
 export interface BaseCallContext<Result> extends ServerContext {
   now: number;
-  mutex: KeyedMutex;
   /** `db.transact` that also stores the result under the input's `request_id`. */
   transactOnce: (body: TransactionBody<Result>) => Promise<Result>;
 }
 
 export type CallContext<Name extends CallName> = BaseCallContext<CallResult<Name>> & Caller<Name>;
 
-/** A handler with its types erased, as the pipeline holds it. */
-export interface Handler {
-  name: CallName;
+interface BaseTransactionContext extends ServerContext {
+  now: number;
+  tx: Transaction;
+}
+
+interface TransactionDefinition<Input, Context, Result> {
+  /** The documents that `run` reads first. `userId` is the caller, not yet authorized. */
+  listRefs(tx: Transaction, input: Input, userId: string): readonly Ref[];
+  /** Calls that share a key run in sequence on one server instance. */
+  getLockKeys?(input: Input): string[];
+  /** A `TransactionBody`: it may run several times, and must have no effect outside `tx`. */
+  run(input: Input, context: Context): Promise<Result | RefusalError>;
+}
+
+type TransactionHandler = TransactionDefinition<unknown, BaseTransactionContext, unknown>;
+
+interface PlainHandler {
   run(input: unknown, context: BaseCallContext<unknown>): unknown;
 }
+
+/** A handler with its types erased, as the pipeline holds it. */
+export type Handler = { name: CallName } & (PlainHandler | TransactionHandler);
 
 /** Binds `run` to a call of the contract. The pipeline has checked access and parsed the input. */
 export function defineHandler<Name extends CallName>(
@@ -50,5 +68,20 @@ export function defineHandler<Name extends CallName>(
     context: CallContext<Name>,
   ) => CallResult<Name> | Promise<CallResult<Name>>,
 ): Handler {
-  return { name, run: run as Handler['run'] };
+  return { name, run: run as PlainHandler['run'] };
+}
+
+/**
+ * `defineHandler` for a call that is one transaction. The pipeline checks access inside it, and
+ * reads the caller's documents in one round trip with those of `listRefs`.
+ */
+export function defineTransaction<Name extends AppCallName | SupportCallName>(
+  name: Name,
+  definition: TransactionDefinition<
+    ParsedCallInput<Name>,
+    BaseTransactionContext & Caller<Name>,
+    CallResult<Name>
+  >,
+): Handler {
+  return { name, ...(definition as TransactionHandler) };
 }

@@ -6,13 +6,22 @@ export function createInputRefusal(field: string, issue: InputIssue): RefusalErr
   return new RefusalError({ code: 'invalid_input', field, issue });
 }
 
-/** @throws RefusalError `invalid_input` that names the first field at fault. */
-export function parseInput<Output>(
-  schema: v.GenericSchema<unknown, Output>,
+type InputSchema<Output> = v.GenericSchema<unknown, Output>;
+
+/** Returns the parsed input, or an `invalid_input` refusal that names the first field at fault. */
+export function tryParseInput<Output>(
+  schema: InputSchema<Output>,
   input: unknown,
-): Output {
+): Output | RefusalError {
   const result = v.safeParse(schema, input, { abortEarly: true });
   if (result.success) return result.output;
   const [issue] = result.issues;
-  throw createInputRefusal(v.getDotPath(issue) ?? '', toInputIssue(issue.message));
+  return createInputRefusal(v.getDotPath(issue) ?? '', toInputIssue(issue.message));
+}
+
+/** @throws the refusal of `tryParseInput`. */
+export function parseInput<Output>(schema: InputSchema<Output>, input: unknown): Output {
+  const result = tryParseInput(schema, input);
+  if (result instanceof RefusalError) throw result;
+  return result;
 }

@@ -1,15 +1,15 @@
 import type { AppCallName, CallName, SignInCallName, SupportCallName } from '@camelbell/domain';
-import { allCalls, appCalls, collections, idSchema, RefusalError } from '@camelbell/domain';
+import { allCalls, idSchema, RefusalError } from '@camelbell/domain';
 import * as v from 'valibot';
-import { assertAccess, requireLiveUser } from './access';
 import type { ServerContext } from './context';
+import type { Gate } from './gates';
+import { createAppGate, createSupportGate, SIGN_IN_GATE } from './gates';
 import type { BaseCallContext, Handler } from './handler';
 import { computeKeyedHash } from './hash';
-import { parseInput } from './input';
+import { tryParseInput } from './input';
 import { KeyedMutex } from './keyedMutex';
 import type { IdempotentRequest } from './receipts';
 import { recoverFirstResult, transactWithReceipt } from './receipts';
-import { createStaffCaller, staffMembers } from './staff';
 
 const requestIdSchema = v.object({ request_id: idSchema });
 
@@ -18,12 +18,11 @@ function findRequestId(input: unknown): string | null {
   return result.success ? result.output.request_id : null;
 }
 
-interface AuthorizedCall {
-  name: CallName;
-  rawInput: unknown;
-  userId: string | null;
-  /** The properties that the handler's context gains: `user`, or those of `StaffCaller`. */
-  caller: object;
+interface ParsedCall {
+  handler: Handler;
+  input: unknown;
+  gate: Gate;
+  now: number;
 }
 
 /** Does the live-user check, access control, parsing and idempotency, once for all calls. */
@@ -32,48 +31,58 @@ export function createPipeline(server: ServerContext, handlers: readonly Handler
   const mutex = new KeyedMutex();
   const handlersByName = new Map(handlers.map((handler) => [handler.name, handler]));
 
-  async function runHandler({ name, rawInput, userId, caller }: AuthorizedCall) {
+  async function runHandler(
+    { handler, input, gate, now }: ParsedCall,
+    transactOnce: BaseCallContext<unknown>['transactOnce'],
+  ) {
+    if (!('listRefs' in handler)) {
+      const caller = await gate.authorize(db, now);
+      return handler.run(input, { ...server, ...caller, now, transactOnce });
+    }
+    return mutex.runExclusive(handler.getLockKeys?.(input) ?? [], () =>
+      transactOnce(async (tx) => {
+        await tx.prefetch([...gate.refs, ...handler.listRefs(tx, input, gate.userId)]);
+        const caller = await gate.authorize(tx, now);
+        return handler.run(input, { ...server, ...caller, now, tx });
+      }),
+    );
+  }
+
+  async function runCall(name: CallName, rawInput: unknown, gate: Gate): Promise<unknown> {
     const handler = handlersByName.get(name);
     if (!handler) throw new Error(`No handler is registered for call name=${name}`);
-    const input = parseInput<unknown>(allCalls[name].input, rawInput);
     const now = ports.clock.now();
-    const runWith = (transactOnce: BaseCallContext<unknown>['transactOnce']) =>
-      handler.run(input, { ...server, ...caller, now, mutex, transactOnce });
+    const input = tryParseInput<unknown>(allCalls[name].input, rawInput);
+    if (input instanceof RefusalError) {
+      // A caller without access gets that refusal, since correcting the input would not help.
+      await gate.authorize(db, now);
+      throw input;
+    }
 
+    const call = { handler, input, gate, now };
     const requestId = findRequestId(input);
-    if (requestId === null) return runWith((body) => db.transact(body));
+    if (requestId === null) return runHandler(call, (body) => db.transact(body));
 
     const request: IdempotentRequest = {
       id: requestId,
-      fingerprint: computeKeyedHash(settings, 'request', JSON.stringify([userId, name, input])),
+      fingerprint: computeKeyedHash(
+        settings,
+        'request',
+        JSON.stringify([gate.userId, name, input]),
+      ),
     };
     try {
-      return await runWith((body) => transactWithReceipt(db, request, now, body));
+      return await runHandler(call, (body) => transactWithReceipt(db, request, now, body));
     } catch (error) {
       return recoverFirstResult(db, request, error);
     }
   }
 
   return {
-    callSignIn(name: SignInCallName, rawInput: unknown): Promise<unknown> {
-      return runHandler({ name, rawInput, userId: null, caller: {} });
-    },
-
-    async callApp(userId: string, name: AppCallName, rawInput: unknown): Promise<unknown> {
-      const user = requireLiveUser(await db.get(db.doc(collections.users, userId)));
-      assertAccess(user, appCalls[name].access);
-      return runHandler({ name, rawInput, userId, caller: { user } });
-    },
-
-    async callSupport(userId: string, name: SupportCallName, rawInput: unknown): Promise<unknown> {
-      const [userDocument, staff] = await db.getAll([
-        db.doc(collections.users, userId),
-        db.doc(staffMembers, userId),
-      ]);
-      requireLiveUser(userDocument);
-      if (!staff) throw new RefusalError({ code: 'forbidden' });
-      const caller = createStaffCaller(staff, name, ports.clock.now());
-      return runHandler({ name, rawInput, userId, caller });
-    },
+    callSignIn: (name: SignInCallName, rawInput: unknown) => runCall(name, rawInput, SIGN_IN_GATE),
+    callApp: (userId: string, name: AppCallName, rawInput: unknown) =>
+      runCall(name, rawInput, createAppGate(db, userId, name)),
+    callSupport: (userId: string, name: SupportCallName, rawInput: unknown) =>
+      runCall(name, rawInput, createSupportGate(db, userId, name)),
   };
 }

@@ -1,14 +1,16 @@
 import { collections, RefusalError } from '@camelbell/domain';
-import { defineHandler } from '../platform/handler';
-import { requireFound } from '../platform/reader';
+import { defineTransaction } from '../platform/handler';
 import { adjustWallet } from '../wallet/ledger';
 
-const redeemGift = defineHandler('redeemGift', (input, { transactOnce, user, now }) =>
-  transactOnce(async (tx) => {
+const redeemGift = defineTransaction('redeemGift', {
+  listRefs: (tx, { gift_id }, userId) => [
+    tx.doc(collections.gifts, gift_id),
+    tx.doc(collections.wallets, userId),
+  ],
+  async run(input, { tx, user, now }) {
     const giftRef = tx.doc(collections.gifts, input.gift_id);
-    const [storedGift, wallet] = await tx.getAll([giftRef, tx.doc(collections.wallets, user.id)]);
-    const gift = requireFound(storedGift);
-    const { points } = requireFound(wallet);
+    const gift = await tx.getRequired(giftRef);
+    const { points } = await tx.getRequired(tx.doc(collections.wallets, user.id));
     if (gift.points_cost !== input.points_cost) {
       throw new RefusalError({ code: 'gift_cost_changed', points_cost: gift.points_cost });
     }
@@ -39,7 +41,7 @@ const redeemGift = defineHandler('redeemGift', (input, { transactOnce, user, now
       created_at: now,
     });
     return { redemption_id: id };
-  }),
-);
+  },
+});
 
 export const rewardHandlers = [redeemGift];

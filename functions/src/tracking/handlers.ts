@@ -10,7 +10,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getOwnCurrentOrder, runCommand } from '../orders/steps';
 import type { Database } from '../platform/database';
 import type { UserWithRole } from '../platform/handler';
-import { defineHandler } from '../platform/handler';
+import { defineTransaction } from '../platform/handler';
 import type { Transaction } from '../platform/transaction';
 
 /** A ping dated further ahead would hold the marker still until real time caught up. */
@@ -41,13 +41,16 @@ async function findTrackingEnd(db: Database, order: Order): Promise<number | nul
   return Math.min(Math.max(nextPickupAt, stoppedEntry.at), order.ended_at ?? Infinity);
 }
 
+function listTripRefs(tx: Transaction, { order_id }: { order_id: string }) {
+  return [tx.doc(collections.orders, order_id), tx.doc(collections.tracking, order_id)];
+}
+
 async function getTrip(
-  tx: Transaction,
-  { db, user, now }: { db: Database; user: UserWithRole; now: number },
+  { tx, db, user, now }: { tx: Transaction; db: Database; user: UserWithRole; now: number },
   orderId: string,
 ) {
   const trackingRef = tx.doc(collections.tracking, orderId);
-  const [storedTracking] = await tx.getAll([trackingRef, tx.doc(collections.orders, orderId)]);
+  const storedTracking = await tx.get(trackingRef);
   const order = await getOwnCurrentOrder(tx, user, orderId, now);
   const tracking: Tracking = storedTracking ?? {
     order_id: order.id,
@@ -61,13 +64,14 @@ async function getTrip(
   return { order, tracking, trackingRef, trackingEndAt, keepTracking };
 }
 
-const reportTrackingMode = defineHandler('reportTrackingMode', ({ order_id, mode }, context) =>
-  context.db.transact(async (tx) => {
-    const { tracking, trackingRef, keepTracking } = await getTrip(tx, context, order_id);
-    if (keepTracking && tracking.mode !== mode) tx.set(trackingRef, { ...tracking, mode });
+const reportTrackingMode = defineTransaction('reportTrackingMode', {
+  listRefs: listTripRefs,
+  async run({ order_id, mode }, context) {
+    const { tracking, trackingRef, keepTracking } = await getTrip(context, order_id);
+    if (keepTracking && tracking.mode !== mode) context.tx.set(trackingRef, { ...tracking, mode });
     return { keep_tracking: keepTracking };
-  }),
-);
+  },
+});
 
 function getPingExpiry({ recorded_at }: LocationPing): Timestamp {
   return Timestamp.fromMillis(recorded_at + PING_TTL_MS);
@@ -83,10 +87,11 @@ function savePing(tx: Transaction, order: Order, ping: LocationPing): void {
   tx.set(tx.doc(collections.pings(order.id), String(ping.recorded_at)), document);
 }
 
-const uploadPings = defineHandler('uploadPings', (input, context) =>
-  context.db.transact(async (tx) => {
-    const { now } = context;
-    const trip = await getTrip(tx, context, input.order_id);
+const uploadPings = defineTransaction('uploadPings', {
+  listRefs: listTripRefs,
+  async run(input, context) {
+    const { tx, now } = context;
+    const trip = await getTrip(context, input.order_id);
     const { order, tracking } = trip;
     const result = { keep_tracking: trip.keepTracking };
 
@@ -109,7 +114,7 @@ const uploadPings = defineHandler('uploadPings', (input, context) =>
       await runCommand(tx, order, { event: 'ping', by: 'driver', now });
     }
     return result;
-  }),
-);
+  },
+});
 
 export const trackingHandlers = [reportTrackingMode, uploadPings];

@@ -1,38 +1,34 @@
 import { AVAILABILITY_TTL_MS, collections, getGeoCells, toPublicTruck } from '@camelbell/domain';
 import { resolvePlace, reverseGeocode, roundCoordinates } from '../places';
-import { defineHandler } from '../platform/handler';
-import { requireFound } from '../platform/reader';
+import { defineHandler, defineTransaction } from '../platform/handler';
 import { defineSweepTask } from '../platform/sweep';
 
 /** 0.01° is about 1 km, so the public position does not identify an address. */
 const PUBLIC_POSITION_DECIMALS = 2;
 
-export const publishAvailability = defineHandler(
-  'publishAvailability',
-  (input, { db, user, now }) => {
+export const publishAvailability = defineTransaction('publishAvailability', {
+  listRefs: (tx, _input, userId) => [
+    tx.doc(collections.profiles, userId),
+    tx.doc(collections.vehicles, userId),
+  ],
+  async run(input, { tx, user, now }) {
     const position =
       'position' in input
         ? reverseGeocode(roundCoordinates(input.position, PUBLIC_POSITION_DECIMALS))
         : resolvePlace({ code: input.code, address: '', pin: null });
 
-    return db.transact(async (tx) => {
-      const [profile, vehicle] = await tx.getAll([
-        tx.doc(collections.profiles, user.id),
-        tx.doc(collections.vehicles, user.id),
-      ]);
-      tx.set(tx.doc(collections.availableTrucks, user.id), {
-        driver_id: user.id,
-        driver: requireFound(profile),
-        truck: toPublicTruck(requireFound(vehicle)),
-        position,
-        geo_cells: getGeoCells(position),
-        updated_at: now,
-        expires_at: now + AVAILABILITY_TTL_MS,
-      });
-      return null;
+    tx.set(tx.doc(collections.availableTrucks, user.id), {
+      driver_id: user.id,
+      driver: await tx.getRequired(tx.doc(collections.profiles, user.id)),
+      truck: toPublicTruck(await tx.getRequired(tx.doc(collections.vehicles, user.id))),
+      position,
+      geo_cells: getGeoCells(position),
+      updated_at: now,
+      expires_at: now + AVAILABILITY_TTL_MS,
     });
+    return null;
   },
-);
+});
 
 export const clearAvailability = defineHandler(
   'clearAvailability',

@@ -1,5 +1,6 @@
 import type { AppCallName, SupportCallName } from '@camelbell/domain';
 import { allCalls, appCalls, supportCalls } from '@camelbell/domain';
+import * as v from 'valibot';
 import { expect } from 'vitest';
 import { handlers } from '../../../functions/src/handlers';
 import type { Account } from '../../support';
@@ -143,6 +144,25 @@ test("a deleted staff member's token can make no support call", async ({ world, 
 
   expect(refusedCalls).toEqual(SUPPORT_CALLS.toSorted());
 });
+
+test.for([
+  {
+    name: 'decideDispute',
+    input: { decision: { event: 'decide_for_driver', deduction_cny: 0 }, reason: '已签收' },
+  },
+  { name: 'getOrderCase', input: {} },
+] as const)(
+  'a user who is not staff is forbidden $name with a valid input',
+  async ({ name, input }, { world, shipper }) => {
+    const { order } = await world.createDeal({ stage: 'disputed' });
+    const validInput = { ...input, order_id: order.id };
+    expect(v.is(supportCalls[name].input, validInput)).toBe(true);
+
+    const refusal = await getRefusal(world.service.callSupport(shipper.id, name, validInput));
+
+    expect(refusal).toEqual({ code: 'forbidden' });
+  },
+);
 
 test('an id that is not a uuid never reaches a document path', async ({ shipper }) => {
   const refusal = await getRefusal(shipper.call('cancelLoad', { load_id: 'a/messages/b' }));

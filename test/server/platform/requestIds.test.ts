@@ -3,7 +3,7 @@ import { collections, DAY_MS } from '@camelbell/domain';
 import { expect } from 'vitest';
 import { createLoadInput, getRefusal, TEST_START_TIME } from '../../support';
 import { test } from '../../support/market';
-import { getLoad, getThread, toThreadKey } from '../../support/marketActions';
+import { getLoad, getThread, suspendUser, toThreadKey } from '../../support/marketActions';
 
 const REQUEST = { request_id: randomUUID(), load: createLoadInput(TEST_START_TIME) };
 const REUSED = { code: 'request_id_reused' };
@@ -21,6 +21,13 @@ test('a retry returns the first result, also once its input is stale', async ({
 
   expect(await shipper.call('postLoad', REQUEST)).toEqual(firstResult);
   expect(await world.listDocuments(collections.loads)).toHaveLength(1);
+});
+
+test('a retry returns the first result, also after a suspension', async ({ staff, shipper }) => {
+  const firstResult = await shipper.call('postLoad', REQUEST);
+  await suspendUser(staff, shipper);
+
+  expect(await shipper.call('postLoad', REQUEST)).toEqual(firstResult);
 });
 
 test('a retry with an upper-case id is the same request', async ({ shipper }) => {
