@@ -13,7 +13,7 @@ import {
   SIGN_IN_CODE_RESEND_DELAY_MS,
   SIGN_IN_CODE_TTL_MS,
 } from '@camelbell/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../platform/context';
 import { callGateway } from '../platform/gatewayCall';
 import { defineHandler } from '../platform/handler';
@@ -34,7 +34,7 @@ interface SignInCode {
 }
 
 const signInCodes = defineCollection<SignInCode>('signInCodes');
-/** Codes requested by everyone, stored under the hour's index since the epoch. */
+/** Codes sent or being sent to anyone, stored under the hour's index since the epoch. */
 const hourlyCodeCounts = defineCollection<{ count: number; ttl_at?: Timestamp }>(
   'hourlyCodeCounts',
 );
@@ -109,8 +109,9 @@ export const requestCode = defineHandler('requestCode', async ({ phone, language
     const sms = { reference: `code_${randomUUID()}`, phone, text: composeCodeSms(code, language) };
     await callGateway(() => ports.smsGateway.sendSms(sms));
   } catch (error) {
-    // A code that was not sent costs the user neither the resend delay nor a daily request.
+    // A code that was not sent starts no resend delay and counts toward no limit.
     await (previous ? ref.set(previous) : ref.delete());
+    await getHourlyCountRef(context, now).update({ count: FieldValue.increment(-1) });
     throw error;
   }
 

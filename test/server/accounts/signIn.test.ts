@@ -142,6 +142,17 @@ test('all numbers share an hourly cap', async () => {
   expect(world.smsGateway.listSms()).toHaveLength(3);
 });
 
+test('a code that was not sent does not count toward the hourly cap', async () => {
+  const world = await createTestWorld({ maxSignInCodesPerHour: 1 });
+  onTestFinished(() => world.close());
+  failNextSms(world);
+  await getRefusal(requestCode(world, generatePhone()));
+
+  await requestCode(world);
+
+  expect(await getRefusal(requestCode(world, generatePhone()))).toEqual({ code: 'sign_in_busy' });
+});
+
 test('a gateway failure is reported and allows an immediate retry', async ({ world }) => {
   failNextSms(world);
 
