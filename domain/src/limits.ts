@@ -44,6 +44,8 @@ export const RETURN_LOAD_RADIUS_KM = 100;
 // Counts
 export const MAX_OPEN_LOADS = 200;
 export const MAX_THREADS_PER_LOAD = 100;
+/** Includes idle threads. Booking, editing or ending a load writes them all in one transaction. */
+export const MAX_TOTAL_THREADS_PER_LOAD = 200;
 export const MAX_ACTIVE_OFFERS_PER_DRIVER = 30;
 export const MAX_THREAD_MESSAGES_PER_MINUTE = 30;
 export const MAX_RANKED_CANDIDATES = 150;
@@ -53,6 +55,12 @@ export const MAX_SAVED_PLACES = 100;
 export const MAX_SAVED_CARDS = 10;
 export const MAX_PLATE_LOOKUPS_PER_DAY = 50;
 export const MAX_PHOTOS_PER_PARTY = 6;
+
+// Gateway requests, which cost the operator money
+export const MAX_MASKED_CALLS_PER_HOUR = 30;
+export const MAX_CARD_CHECKS_PER_DAY = 20;
+export const MAX_WITHDRAWALS_PER_DAY = 20;
+export const MAX_COLLECTIONS_PER_ORDER = 10;
 
 // Sizes
 export const MAX_NAME_LENGTH = 60;

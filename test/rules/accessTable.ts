@@ -50,6 +50,7 @@ const SERVER_ONLY_PATHS = [
   'staffLog/entry',
   'supportChats/shipper',
   'users/shipper/haulCounts/driver',
+  'users/shipper/rateWindows/card_checks_per_day',
 ];
 
 /** Who may do what with one document of each collection. */

@@ -31,6 +31,7 @@ function assertLoadConsistent(load: Load, state: MarketState): void {
   expect(liveOrderIds, 'live orders').toEqual(load.status === 'booked' ? [load.order_id] : []);
   expect(load.quote_count, 'quote_count').toBe(activeOfferCount);
   expect(load.invitation_count, 'invitation_count').toBe(invitationCount);
+  expect(load.thread_count ?? 0, 'thread_count').toBe(threads.length);
   for (const { status } of threads) {
     const isThreadOpen = status !== 'closed' && status !== 'booked';
     expect(isThreadOpen, `${status} thread of a ${load.status} load`).toBe(load.status === 'open');

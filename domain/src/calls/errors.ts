@@ -9,6 +9,7 @@ export type DeletionBlocker = 'open_order' | 'pending_payment' | 'pending_payout
 export type LimitName =
   | 'open_loads'
   | 'threads_per_load'
+  | 'total_threads_per_load'
   | 'active_offers'
   | 'messages_per_minute'
   | 'undelivered_orders'
@@ -16,6 +17,10 @@ export type LimitName =
   | 'plate_lookups_per_day'
   | 'sign_in_codes_per_day'
   | 'saved_cards'
+  | 'masked_calls_per_hour'
+  | 'card_checks_per_day'
+  | 'withdrawals_per_day'
+  | 'collections_per_order'
   | 'order_photos';
 
 /** Every refusal that the server can give, with its details. The clients localize them. */

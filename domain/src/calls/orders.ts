@@ -99,7 +99,7 @@ export const orderCalls = {
     access: ANY_ROLE,
     input: v.object({ order_id: idSchema }),
     result: defineResult<{ proxy_number: string }>(),
-    errors: ['order_state_changed', 'gateway_unavailable'],
+    errors: ['order_state_changed', 'gateway_unavailable', 'limit_reached'],
   },
   reportTrackingMode: {
     access: DRIVER,

@@ -53,6 +53,8 @@ export interface Load extends LoadDetails {
   quote_count: number;
   /** Number of drivers who have not answered an invitation. */
   invitation_count: number;
+  /** Number of threads of any status. If absent, it counts as the two numbers above together. */
+  thread_count?: number;
   /** Grid cells that contain the origin; see `getGeoCells`. */
   geo_cells: string[];
   /** The order while `status` is `booked`. */

@@ -16,6 +16,10 @@ export function assertLoadOpen(load: Load, now: number): void {
   if (status !== 'open') throw new RefusalError({ code: 'load_not_open', status });
 }
 
+export function getThreadCount(load: Load): number {
+  return load.thread_count ?? load.quote_count + load.invitation_count;
+}
+
 function countOpen(status: LoadStatus): number {
   return status === 'open' ? 1 : 0;
 }

@@ -30,6 +30,7 @@ export interface Negotiation {
   load: Load;
   /** The stored thread or a new one, with the driver's current profile and truck. */
   thread: ThreadDraft;
+  isNewThread: boolean;
   vehicle: Vehicle;
   activity: DriverActivity;
 }
@@ -108,7 +109,7 @@ export async function getNegotiation(
   const thread = storedThread
     ? { ...storedThread, driver, truck: toPublicTruck(vehicle) }
     : createThread(load, driver, vehicle, now);
-  return { load, thread, vehicle, activity };
+  return { load, thread, isNewThread: storedThread === null, vehicle, activity };
 }
 
 export async function getOwnThread(

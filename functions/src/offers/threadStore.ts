@@ -6,7 +6,7 @@ import {
   toTripSchedule,
 } from '@camelbell/domain';
 import { driverActivities } from '../accounts/activity';
-import { updateLoad } from '../loads/store';
+import { getThreadCount, updateLoad } from '../loads/store';
 import type { RateLimit } from '../platform/rateLimit';
 import { consumeRateLimit } from '../platform/rateLimit';
 import type { Transaction } from '../platform/transaction';
@@ -48,6 +48,7 @@ async function updateLoadCounts(tx: Transaction, before: Thread | null, after: T
   const counts = {
     quote_count: load.quote_count + quoteDelta,
     invitation_count: load.invitation_count + invitationDelta,
+    thread_count: getThreadCount(load) + Number(before === null),
   };
   await updateLoad(tx, load.id, counts, after.updated_at);
 }

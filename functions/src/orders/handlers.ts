@@ -5,13 +5,16 @@ import {
   getOrderAt,
   getOtherRole,
   getPartyId,
+  HOUR_MS,
   isOrderEnded,
   maskPhones,
+  MAX_MASKED_CALLS_PER_HOUR,
   RefusalError,
 } from '@camelbell/domain';
 import { driverActivities } from '../accounts/activity';
-import { callGateway } from '../platform/gatewayCall';
+import { callGatewayWithinLimit } from '../platform/gatewayCall';
 import { defineHandler, defineTransaction } from '../platform/handler';
+import type { RateLimit } from '../platform/rateLimit';
 import { addOrderPhoto, getOrderPhoto, respondToDispute } from './evidence';
 import { updateProfile } from './reputation';
 import {
@@ -25,6 +28,12 @@ import {
   runCommand,
 } from './steps';
 import { updateOrder } from './store';
+
+const MASKED_CALL_RATE_LIMIT: RateLimit = {
+  name: 'masked_calls_per_hour',
+  limit: MAX_MASKED_CALLS_PER_HOUR,
+  windowMs: HOUR_MS,
+};
 
 const cancelOrder = defineTransaction('cancelOrder', {
   listRefs: listOrderRefs,
@@ -88,22 +97,20 @@ const rateOrder = defineTransaction('rateOrder', {
   },
 });
 
-const startMaskedCall = defineHandler(
-  'startMaskedCall',
-  async ({ order_id }, { db, ports, user, now }) => {
-    const order = getOrderAt(await getOwnOrder(db, user, order_id), now);
-    if (isOrderEnded(order)) throw createStateRefusal(order);
-    const calleeId = getPartyId(order, getOtherRole(user.role));
-    const callee = await db.getRequired(db.doc(collections.users, calleeId));
-    return callGateway(() =>
-      ports.callBridge.bindProxyNumber({
-        reference: `call_${randomUUID()}`,
-        caller_phone: user.phone,
-        callee_phone: callee.phone,
-      }),
-    );
-  },
-);
+const startMaskedCall = defineHandler('startMaskedCall', async ({ order_id }, context) => {
+  const { db, ports, user, now } = context;
+  const order = getOrderAt(await getOwnOrder(db, user, order_id), now);
+  if (isOrderEnded(order)) throw createStateRefusal(order);
+  const calleeId = getPartyId(order, getOtherRole(user.role));
+  const callee = await db.getRequired(db.doc(collections.users, calleeId));
+  return callGatewayWithinLimit(context, MASKED_CALL_RATE_LIMIT, () =>
+    ports.callBridge.bindProxyNumber({
+      reference: `call_${randomUUID()}`,
+      caller_phone: user.phone,
+      callee_phone: callee.phone,
+    }),
+  );
+});
 
 export const orderHandlers = [
   cancelOrder,

@@ -1,5 +1,6 @@
 import type { LimitName, RateWindow } from '@camelbell/domain';
-import { RefusalError } from '@camelbell/domain';
+import { defineCollection, RefusalError } from '@camelbell/domain';
+import type { Reader } from './reader';
 
 /** @throws RefusalError `limit_reached` if `count` leaves no room for one more. */
 export function assertBelowLimit(name: LimitName, count: number, limit: number): void {
@@ -21,4 +22,9 @@ export function consumeRateLimit(
   if (window === null || now >= window.started_at + windowMs) return { started_at: now, count: 1 };
   assertBelowLimit(name, window.count, limit);
   return { ...window, count: window.count + 1 };
+}
+
+/** The window of a limit on one user that no other document holds. */
+export function getRateWindowRef(reader: Reader, userId: string, { name }: RateLimit) {
+  return reader.doc(defineCollection<RateWindow>(`users/${userId}/rateWindows`), name);
 }

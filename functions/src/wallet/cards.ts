@@ -1,8 +1,22 @@
-import { collections, defineCollection, MAX_SAVED_CARDS, RefusalError } from '@camelbell/domain';
-import { callGateway } from '../platform/gatewayCall';
+import {
+  collections,
+  DAY_MS,
+  defineCollection,
+  MAX_CARD_CHECKS_PER_DAY,
+  MAX_SAVED_CARDS,
+  RefusalError,
+} from '@camelbell/domain';
+import { callGatewayWithinLimit } from '../platform/gatewayCall';
 import { defineHandler } from '../platform/handler';
+import type { RateLimit } from '../platform/rateLimit';
 import { assertBelowLimit } from '../platform/rateLimit';
 import { requireFound } from '../platform/reader';
+
+const CARD_CHECK_RATE_LIMIT: RateLimit = {
+  name: 'card_checks_per_day',
+  limit: MAX_CARD_CHECKS_PER_DAY,
+  windowMs: DAY_MS,
+};
 
 interface CardToken {
   card_id: string;
@@ -12,8 +26,9 @@ interface CardToken {
 /** The server-only side of `Wallet.cards`, stored under the user's id. */
 export const cardTokens = defineCollection<{ tokens: CardToken[] }>('cardTokens');
 
-export const addCard = defineHandler('addCard', async (input, { transactOnce, ports, user }) => {
-  const response = await callGateway(() =>
+export const addCard = defineHandler('addCard', async (input, context) => {
+  const { transactOnce, ports, user } = context;
+  const response = await callGatewayWithinLimit(context, CARD_CHECK_RATE_LIMIT, () =>
     ports.paymentGateway.tokenizeCard({
       card_number: input.card_number,
       holder_name: requireFound(user.legal_name),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@camelbell/domain';
 import { expect, vi } from 'vitest';
 import { cardTokens } from '../../../functions/src/wallet/cards';
 import { generateCardNumber, getRefusal } from '../../support';
@@ -74,6 +75,19 @@ test('an eleventh card is refused with the limit', async ({ driver }) => {
     name: 'saved_cards',
     limit: 10,
   });
+});
+
+test('the bank checks 20 card numbers a day for one user', async ({ world, driver }) => {
+  const tokenizeCard = vi.spyOn(world.paymentGateway, 'tokenizeCard');
+  world.paymentGateway.setBehaviour('decline');
+  for (let count = 0; count < 20; count += 1) await getRefusal(addCard(driver));
+
+  const refusal = await getRefusal(addCard(driver));
+  world.clock.advance(DAY_MS);
+
+  expect(refusal).toEqual({ code: 'limit_reached', name: 'card_checks_per_day', limit: 20 });
+  expect(tokenizeCard).toHaveBeenCalledTimes(20);
+  expect(await getRefusal(addCard(driver))).toEqual({ code: 'card_declined' });
 });
 
 test('removing a card also removes its token', async ({ world, driver }) => {

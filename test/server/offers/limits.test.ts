@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Load } from '@camelbell/domain';
-import { DAY_MS, MINUTE_MS, toTripSchedule } from '@camelbell/domain';
+import { collections, DAY_MS, MINUTE_MS, toTripSchedule } from '@camelbell/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { describe, expect } from 'vitest';
 import type { Account, TestWorld } from '../../support';
 import { getRefusal } from '../../support';
@@ -22,6 +23,10 @@ function seedOpenLoadCount(world: TestWorld, shipper: Account, open_load_count: 
 
 function seedQuoteCount(world: TestWorld, load: Load, quote_count: number) {
   return world.firestore.doc(`loads/${load.id}`).update({ quote_count });
+}
+
+function seedThreadCount(world: TestWorld, load: Load, thread_count: number | FieldValue) {
+  return world.firestore.doc(`loads/${load.id}`).update({ thread_count });
 }
 
 /** The seeded loads start ten days after `load`, so that booking it conflicts with none. */
@@ -80,6 +85,46 @@ describe('100 drivers in talks on one load', () => {
     await seedQuoteCount(world, load, 100);
 
     expect(await bookInstantly(driver, load)).toHaveProperty('order_id');
+  });
+});
+
+describe('200 threads of any status on one load', () => {
+  const expectedRefusal = { code: 'limit_reached', name: 'total_threads_per_load', limit: 200 };
+
+  test('refuses a 201st driver while they are idle', async ({ world, driver, rival, load }) => {
+    await seedThreadCount(world, load, 199);
+    await driver.call('withdrawOffer', toOfferKey(await world.quoteLoad(driver, load)));
+
+    expect(await getRefusal(world.quoteLoad(rival, load))).toEqual(expectedRefusal);
+  });
+
+  test('skips the 201st invitation', async ({ world, shipper, driver, rival, load }) => {
+    await seedThreadCount(world, load, 199);
+
+    const { skipped } = await inviteDrivers(shipper, load, [driver, rival]);
+
+    expect(skipped).toEqual([{ driver_id: rival.id, refusal: expectedRefusal }]);
+  });
+
+  test('lets a driver with a thread quote again', async ({ world, driver, load, offer }) => {
+    await driver.call('withdrawOffer', toOfferKey(offer));
+    await seedThreadCount(world, load, 200);
+
+    expect((await world.quoteLoad(driver, load)).status).toBe('active');
+  });
+
+  test('counts from the active threads of a load stored without the field', async ({
+    world,
+    driver,
+    rival,
+    load,
+  }) => {
+    await world.quoteLoad(driver, load);
+    await seedThreadCount(world, load, FieldValue.delete());
+
+    await world.quoteLoad(rival, load);
+
+    expect((await world.getDocument(collections.loads, load.id)).thread_count).toBe(2);
   });
 });
 

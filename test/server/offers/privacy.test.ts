@@ -79,12 +79,12 @@ test('the full plate shows only once booked', async ({ world, shipper, driver, o
   expect(order.truck.plate).toBe(driver.truck.plate);
 });
 
-test('a quote changes only the count on the load that rivals read', async ({
+test('a quote changes only the counts on the load that rivals read', async ({
   world,
   driver,
   load,
 }) => {
   await world.quoteLoad(driver, load);
 
-  expect(await getLoad(world, load)).toEqual({ ...load, quote_count: 1 });
+  expect(await getLoad(world, load)).toEqual({ ...load, quote_count: 1, thread_count: 1 });
 });

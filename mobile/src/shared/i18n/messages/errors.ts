@@ -85,6 +85,8 @@ export const errors = defineMessages({
       open_loads: 'You can have {{limit}} open loads. Cancel one to post another.',
       threads_per_load:
         'This load already has {{limit}} drivers negotiating, the most allowed. Try another load.',
+      total_threads_per_load:
+        '{{limit}} drivers have quoted on this load or been invited, the most allowed. Try another load.',
       active_offers: 'A driver can have {{limit}} active offers. One must be withdrawn first.',
       messages_per_minute: 'A conversation takes {{limit}} messages a minute. Wait a moment.',
       undelivered_orders:
@@ -93,6 +95,11 @@ export const errors = defineMessages({
       plate_lookups_per_day: 'You can look up {{limit}} plates a day. Try again tomorrow.',
       sign_in_codes_per_day: 'A number can get {{limit}} codes a day. Try again tomorrow.',
       saved_cards: 'You can save {{limit}} cards. Remove one first.',
+      masked_calls_per_hour: 'You can start {{limit}} calls an hour. Send a message, or try later.',
+      card_checks_per_day: 'You can try {{limit}} card numbers a day. Try again tomorrow.',
+      withdrawals_per_day: 'You can withdraw {{limit}} times a day. Try again tomorrow.',
+      collections_per_order:
+        'An order allows {{limit}} bank payment attempts. Check with your bank, then book again.',
       order_photos: 'You can add {{limit}} photos to an order. Contact support if you have more.',
     },
     deletionBlocked: {
@@ -197,6 +204,7 @@ export const errors = defineMessages({
     limit: {
       open_loads: '最多可同时发布{{limit}}票货，请先取消一票。',
       threads_per_load: '这票货已有{{limit}}位司机在议价，达到上限，请看看其他货源。',
+      total_threads_per_load: '这票货累计已有{{limit}}位司机报价或受邀，达到上限，请看看其他货源。',
       active_offers: '每位司机最多保留{{limit}}个有效报价，需先撤回一个。',
       messages_per_minute: '每个对话每分钟最多发送{{limit}}条，请稍等片刻。',
       undelivered_orders: '您已有{{limit}}单未送达，请先完成一单，或改为报价。',
@@ -204,6 +212,10 @@ export const errors = defineMessages({
       plate_lookups_per_day: '每天最多查询{{limit}}个车牌，请明天再试。',
       sign_in_codes_per_day: '每个号码每天最多获取{{limit}}次验证码，请明天再试。',
       saved_cards: '最多可保存{{limit}}张银行卡，请先移除一张。',
+      masked_calls_per_hour: '每小时最多拨打{{limit}}次电话，请发消息或稍后再试。',
+      card_checks_per_day: '每天最多验证{{limit}}次银行卡，请明天再试。',
+      withdrawals_per_day: '每天最多提现{{limit}}次，请明天再试。',
+      collections_per_order: '每单最多发起{{limit}}次银行支付，请先联系银行，再重新下单。',
       order_photos: '每单最多上传{{limit}}张照片，如需补充请联系客服。',
     },
     deletionBlocked: {

@@ -12,8 +12,9 @@ export function useMaskedCall(orderId: string) {
   async function startCall(): Promise<void> {
     const outcome = await send({ order_id: orderId });
     if (!outcome.ok) {
-      const hasOrderEnded = outcome.error.refusal?.code === 'order_state_changed';
-      showToast(hasOrderEnded ? getErrorMessage(outcome.error) : t('call.failed'), 'danger');
+      const code = outcome.error.refusal?.code;
+      const hasOwnMessage = code === 'order_state_changed' || code === 'limit_reached';
+      showToast(hasOwnMessage ? getErrorMessage(outcome.error) : t('call.failed'), 'danger');
       return;
     }
     const proxyNumber = outcome.result.proxy_number;
