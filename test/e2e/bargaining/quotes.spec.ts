@@ -91,3 +91,41 @@ test('offline, quotes stay visible and their actions are disabled until reconnec
 
   await expect(getButton(screen, 'Accept')).toBeEnabled();
 });
+
+test('a quote on an insured load lists every part of its total', async ({
+  scenario,
+  openPhone,
+}) => {
+  const shipper = await scenario.createShipper();
+  const load = await scenario.postLoad(shipper, { cargo_value_cny: 100_000 });
+  await scenario.quoteLoad(await scenario.createDriver(), load, 2000);
+
+  const quoteCard = (await openLoadDetail(await openPhone(shipper))).getByTestId('quote-card');
+
+  await expect(quoteCard).toContainText('Information fee ¥100 · Premium ¥30');
+  await expect(quoteCard).toContainText('You pay ¥2,130');
+});
+
+test("the typed price's rate per km precedes the driver's price", async ({
+  scenario,
+  openPhone,
+}) => {
+  const { shipper, load } = await createQuotedLoad(scenario);
+  const page = await openPhone(shipper);
+  await getButton(await openLoadDetail(page), 'Counter').click();
+
+  await page.getByLabel('Your price').fill(String(Math.round(load.distance_km * 2.5)));
+
+  await expect(page.getByText('¥2.5/km · The driver asks ¥2,400')).toBeVisible();
+});
+
+test('a city name stays on one line on a narrow phone', async ({ scenario, openPhone }) => {
+  const { shipper } = await createQuotedLoad(scenario);
+  const page = await openPhone(shipper, { viewport: { width: 360, height: 740 } });
+  const summary = (await openLoadDetail(page)).getByTestId('route-summary');
+
+  const shortNameBox = await summary.getByText('Foshan', { exact: true }).boundingBox();
+  const longNameBox = await summary.getByText('Changsha', { exact: true }).boundingBox();
+
+  expect(longNameBox.height).toBe(shortNameBox.height);
+});

@@ -1,4 +1,5 @@
 import { collections } from '@camelbell/domain';
+import { suspendUser } from '../../support/marketActions';
 import { getButton } from '../bargaining/steps';
 import { CITY_CODES, createPlaceRef, expect, expectAccessible, test } from '../support';
 import { createParties, getLoadCard, postUniqueLoad } from './steps';
@@ -16,7 +17,7 @@ test('a driver quotes his own price from Home in three taps', async ({ scenario,
   await page.keyboard.type('2300');
   await getButton(page, 'Send quote').click();
 
-  await expect(page.getByTestId('thread-screen')).toContainText('¥2,300');
+  await expect(page.getByTestId('thread-screen')).toContainText('Your quote¥2,300');
   expect(await scenario.listDocuments(collections.offers, { load_id: load.id })).toMatchObject([
     { driver_id: driver.id, price_cny: 2300, status: 'active' },
   ]);
@@ -66,4 +67,16 @@ test('return loads are those that head back from the destination', async ({
   await expect(getLoadCard(screen, returnLoad)).toBeVisible();
   await expect(getLoadCard(screen, onwardLoad)).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test('a suspended driver is not asked to become available', async ({ scenario, openPhone }) => {
+  const driver = await scenario.createDriver();
+  const page = await openPhone(driver);
+  const prompt = page.getByText('Turn on Available');
+  await expect(prompt).toBeVisible();
+
+  await suspendUser(await scenario.getStaff(), driver);
+
+  await expect(page.getByText('Your account is suspended.')).toBeVisible();
+  await expect(prompt).toBeHidden();
 });

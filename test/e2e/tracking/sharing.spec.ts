@@ -97,3 +97,14 @@ test('a failed listener shows the stale notice beside the limited one', async ({
   await expect(panel.getByText(/^Location not updated since \d\d:\d\d$/)).toBeVisible();
   await expect(panel.getByText('Live tracking limited')).toBeVisible();
 });
+
+test('the speed is hidden once the driver stops sharing', async ({ scenario, openPhone }) => {
+  const { shipper, driver, order } = await scenario.createDeal({ stage: 'in_transit' });
+  const panel = await openTrackingPanel(await openPhone(shipper));
+  await expect(panel).toContainText('40 km/h');
+
+  await driver.call('reportTrackingMode', { order_id: order.id, mode: 'off' });
+
+  await expect(panel).toContainText('The driver’s phone is not sharing its location.');
+  await expect(panel).not.toContainText('40 km/h');
+});

@@ -39,6 +39,7 @@ export const dispute = defineMessages({
       shipper: 'The shipper',
       driver: 'The driver',
       support: 'Support',
+      awaited: 'No response yet.',
       missing: 'No response given.',
     },
     decision: {
@@ -82,6 +83,7 @@ export const dispute = defineMessages({
       shipper: '货主的说明',
       driver: '司机的说明',
       support: '客服的说明',
+      awaited: '尚未回应。',
       missing: '未作说明。',
     },
     decision: {

@@ -21,7 +21,8 @@ export const loadDetail = defineMessages({
       fits: 'Truck fits',
       ownOffer: 'Your offer, awaiting reply',
       infoFee: 'Information fee {{amount}}',
-      total: 'Total {{amount}}',
+      premium: 'Premium {{amount}}',
+      total: 'You pay {{amount}}',
       openThread: 'Open conversation',
     },
     trucks: {
@@ -73,6 +74,7 @@ export const loadDetail = defineMessages({
       fits: '车辆符合',
       ownOffer: '我的出价，等司机回复',
       infoFee: '信息费{{amount}}',
+      premium: '保费{{amount}}',
       total: '共需支付{{amount}}',
       openThread: '查看对话',
     },

@@ -55,7 +55,7 @@ export const offers = defineMessages({
         shipper:
           'Other quotes on this load end. You then have {{minutes}} minutes to pay into escrow.',
         driver:
-          'The shipper then has {{minutes}} minutes to pay into escrow. Your offers for the same hours are withdrawn.',
+          'The shipper then has {{minutes}} minutes to pay into escrow. Your quotes for the same hours are withdrawn.',
       },
       mismatch: '{{mismatches}}. The truck is {{truck}}; the load needs {{required}}.',
       confirm: 'Book at {{amount}}',
@@ -70,12 +70,12 @@ export const offers = defineMessages({
     decline: {
       title: 'Decline {{amount}}?',
       body: '{{name}} can still send a new price.',
-      confirm: 'Decline offer',
+      confirm: 'Decline price',
     },
     withdraw: {
-      title: 'Withdraw {{amount}}?',
+      title: 'Withdraw your price of {{amount}}?',
       body: '{{name}} can no longer accept it. You can send a new price later.',
-      confirm: 'Withdraw offer',
+      confirm: 'Withdraw price',
     },
   },
   zh: {

@@ -3,7 +3,10 @@ import { defineMessages } from '@camelbell/domain';
 export const orderStage = defineMessages({
   en: {
     timeLeft: { payment: '{{duration}} left', release: 'Releases in {{duration}}' },
-    countdown: { payment: 'Time left to pay', release: 'Automatic release' },
+    countdown: {
+      payment: { shipper: 'Time left to pay', driver: 'Shipper’s time to pay' },
+      release: 'Automatic release',
+    },
     shipper: {
       awaiting_payment: {
         title: 'Pay to keep this truck',
@@ -90,7 +93,10 @@ export const orderStage = defineMessages({
   },
   zh: {
     timeLeft: { payment: '剩余{{duration}}', release: '{{duration}}后放款' },
-    countdown: { payment: '剩余支付时间', release: '自动放款倒计时' },
+    countdown: {
+      payment: { shipper: '剩余支付时间', driver: '货主剩余支付时间' },
+      release: '自动放款倒计时',
+    },
     shipper: {
       awaiting_payment: {
         title: '请支付，锁定车辆',

@@ -7,8 +7,12 @@ import { Row, Stack, Text } from '../base';
 
 const LATIN_LETTER_WIDTH_EM = 0.62;
 
+function isChineseName(name: string): boolean {
+  return /[\u4e00-\u9fff]/.test(name);
+}
+
 function estimateWidthEm(name: string): number {
-  return /[\u4e00-\u9fff]/.test(name) ? name.length : name.length * LATIN_LETTER_WIDTH_EM;
+  return isChineseName(name) ? name.length : name.length * LATIN_LETTER_WIDTH_EM;
 }
 
 /** Returns the largest variant at which the longer name fits its column on a 360-point screen. */
@@ -32,15 +36,16 @@ export function RouteHeader({ load, showDuration, finished }: RouteHeaderProps) 
   const cityVariant = selectCityVariant([formatCity(load.origin), formatCity(load.dest)]);
 
   function renderStop(place: Place, align: 'left' | 'right') {
+    const cityName = formatCity(place);
     return (
-      <Stack flex gap="xxs">
+      <Stack gap="xxs" style={isChineseName(cityName) ? styles.chineseStop : styles.latinStop}>
         <Text
           variant={cityVariant}
           tone={finished ? 'secondary' : 'default'}
           align={align}
           maxFontSizeMultiplier={1.3}
         >
-          {formatCity(place)}
+          {cityName}
         </Text>
         <Text variant="meta" tone="secondary" align={align}>
           {formatDistrict(place) ?? formatProvince(place)}
@@ -50,7 +55,7 @@ export function RouteHeader({ load, showDuration, finished }: RouteHeaderProps) 
   }
 
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="xs" align="flex-start" justify="space-between">
       {renderStop(load.origin, 'left')}
       <Stack gap="xs" align="center" style={styles.middle}>
         <View style={[styles.pill, finished && styles.finishedPill]}>
@@ -79,6 +84,9 @@ export function RouteHeader({ load, showDuration, finished }: RouteHeaderProps) 
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  chineseStop: { flex: 1 },
+  // A Latin name would wrap inside a word, so it may take the width that the other stop leaves.
+  latinStop: { flexShrink: 1, minWidth: '28%' },
   middle: { minWidth: 72, maxWidth: '30%', paddingTop: spacing.xxs },
   pill: {
     paddingHorizontal: spacing.sm,

@@ -17,6 +17,7 @@ export function StatementCard({ order, statement: { author, text }, caption }: S
   const role = useRole();
   const isOwn = author === role;
   const needsResponse = isOwn && isDisputeResponseDue(order, role);
+  const placeholder = t(order.status === 'disputed' ? 'statement.awaited' : 'statement.missing');
 
   return (
     <Card highlighted={needsResponse} testID={`statement-${author}`}>
@@ -31,7 +32,7 @@ export function StatementCard({ order, statement: { author, text }, caption }: S
       {needsResponse ? (
         <ResponseForm order={order} />
       ) : (
-        <Text tone={text === null ? 'secondary' : 'default'}>{text ?? t('statement.missing')}</Text>
+        <Text tone={text === null ? 'secondary' : 'default'}>{text ?? placeholder}</Text>
       )}
       {author !== 'support' && <OrderPhotos order={order} kind="dispute" author={author} />}
     </Card>

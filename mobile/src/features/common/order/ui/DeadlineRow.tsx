@@ -1,6 +1,7 @@
 import { MINUTE_MS, type Order } from '@camelbell/domain';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
+import { useRole } from '@/shared/session';
 import { createStyles, useTheme } from '@/shared/theme';
 import { Icon, Row, Stack, Text } from '@/shared/ui';
 import { getOrderDeadline } from '../lib/stage';
@@ -9,6 +10,7 @@ import { getOrderDeadline } from '../lib/stage';
 export function DeadlineRow({ order, now }: { order: Order; now: number }) {
   const { t } = useTranslation('orderStage');
   const { formatCountdown, formatDateTime, formatDuration } = useFormat();
+  const role = useRole();
   const { tones } = useTheme();
   const styles = useStyles();
   const deadline = getOrderDeadline(order);
@@ -22,7 +24,7 @@ export function DeadlineRow({ order, now }: { order: Order; now: number }) {
       <Icon name="time-outline" size="sm" tone={tone} />
       <Stack flex gap="none">
         <Text variant="label" tone={tone}>
-          {t(`countdown.${deadline.kind}`)}
+          {t(isPayment ? `countdown.payment.${role}` : 'countdown.release')}
         </Text>
         {!isPayment && (
           <Text variant="meta" tone={tone}>

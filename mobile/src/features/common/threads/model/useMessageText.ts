@@ -18,7 +18,7 @@ export function useMessageText(thread: Thread): (message: Message) => string {
       case 'text':
         return isOwn ? t('list.ownText', { text: content.text }) : content.text;
       case 'offer':
-        return t(isOwn ? 'list.ownOffer' : `list.offerFrom.${otherRole}`, {
+        return t(isOwn ? `list.ownOffer.${role}` : `list.offerFrom.${otherRole}`, {
           amount: formatYuan(content.price_cny),
         });
       case 'event':

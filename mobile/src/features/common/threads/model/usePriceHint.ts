@@ -5,7 +5,7 @@ import { useRole } from '@/shared/session';
 import { isOfferAtLeastAsGood } from '../lib/prices';
 import { getActiveOffer } from '../lib/threadActions';
 
-/** Returns the line under the price field: the price to compare with, and the rate per km. */
+/** Returns the line under the price field: `priceCny` per km, then the price to compare with. */
 export function usePriceHint(load: Load, thread: Thread | null, priceCny: number | null): string {
   const { t } = useTranslation('offers');
   const { formatYuan, formatYuanPerKm } = useFormat();
@@ -16,14 +16,14 @@ export function usePriceHint(load: Load, thread: Thread | null, priceCny: number
   if (activeOffer === null) {
     const targetCny = load.target_price_cny;
     return joinFacts(
-      targetCny !== null && t('hint.target', { amount: formatYuan(targetCny) }),
       rate,
+      targetCny !== null && t('hint.target', { amount: formatYuan(targetCny) }),
     );
   }
   const amount = formatYuan(activeOffer.price_cny);
-  if (activeOffer.from_role === role) return joinFacts(t('hint.own', { amount }), rate);
+  if (activeOffer.from_role === role) return joinFacts(rate, t('hint.own', { amount }));
   if (priceCny !== null && isOfferAtLeastAsGood(role, activeOffer.price_cny, priceCny)) {
     return t('hint.acceptInstead', { amount });
   }
-  return joinFacts(t(`hint.from.${getOtherRole(role)}`, { amount }), rate);
+  return joinFacts(rate, t(`hint.from.${getOtherRole(role)}`, { amount }));
 }

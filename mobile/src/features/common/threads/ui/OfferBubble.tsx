@@ -37,7 +37,7 @@ export function OfferBubble({ offer, outcome, isOwn, cargoValue }: OfferBubblePr
       <Stack gap="none">
         <Row wrap gap="xs" justify="space-between">
           <Text variant="label" tone="onTint">
-            {isOwn ? t('offer.own') : t(`offer.from.${getOtherRole(role)}`)}
+            {isOwn ? t(`offer.own.${role}`) : t(`offer.from.${getOtherRole(role)}`)}
           </Text>
           {!isActive && (
             <Badge

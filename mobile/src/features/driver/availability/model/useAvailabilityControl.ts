@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useCall, useErrorToast, type ActionOutcome } from '@/shared/api';
 import { useCurrentPosition } from '@/shared/device';
-import { useVerificationGate } from '@/shared/session';
+import { useCurrentUser, useVerificationGate } from '@/shared/session';
 import { useOwnAvailability } from './useOwnAvailability';
 
 /** Why the city search is open. */
@@ -10,6 +10,7 @@ type CitySearchCause = 'change' | 'no_position';
 export function useAvailabilityControl(now: number) {
   const showErrorToast = useErrorToast();
   const { isVerified, requireVerification } = useVerificationGate();
+  const { suspended: isSuspended } = useCurrentUser();
   const { requestPosition } = useCurrentPosition();
   const { data: availability } = useOwnAvailability(now);
   const publishCall = useCall('publishAvailability');
@@ -49,7 +50,7 @@ export function useAvailabilityControl(now: number) {
   return {
     /** Undefined until it has been read. */
     availability,
-    isVerified,
+    canPublish: isVerified && !isSuspended,
     isPublishing,
     isSwitchOn: isPublishing || (Boolean(availability) && !clearCall.isPending),
     isDisabled: isPending || publishCall.isOffline || availability === undefined,

@@ -14,7 +14,7 @@ function AvailabilityBanner({ control, now }: AvailabilityStatusProps) {
   const { formatDateTime, formatPlace } = useFormat();
   const { availability } = control;
 
-  if (!control.isVerified || availability === undefined) return null;
+  if (!control.canPublish || availability === undefined) return null;
   if (control.isPublishing) return <Notice banner tone="progress" message={t('publishing')} />;
   if (availability === null)
     return <Notice banner tone="neutral" icon="truck" message={t('off')} />;

@@ -37,9 +37,10 @@ export const NearbyTrucksCard = memo(function NearbyTrucksCard({ now }: { now: n
       count: trucks.length,
       total: `${trucks.length}${nearby.isTruncated ? '+' : ''}`,
     };
-    if (nearby.hasPosition) return t('trucks.nearUser', counts);
-    if (lastOrigin) return t('trucks.nearCity', { ...counts, city: formatCity(lastOrigin) });
-    return t('trucks.nationwide', counts);
+    const keyPrefix = trucks.length === 0 ? 'trucks.empty' : 'trucks';
+    if (nearby.hasPosition) return t(`${keyPrefix}.nearUser`, counts);
+    if (lastOrigin) return t(`${keyPrefix}.nearCity`, { ...counts, city: formatCity(lastOrigin) });
+    return t(`${keyPrefix}.nationwide`, counts);
   }
 
   const markers = trucks.map((truck): MapMarker => ({

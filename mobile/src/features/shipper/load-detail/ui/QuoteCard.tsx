@@ -47,13 +47,20 @@ export function QuoteCard({ quote, now, isUnread, cargoValue, threadActions }: Q
             <Badge tone="success" icon="checkmark" label={t('quotes.fits')} />
           )}
         </Row>
-        <Text variant="meta" tone="secondary">
-          {joinFacts(
-            t('quotes.infoFee', { amount: formatYuan(charges.info_fee_cny) }),
-            !cargoValue.isLoading &&
-              t('quotes.total', { amount: formatYuan(getShipperTotal(charges)) }),
+        <Row wrap gap="xxs" justify="space-between">
+          <Text variant="meta" tone="secondary">
+            {joinFacts(
+              t('quotes.infoFee', { amount: formatYuan(charges.info_fee_cny) }),
+              charges.premium_cny > 0 &&
+                t('quotes.premium', { amount: formatYuan(charges.premium_cny) }),
+            )}
+          </Text>
+          {!cargoValue.isLoading && (
+            <Text variant="label">
+              {t('quotes.total', { amount: formatYuan(getShipperTotal(charges)) })}
+            </Text>
           )}
-        </Text>
+        </Row>
       </Stack>
       <FitLine fit={fit} hideBody />
       <ThreadLink thread={thread} isUnread={isUnread} />

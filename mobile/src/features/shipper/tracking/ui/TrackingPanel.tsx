@@ -49,7 +49,12 @@ export function TrackingPanel({ order }: { order: Order }) {
         <Notice tone="neutral" icon="truck" message={t('panel.notStarted')} />
       )}
       <RouteMap load={order.load} truckMarker={truckMarker} height={MAP_HEIGHT} />
-      <TrackingFacts order={order} ping={ping} isStale={staleness !== null} now={now} />
+      <TrackingFacts
+        order={order}
+        ping={ping}
+        isStale={staleness !== null || mode === 'off'}
+        now={now}
+      />
     </Stack>
   );
 }
