@@ -3,10 +3,10 @@ import { getLoopbackUrl } from './dev/control/addresses';
 import { getChromiumLaunchOptions } from './test/e2e/support/chromium';
 import { stackPorts, usesRunningStack } from './test/e2e/support/stack';
 
-const CLOCK_TAG = /@clock/;
+export const CLOCK_TAG = /@clock/;
 
 /** The clock never moves back, so a stack that someone else started is left alone by default. */
-const canMoveClock = !usesRunningStack || process.env.CAMELBELL_CLOCK_TESTS === '1';
+export const canMoveClock = !usesRunningStack || process.env.CAMELBELL_CLOCK_TESTS === '1';
 
 export default defineConfig({
   testDir: process.env.CAMELBELL_SPEC_DIRECTORY ?? 'test/e2e',

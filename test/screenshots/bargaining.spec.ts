@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { setOffline } from '../e2e/support';
+import { createParties } from '../e2e/board/steps';
+import { CITY_CODES } from '../e2e/support';
 import { EXTREME_LOAD, MAX_PRICE_CNY, test, TYPICAL_LOAD } from './support';
 
 test('quotes', async ({ launchApp, scenario }) => {
@@ -34,18 +35,32 @@ test('quotes', async ({ launchApp, scenario }) => {
   await phone.tapTestId('messages-button');
   await phone.waitForTestId('thread-card');
   await phone.capture('messages');
-  await phone.getByTestId('thread-card').last().click();
+  await phone.getByTestId('thread-card').filter({ hasText: '¥3,900' }).click();
   await phone.waitForTestId('offer-bubble');
   await phone.capture('thread', { dark: true });
-  await phone.tapButton('offers:action.counter');
+  await phone.tapExactButton('offers:action.counter');
   await phone.fillField('offers:sheet.price', '3800');
   await phone.capture('counter-sheet');
   await phone.tapTestId('offer-submit');
   await phone.tapButton('offers:action.withdraw');
   await phone.capture('withdraw-dialog');
   await phone.tapTestId('dialog-cancel');
-  await setOffline(phone.page, true);
+  await phone.goOffline();
   await phone.capture('thread-offline');
+});
+
+test('matching-trucks', async ({ launchApp, scenario }) => {
+  const { shipper, driver } = await createParties(scenario);
+  await driver.call('publishAvailability', { code: CITY_CODES.guangzhou });
+  await scenario.postLoad(shipper, TYPICAL_LOAD);
+  const phone = await launchApp(shipper);
+  await phone.waitForTestId('marker-truck');
+  await phone.capture('home');
+  await phone.tapTestId('load-card');
+  await phone.scrollToTestId('matching-truck');
+  await phone.capture('list');
+  // Otherwise the truck is listed under the loads of later flows.
+  await driver.call('clearAvailability', {});
 });
 
 test('familiar-trucks', async ({ launchApp, scenario }) => {

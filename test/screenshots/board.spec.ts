@@ -31,11 +31,14 @@ test('board', async ({ launchApp, scenario }) => {
   await phone.waitForTestId('offer-bubble');
   await phone.capture('thread');
   await shipper.call('cancelLoad', { load_id: load.id });
+  await phone.waitForText('threads:composer.closed');
   await phone.capture('thread-closed');
   await phone.goBack();
+  await phone.waitForText('driverLoad:closed.cancelled');
   await phone.capture('load-closed');
   await phone.goBack();
   await phone.tapButton('board:filters.title');
   await phone.capture('filter-sheet');
+  // Otherwise the truck is listed under the loads of later flows.
   await driver.call('clearAvailability', {});
 });

@@ -1,17 +1,17 @@
-import path from 'node:path';
+import type { Page } from '@playwright/test';
 import { SECTIONS } from '../../console/src/app/sections';
 import { test, TYPICAL_LOAD } from './support';
-import { OUTPUT_DIRECTORY } from './support/Phone';
 
 const VIEWPORT = { width: 1280, height: 800 };
+/** A page's parts start their queries one after another, so it can be idle in between. */
 const RENDER_DELAY_MS = 500;
 
-test('console', async ({ openConsole, scenario, language }) => {
-  async function capturePage(page, pageName: string) {
+test('console', async ({ openConsole, scenario, language, output }) => {
+  async function capturePage(page: Page, pageName: string) {
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.locator('[aria-busy="true"]').first().waitFor({ state: 'detached' });
-    const filePath = path.join(OUTPUT_DIRECTORY, `${language}-console`, `${pageName}.png`);
-    await page.screenshot({ path: filePath });
+    const getFilePath = output.addState(pageName);
+    await page.screenshot({ path: getFilePath('console') });
   }
 
   await scenario.createDriver({ verify_status: 'pending' });

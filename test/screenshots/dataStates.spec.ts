@@ -1,4 +1,4 @@
-import { setOffline, stackPorts } from '../e2e/support';
+import { stackPorts } from '../e2e/support';
 import { test } from './support';
 
 test('data-states', async ({ launchApp, scenario }) => {
@@ -17,16 +17,24 @@ test('data-states', async ({ launchApp, scenario }) => {
   const isFirestoreUrl = (url: URL) => Number(url.port) === stackPorts.firestore;
   // A route that is never resolved keeps the listener waiting.
   await phone.page.route(isFirestoreUrl, () => {});
-  await phone.getControl('tab', 'shipments:tabs.done').click();
+  await phone.tapControl('tab', 'shipments:tabs.done');
   await phone.capture('loading', { loading: true });
   await phone.page.route(isFirestoreUrl, (route) => route.abort());
   await phone.page.reload();
-  await phone.getByTestId('unreachable-banner').waitFor({ timeout: 60_000 });
+  await phone.waitForTestId('unreachable-banner');
   await phone.capture('stale');
   await phone.tapTestId('home-points');
   await phone.waitForText('states.failedTitle');
   await phone.capture('failed');
-  await setOffline(phone.page, true);
-  await phone.waitForTestId('offline-banner');
+  await phone.goOffline();
   await phone.capture('offline');
+});
+
+test('crash', async ({ launchApp, scenario }) => {
+  const phone = await launchApp(await scenario.createShipper());
+  // The dev entry's map loads on demand, and throws while rendering if its script fails to load.
+  await phone.page.route('**/SvgMap*', (route) => route.abort());
+  await phone.page.reload();
+  await phone.waitForTestId('crash-screen');
+  await phone.capture('screen', { dark: true });
 });

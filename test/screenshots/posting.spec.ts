@@ -1,21 +1,25 @@
-import { setOffline } from '../e2e/support';
 import { EXTREME_LOAD, test, TYPICAL_POSTING } from './support';
 
 test('posting', async ({ launchApp, scenario }) => {
   const shipper = await scenario.createShipper();
   const phone = await launchApp(shipper);
   await phone.waitForText('shipperHome:empty');
+  await phone.waitForText('shipperHome:trucks.empty.nearUser');
   await phone.capture('home-empty');
   await phone.tapButton('shipperHome:postLoad');
   await phone.waitForTestId('load-form');
   await phone.capture('form-empty');
   await phone.pasteLoad(TYPICAL_POSTING);
   await phone.capture('form-pasted', { tall: true, dark: true });
-  await setOffline(phone.page, true);
+  await phone.tapButton('postLoad:window.load_from.label');
+  await phone.waitForTestId('date-time-input');
+  await phone.capture('date-picker', { dark: true });
+  await phone.tapButton('navigation:picker.cancel');
+  await phone.goOffline();
   await phone.tapTestId('submit-load');
+  await phone.waitForText('postLoad:submit.offline');
   await phone.capture('form-offline');
-  await setOffline(phone.page, false);
-  await phone.getByTestId('offline-banner').waitFor({ state: 'hidden' });
+  await phone.goOnline();
   await phone.tapTestId('submit-load');
   await phone.waitForText('loadDetail:quotes.emptyTitle');
   await phone.capture('load-without-quotes');

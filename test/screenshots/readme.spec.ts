@@ -3,12 +3,13 @@ import { collections, decodePolyline } from '@camelbell/domain';
 import { SAMPLE_PLACES } from '../../dev/sample/places';
 import { lightTheme } from '../../mobile/src/shared/theme/theme';
 import { createParties } from '../e2e/board/steps';
-import { test, TYPICAL_LOAD, TYPICAL_POSTING } from './support';
+import { type Phone, test, TYPICAL_LOAD, TYPICAL_POSTING } from './support';
 
 const IMAGE_PATH = path.join(__dirname, '../../docs/images/screens.png');
 const VIEWPORT = { width: 375, height: 800 };
 
 const BOARD_LOADS = [
+  { origin: SAMPLE_PLACES.longjiang, dest: SAMPLE_PLACES.ganzhou, cargo_name: 'Furniture' },
   {
     origin: SAMPLE_PLACES.beijiao,
     dest: SAMPLE_PLACES.wuhan,
@@ -34,7 +35,7 @@ function renderGallery(screens: { caption: string; image: Buffer }[]): string {
   );
   return `<style>
     main { display: inline-flex; gap: 24px; padding: 32px; background: ${colors.brandSoft} }
-    div { color: ${colors.text}; font: bold 26px Arial, sans-serif; text-align: center }
+    div { color: ${colors.text}; font: bold 26px Roboto, Arial, sans-serif; text-align: center }
     img { display: block; margin-top: 20px; border: 6px solid; border-radius: 28px }
   </style><main>${figures.join('')}</main>`;
 }
@@ -52,7 +53,7 @@ test('readme', async ({ launchApp, scenario, page }) => {
       await party.call('rateOrder', { order_id: order.id, score });
   }
   const screens: { caption: string; image: Buffer }[] = [];
-  async function addScreen(source, caption: string) {
+  async function addScreen(source: Phone, caption: string) {
     await source.page.setViewportSize(VIEWPORT);
     screens.push({ caption, image: await source.takeScreenshot() });
   }

@@ -1,18 +1,17 @@
+import { DAY_MS } from '@camelbell/domain';
 import { generateCardNumber, setBankBehaviour } from '../e2e/support';
-import { createDevice } from '../e2e/tracking/steps';
-import { EXTREME_LOAD, MAX_PRICE_CNY, test } from './support';
+import { EXTREME_LOAD, MAX_PRICE_CNY, test, TYPICAL_LOAD } from './support';
 
 const EXTREME_DEAL = { price_cny: MAX_PRICE_CNY, load: EXTREME_LOAD };
 
 test('trip', async ({ launchApp, scenario }) => {
   const deal = await scenario.createDeal(EXTREME_DEAL);
-  const device = await createDevice({ location_permission: 'foreground' });
-  const phone = await launchApp(deal.driver, { device });
+  const phone = await launchApp(deal.driver);
   await phone.tapTestId('tab-Trips');
   await phone.waitForTestId('order-card');
   await phone.capture('list');
   await phone.tapTestId('order-card');
-  await phone.waitForTestId('order-hero');
+  await phone.waitForText('orderStage:countdown.payment.driver');
   await phone.capture('awaiting-payment');
   await scenario.advanceOrder(deal, 'paid_escrow');
   await phone.waitForTestId('trip-step');
@@ -20,13 +19,10 @@ test('trip', async ({ launchApp, scenario }) => {
   await phone.tapTestId('trip-step');
   await phone.capture('step-dialog');
   await phone.tapTestId('dialog-cancel');
-  await phone.tapButton('tracking:start');
-  await phone.capture('location-dialog');
-  await phone.tapTestId('dialog-cancel');
   for (const stage of ['arrived', 'in_transit', 'delivered', 'disputed'] as const) {
     await scenario.advanceOrder(deal, stage);
     await phone.waitForText(`orderStage:driver.${stage}.title`);
-    await phone.getByTestId('order-hero').scrollIntoViewIfNeeded();
+    await phone.scrollToTestId('order-hero');
     await phone.capture(stage);
   }
   await phone.tapButton('order:dispute.respond');
@@ -34,12 +30,21 @@ test('trip', async ({ launchApp, scenario }) => {
 });
 
 test('return-loads', async ({ launchApp, scenario }) => {
-  const { driver } = await scenario.createDeal({ stage: 'paid_escrow' });
+  const { shipper, driver, load } = await scenario.createDeal({ stage: 'paid_escrow' });
   const phone = await launchApp(driver);
   await phone.waitForTestId('order-card');
   await phone.capture('home');
   await phone.tapButton('driverHome:findReturnLoads');
   await phone.waitForTestId('return-loads-screen');
+  await phone.capture('empty');
+  await scenario.postLoad(shipper, {
+    ...TYPICAL_LOAD,
+    origin: TYPICAL_LOAD.dest,
+    dest: TYPICAL_LOAD.origin,
+    load_from: load.load_from + DAY_MS,
+    load_to: load.load_to + DAY_MS,
+  });
+  await phone.waitForTestId('board-card');
   await phone.capture('list');
 });
 
@@ -47,7 +52,7 @@ test('earnings', async ({ launchApp, scenario }) => {
   const { driver } = await scenario.createDeal({ ...EXTREME_DEAL, stage: 'completed' });
   const phone = await launchApp(driver);
   await phone.tapTestId('tab-Trips');
-  await phone.getControl('tab', 'trip:tabs.done').click();
+  await phone.tapControl('tab', 'trip:tabs.done');
   await phone.tapTestId('order-card');
   await phone.capture('trip-completed');
   await phone.goBack();
@@ -65,9 +70,7 @@ test('earnings', async ({ launchApp, scenario }) => {
     ['checkout', 'withdrawal-pending'],
   ] as const) {
     await setBankBehaviour(driver, behaviour);
-    await phone.page
-      .getByRole('button', { name: phone.translate('wallet:withdraw.title'), exact: true })
-      .click();
+    await phone.tapExactButton('wallet:withdraw.title');
     await phone.fillField('wallet:withdraw.amount', '100');
     await phone.tapTestId('withdraw-submit');
     await phone.waitForTestId('withdrawal-result');

@@ -21,12 +21,16 @@ function drawSamplePhoto(): string {
 }
 
 function takeSamplePhoto(): Promise<PhotoResult> {
+  if (deviceStateStore.getState().camera_permission === 'denied') {
+    return Promise.resolve({ status: 'denied' });
+  }
   return Promise.resolve({ status: 'picked', base64: drawSamplePhoto() });
 }
 
 /**
  * Returns `picker` with a camera that takes a placeholder photo marked SAMPLE. The device state
- * `has_pending_photo: true` stands for a photo taken while Android had killed the app.
+ * `has_pending_photo: true` stands for a photo taken while Android had killed the app, and
+ * `camera_permission: 'denied'` for a refused system prompt.
  */
 export function addSampleCamera(picker: PhotoPicker): PhotoPicker {
   return {

@@ -1,9 +1,8 @@
-import path from 'node:path';
 import type { Language } from '@camelbell/domain';
 import type { Locator, Page } from '@playwright/test';
 import { i18n } from '../../../mobile/src/shared/i18n/i18n';
-
-export const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+import { setOffline } from '../../e2e/support';
+import type { FlowOutput } from './output';
 
 export const SMALL_VIEWPORT = { width: 360, height: 740 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };
@@ -14,30 +13,57 @@ const LAYOUT_DELAY_MS = 600;
 const SKELETON_SELECTOR = '[role="progressbar"]:not([aria-valuemax])';
 const HIDE_SMS_BANNER_CSS = '[aria-label="Incoming SMS"] { display: none }';
 
+type AriaRole = Parameters<Page['getByRole']>[0];
+
+interface CaptureOptions {
+  /** Also saves the content unscrolled. */
+  tall?: boolean;
+  /** Also saves the dark theme. */
+  dark?: boolean;
+  /** Waits for a loading skeleton to appear. By default, waits until there is none. */
+  loading?: boolean;
+}
+
 /** Drives the app by message key, so that one spec serves both languages. */
 export class Phone {
   constructor(
     readonly page: Page,
     private readonly language: Language,
-    private readonly getFilePrefix: () => string,
+    private readonly output: FlowOutput,
   ) {}
 
-  translate(key: string, values = {}): string {
-    return i18n.t(key as never, { lng: this.language, ...values });
+  translateKey(key: string, values = {}): string {
+    const options = { lng: this.language, ...values };
+    if (!i18n.exists(key, options)) throw new Error(`No ${this.language} message has key ${key}`);
+    return i18n.t(key as never, options);
   }
 
-  /** The last match is on the topmost screen or dialog. */
-  getControl(role: Parameters<Page['getByRole']>[0], key: string, values = {}): Locator {
-    const label = this.translate(key, values).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-    return this.page.getByRole(role, { name: new RegExp(`^${label}($|[ ,，])`) }).last();
+  /** Matches a name that starts with the message. The last match is on the topmost layer. */
+  getControl(role: AriaRole, key: string, values = {}): Locator {
+    const escapedLabel = this.translateKey(key, values).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+    return this.page.getByRole(role, { name: new RegExp(`^${escapedLabel}($|[ ,，])`) }).last();
   }
 
   getByTestId(testId: string): Locator {
     return this.page.getByTestId(testId).filter({ visible: true });
   }
 
+  getByText(key: string): Locator {
+    return this.page.getByText(this.translateKey(key)).filter({ visible: true }).last();
+  }
+
+  tapControl(role: AriaRole, key: string): Promise<void> {
+    return this.getControl(role, key).click();
+  }
+
   tapButton(key: string, values = {}): Promise<void> {
     return this.getControl('button', key, values).click();
+  }
+
+  /** For a button whose name also starts the names of other buttons. */
+  tapExactButton(key: string): Promise<void> {
+    const name = this.translateKey(key);
+    return this.page.getByRole('button', { name, exact: true }).last().click();
   }
 
   tapTestId(testId: string): Promise<void> {
@@ -48,9 +74,24 @@ export class Phone {
     return this.getControl('textbox', key).fill(text);
   }
 
+  scrollToTestId(testId: string): Promise<void> {
+    return this.getByTestId(testId).evaluate((element) =>
+      element.scrollIntoView({ block: 'center' }),
+    );
+  }
+
   goBack(): Promise<void> {
-    const name = this.translate('actions.back');
-    return this.page.getByRole('button', { name, exact: true }).last().click();
+    return this.tapExactButton('actions.back');
+  }
+
+  async goOffline(): Promise<void> {
+    await setOffline(this.page, true);
+    await this.waitForTestId('offline-banner');
+  }
+
+  async goOnline(): Promise<void> {
+    await setOffline(this.page, false);
+    await this.getByTestId('offline-banner').waitFor({ state: 'hidden' });
   }
 
   /** Fills the open load form from the clipboard. */
@@ -58,40 +99,37 @@ export class Phone {
     await this.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
     await this.page.evaluate((text) => navigator.clipboard.writeText(text), message);
     await this.tapButton('postLoad:paste.title');
-    await this.waitForTestId('route-estimate');
+    await this.waitForRouteEstimate();
+  }
+
+  waitForRouteEstimate(): Promise<void> {
+    return this.getByTestId('route-estimate').filter({ hasText: /\d/ }).waitFor();
   }
 
   waitForTestId(testId: string): Promise<void> {
     return this.getByTestId(testId).first().waitFor();
   }
 
-  waitForText(key: string, values = {}): Promise<void> {
-    const matches = this.page.getByText(this.translate(key, values));
-    return matches.filter({ visible: true }).last().waitFor();
+  waitForText(key: string): Promise<void> {
+    return this.getByText(key).waitFor();
   }
 
-  /** Saves the state at both widths. `tall` adds the unscrolled content, `dark` the dark theme. */
-  async capture(
-    stateName: string,
-    { tall = false, dark = false, loading = false } = {},
-  ): Promise<void> {
-    const skeleton = this.page.locator(SKELETON_SELECTOR);
-    await skeleton
-      .filter({ visible: true })
-      .first()
-      .waitFor({ state: loading ? 'visible' : 'hidden' });
-    const fileName = `${this.getFilePrefix()}-${stateName}.png`;
-    await this.saveScreenshot('360', fileName);
+  /** Saves the state at both widths. */
+  async capture(stateName: string, { tall, dark, loading }: CaptureOptions = {}): Promise<void> {
+    const skeleton = this.page.locator(SKELETON_SELECTOR).filter({ visible: true }).first();
+    await skeleton.waitFor({ state: loading ? 'visible' : 'hidden' });
+    const getFilePath = this.output.addState(stateName);
+    await this.takeScreenshot(getFilePath('360'));
     if (dark) {
       await this.page.emulateMedia({ colorScheme: 'dark' });
-      await this.saveScreenshot('dark', fileName);
+      await this.takeScreenshot(getFilePath('dark'));
       await this.page.emulateMedia({ colorScheme: 'light' });
     }
     await this.page.setViewportSize(LARGE_VIEWPORT);
-    await this.saveScreenshot('430', fileName);
+    await this.takeScreenshot(getFilePath('430'));
     if (tall) {
       await this.page.setViewportSize(TALL_VIEWPORT);
-      await this.saveScreenshot('tall', fileName);
+      await this.takeScreenshot(getFilePath('tall'));
     }
     await this.page.setViewportSize(SMALL_VIEWPORT);
   }
@@ -99,11 +137,5 @@ export class Phone {
   async takeScreenshot(filePath?: string): Promise<Buffer> {
     await this.page.waitForTimeout(LAYOUT_DELAY_MS);
     return this.page.screenshot({ path: filePath, style: HIDE_SMS_BANNER_CSS });
-  }
-
-  private saveScreenshot(variant: string, fileName: string): Promise<Buffer> {
-    return this.takeScreenshot(
-      path.join(OUTPUT_DIRECTORY, `${this.language}-${variant}`, fileName),
-    );
   }
 }
