@@ -102,3 +102,15 @@ test('a dispute shows the reason, a photo, the response and the decision', async
   await expect(screen.getByTestId('dispute-decision')).toContainText('Back in your wallet¥300');
   await expectAccessible(page);
 });
+
+test('a masked call past the hourly limit names the limit', async ({ scenario, openPhone }) => {
+  const { shipper, order } = await scenario.createDeal({ stage: 'paid_escrow' });
+  for (let count = 0; count < 30; count += 1) {
+    await shipper.call('startMaskedCall', { order_id: order.id });
+  }
+  const page = await openPhone(shipper);
+
+  await getButton(await openOrder(page), 'Call the driver').click();
+
+  await expect(page.getByText('You can start 30 calls an hour.')).toBeVisible();
+});

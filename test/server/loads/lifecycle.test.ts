@@ -80,7 +80,11 @@ describe('a cancelled order', () => {
 
     await driver.call('cancelOrder', { order_id, refund_cny: 0 });
 
-    expect(await getLoad(world, load)).toEqual({ ...load, instant_booking: false });
+    expect(await getLoad(world, load)).toEqual({
+      ...load,
+      instant_booking: false,
+      thread_count: 1,
+    });
   });
 
   test('leaves a rejected offer rejected, and its driver may quote again', async ({
