@@ -38,3 +38,16 @@ test('a typed reason survives a visit to another page', async ({ scenario, openC
     reject_reason: '照片反光',
   });
 });
+
+test('a decision opens another review, ready for typing', async ({ scenario, openConsole }) => {
+  const shipper = await scenario.createShipper({ verify_status: 'pending' });
+  await scenario.createShipper({ verify_status: 'pending' });
+  const page = await openConsole(await scenario.getStaff());
+
+  await approveIdentity(page, shipper.legal_name, shipper.id_number);
+
+  const idNumberField = page.getByLabel('ID number on the photo');
+  await expect(page.getByRole('heading', { name: shipper.legal_name })).toHaveCount(0);
+  await expect(idNumberField).toBeFocused();
+  await expect(idNumberField).toHaveValue('');
+});

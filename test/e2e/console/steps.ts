@@ -21,6 +21,7 @@ export async function openReview(page: Page, legalName: string): Promise<void> {
   await page.getByRole('button', { name: 'Refresh' }).click();
   const link = await loadUntilVisible(page, page.getByRole('link', { name: legalName }).last());
   await link.click();
+  await expect(page.getByRole('heading', { name: legalName })).toBeVisible();
 }
 
 export async function approveIdentity(page: Page, legalName: string, idNumber: string) {

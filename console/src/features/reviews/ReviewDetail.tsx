@@ -1,5 +1,7 @@
 import type { ReviewSummary } from '@camelbell/domain';
 import { allowBlank, idNumberSchema } from '@camelbell/domain';
+import { useState } from 'react';
+import { Navigate } from 'react-router';
 import * as v from 'valibot';
 import { useApi } from '../../api/client';
 import { Form, ReasonForm, useActionForm } from '../../form';
@@ -8,7 +10,7 @@ import { useTranslation } from '../../i18n';
 import { useFormat } from '../../i18n/useFormat';
 import { Badge, Card, Fact, Facts, Photo, Timestamp } from '../../ui';
 
-function ApprovalForm({ review }: { review: ReviewSummary }) {
+function ApprovalForm({ review, onApproved }: { review: ReviewSummary; onApproved: () => void }) {
   const { t } = useTranslation();
   const api = useApi();
   const needsIdNumber = review.kind === 'identity';
@@ -20,6 +22,7 @@ function ApprovalForm({ review }: { review: ReviewSummary }) {
     async onSubmit({ id_number }) {
       await api.call('approveReview', { review_id: review.id, id_number });
       drafts.delete(`rejectReview:${review.id}`);
+      onApproved();
     },
     successText: t('reviews.approved', { name: review.legal_name }),
   });
@@ -38,10 +41,14 @@ function ApprovalForm({ review }: { review: ReviewSummary }) {
   );
 }
 
-export function ReviewDetail({ review }: { review: ReviewSummary }) {
+/** A decision opens `nextPath`, unless the agent has left the review meanwhile. */
+export function ReviewDetail({ review, nextPath }: { review: ReviewSummary; nextPath: string }) {
   const { t } = useTranslation();
   const api = useApi();
   const { formatPhone, formatTruck } = useFormat();
+  const [isDecided, setIsDecided] = useState(false);
+  if (isDecided) return <Navigate to={nextPath} replace />;
+
   return (
     <Card
       title={review.legal_name}
@@ -56,7 +63,7 @@ export function ReviewDetail({ review }: { review: ReviewSummary }) {
         {review.truck && <Fact label={t('common.truck')}>{formatTruck(review.truck)}</Fact>}
       </Facts>
       <Photo photoId={review.id} description={t(`reviews.photo.${review.kind}`)} />
-      <ApprovalForm review={review} />
+      <ApprovalForm review={review} onApproved={() => setIsDecided(true)} />
       <hr />
       <ReasonForm
         draftKey={`rejectReview:${review.id}`}
@@ -68,6 +75,7 @@ export function ReviewDetail({ review }: { review: ReviewSummary }) {
         onSubmit={async (reason) => {
           await api.call('rejectReview', { review_id: review.id, reason });
           drafts.delete(`approveReview:${review.id}`);
+          setIsDecided(true);
         }}
       />
     </Card>
