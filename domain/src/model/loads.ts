@@ -91,6 +91,8 @@ export interface ParsedPosting {
   /** Set if the message gave a price per tonne; `target_price_cny` is then the computed total. */
   price_per_tonne_cny: number | null;
   handling_tags: HandlingTag[];
+  /** The text of each load if the message lists several. No other field is then filled. */
+  load_texts: string[];
 }
 
 export function toLoadSummary(load: LoadSummary): LoadSummary {

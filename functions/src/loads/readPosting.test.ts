@@ -61,8 +61,45 @@ it.each([
   expect(listFilledFields(text)).toEqual([]);
 });
 
-it('does not mix the details of two loads', () => {
-  expect(listFilledFields('1.成都到重庆 百货10吨\n2.成都到贵阳 运费5000')).toEqual([]);
+it('reads one load from labelled cities and their labelled addresses', () => {
+  const text = '起点：北京 终点：长春\n装货地址：通州区马驹桥\n卸货地址：朝阳区前进大街\n8吨';
+
+  expect(readPosting(text, NOW)).toMatchObject({ dest: { code: '220100' }, weight_t: 8 });
+});
+
+describe('several loads', () => {
+  it.each([
+    ['lines', ['1.成都到重庆 百货10吨', '2.成都到贵阳 运费5000'], '\r\n'],
+    ['clauses', ['成都到重庆 百货10吨', '成都到贵阳 运费5000'], '；'],
+    ['paragraphs', ['百货10吨\n成都到重庆', '运费5000\n成都到贵阳'], '\n \n'],
+    ['numbered blocks', ['1、成都到重庆\n9.6米厢车', '2、成都到贵阳\n运费5000'], '\n'],
+    [
+      'labelled blocks',
+      ['装货地：成都\n卸货地：重庆\n10吨', '装货地：绵阳\n卸货地：贵阳\n运费5000'],
+      '\n\n',
+    ],
+  ])('in %s are listed, and their details are not mixed', (_layout, loadTexts, separator) => {
+    const text = loadTexts.join(separator);
+
+    expect(readPosting(text, NOW).load_texts).toEqual(loadTexts);
+    expect(listFilledFields(text)).toEqual(['load_texts']);
+  });
+
+  it('get no line that could belong to either', () => {
+    const { load_texts } = readPosting('今日货源\n成都到重庆\n百货10吨\n成都到贵阳', NOW);
+
+    expect(load_texts).toEqual(['成都到重庆', '成都到贵阳']);
+  });
+
+  it('on one lane are separated within their paragraph', () => {
+    const text = '成都到重庆 百货10吨\n成都到重庆 运费5000\n\n成都到贵阳 钢材30吨';
+
+    expect(readPosting(text, NOW).load_texts).toHaveLength(3);
+  });
+
+  it('without a separator fill nothing', () => {
+    expect(listFilledFields('成都到重庆 百货10吨 成都到贵阳 运费5000')).toEqual([]);
+  });
 });
 
 describe('any text', { timeout: 60_000 }, () => {

@@ -7,6 +7,7 @@ import { normalizePosting } from './posting/normalizePosting';
 import { extractPrice, extractPricePerTonne } from './posting/price';
 import { extractRoute } from './posting/route';
 import { PostingScanner } from './posting/scanner';
+import { splitLoads } from './posting/splitLoads';
 import { extractTruck } from './posting/truck';
 
 const FREIGHT_WORDS = /[货吨装卸→]|运费|[求找要]车|\b(?:load|truck|cargo|freight)/i;
@@ -25,6 +26,7 @@ function createEmptyPosting(): ParsedPosting {
     target_price_cny: null,
     price_per_tonne_cny: null,
     handling_tags: [],
+    load_texts: [],
   };
 }
 
@@ -35,8 +37,8 @@ function isFreightPosting(posting: ParsedPosting, text: string): boolean {
   return truck_type !== null || fieldCount >= (FREIGHT_WORDS.test(text) ? 1 : 2);
 }
 
-/** Reads a chat message about one load. A field that is missing or ambiguous is null. */
-export function readPosting(text: string, nowMs: number): ParsedPosting {
+/** Returns null if the text lists several loads. */
+function readLoad(text: string, nowMs: number): ParsedPosting | null {
   const normalizedText = normalizePosting(text);
   const scanner = new PostingScanner(normalizedText);
 
@@ -48,7 +50,7 @@ export function readPosting(text: string, nowMs: number): ParsedPosting {
   const volume = extractVolume(scanner);
   const window = extractLoadingWindow(scanner, nowMs);
   const route = extractRoute(scanner);
-  if (!route) return createEmptyPosting();
+  if (!route) return null;
   const price = extractPrice(scanner, pricePerTonneCny, weight.value);
   const handlingTags = extractHandlingTags(scanner);
   const cargoName = extractCargoName(scanner, [...weight.ranges, ...volume.ranges]);
@@ -63,6 +65,18 @@ export function readPosting(text: string, nowMs: number): ParsedPosting {
     load_from: window?.load_from ?? null,
     load_to: window?.load_to ?? null,
     handling_tags: handlingTags,
+    load_texts: [],
   };
   return isFreightPosting(posting, normalizedText) ? posting : createEmptyPosting();
+}
+
+/** Reads a chat message about a load. A field that is missing or ambiguous is null. */
+export function readPosting(text: string, nowMs: number): ParsedPosting {
+  function hasOneRoute(part: string): boolean {
+    const load = readLoad(part, nowMs);
+    return Boolean(load?.origin && load.dest);
+  }
+
+  const posting = readLoad(text, nowMs);
+  return posting ?? { ...createEmptyPosting(), load_texts: splitLoads(text, hasOneRoute) };
 }

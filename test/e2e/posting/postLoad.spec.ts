@@ -53,6 +53,20 @@ test('a pasted message takes three taps from Home and no typing', async ({
   expect(await readEffort()).toEqual({ tapCount: 3, textEditCount: 0 });
 });
 
+test('a message with two loads fills the form from the chosen one', async ({ openPhone }) => {
+  const page = await openPhone(shipper);
+  await openLoadForm(page);
+  await pasteMessage(page, '1.成都到重庆 百货10吨\n2.成都到贵阳 运费5000');
+  const secondLoad = page.getByRole('button', { name: '成都到贵阳' });
+  await expect(page.getByText('This message has several loads')).toBeVisible();
+  await expectAccessible(page);
+
+  await secondLoad.click();
+
+  await expect(getField(page, 'Target price')).toHaveValue('5000');
+  await expect(getField(page, 'Weight')).toHaveValue('');
+});
+
 test('values are read as people type them, also after a paste is undone', async ({
   openPhone,
   scenario,

@@ -59,6 +59,22 @@ function listLinkedRoutes(stops: StopInContext[]): RouteStops[] {
   return routes;
 }
 
+/** Pairs each labelled origin with the labelled destination after it, if both are unambiguous. */
+function listLabelledRoutes(stops: StopInContext[]): RouteStops[] {
+  const hasLabel = (stop: StopInContext | undefined, label: RegExp) =>
+    stop !== undefined && !stop.isAmbiguous && label.test(stop.before);
+  return stops
+    .map((origin, index) => ({ origin, dest: stops[index + 1] }))
+    .filter(({ origin, dest }) => hasLabel(origin, ORIGIN_LABEL) && hasLabel(dest, DEST_LABEL));
+}
+
+function hasSeveralLanes(routes: RouteStops[]): boolean {
+  const lanes = routes.map(
+    ({ origin, dest }) => `${origin?.place.city_code}_${dest?.place.city_code}`,
+  );
+  return new Set(lanes).size > 1;
+}
+
 function findRouteStops(stops: StopInContext[], linkedRoute: RouteStops): RouteStops {
   const labelledDest = stops.find(({ before }) => DEST_LABEL.test(before));
   const originCandidates = stops.filter((stop) => stop !== labelledDest);
@@ -106,10 +122,7 @@ export function extractRoute(
     after: text.slice(stop.endIndex, allStops[index + 1]?.startIndex),
   }));
   const linkedRoutes = listLinkedRoutes(stops);
-  const lanes = linkedRoutes.map(
-    ({ origin, dest }) => `${origin?.place.city_code}_${dest?.place.city_code}`,
-  );
-  if (new Set(lanes).size > 1) return null;
+  if ([linkedRoutes, listLabelledRoutes(stops)].some(hasSeveralLanes)) return null;
 
   const { origin, dest } = findRouteStops(stops, linkedRoutes[0] ?? {});
   if (origin) scanner.consumeRange(origin);

@@ -8,6 +8,13 @@ import type { Replacement } from '../lib/draft';
 import { toPastedValues } from '../lib/formValues';
 import type { LoadForm } from './useLoadForm';
 
+/** Why `text` filled nothing: an error, or several loads to choose from. */
+interface PasteFailure {
+  text: string;
+  message: string | null;
+  loadTexts: string[];
+}
+
 export function usePasteToFill(
   { form, values }: LoadForm,
   onFill: (replacement: Replacement) => void,
@@ -16,12 +23,12 @@ export function usePasteToFill(
   const getIssueText = useIssueText();
   const getErrorMessage = useErrorMessage();
   const { send, isPending } = useCall('readPosting');
-  const [failure, setFailure] = useState<{ text: string; message: string } | null>(null);
+  const [failure, setFailure] = useState<PasteFailure | null>(null);
 
   /** Leaves the other fields unchanged, and keeps the text for a correction or a retry. */
-  function reportFailure(text: string, message: string): void {
+  function reportFailure(text: string, message: string | null, loadTexts: string[] = []): void {
     form.setFieldValue('pasted_text', text);
-    setFailure({ text, message });
+    setFailure({ text, message, loadTexts });
   }
 
   async function fillFromText(text: string): Promise<void> {
@@ -39,6 +46,8 @@ export function usePasteToFill(
         error.kind === 'offline' ? t('paste.offline') : getErrorMessage(error),
       );
     }
+    const { load_texts: loadTexts } = outcome.result;
+    if (loadTexts.length > 0) return reportFailure(text, null, loadTexts);
     const { values: pastedValues, parsedFields } = toPastedValues(outcome.result, getNow());
     if (parsedFields.length === 0) return reportFailure(text, t('paste.unrecognized'));
     Keyboard.dismiss();
@@ -55,9 +64,12 @@ export function usePasteToFill(
     await fillFromText(await getStringAsync().catch(() => ''));
   }
 
+  const currentFailure = failure?.text === values.pasted_text ? failure : null;
   return {
     isPending,
-    errorMessage: failure?.text === values.pasted_text ? failure.message : null,
+    errorMessage: currentFailure?.message ?? null,
+    loadTexts: currentFailure?.loadTexts ?? [],
+    fillFromText,
     fillFromClipboard,
     fillFromField: () => fillFromText(values.pasted_text),
   };

@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 import { createStyles } from '@/shared/theme';
-import { Button, Card, Icon, Row, Spinner, Stack, Text } from '@/shared/ui';
+import { Button, Card, Icon, ListGroup, ListRow, Row, Spinner, Stack, Text } from '@/shared/ui';
 import type { Replacement } from '../lib/draft';
 import type { LoadForm } from '../model/useLoadForm';
 import { usePasteToFill } from '../model/usePasteToFill';
@@ -18,10 +18,8 @@ export function PasteBox({ loadForm, parsedText, onFill }: PasteBoxProps) {
   const { t } = useTranslation('postLoad');
   const styles = useStyles();
   const { form, values } = loadForm;
-  const { isPending, errorMessage, fillFromClipboard, fillFromField } = usePasteToFill(
-    loadForm,
-    onFill,
-  );
+  const { isPending, errorMessage, loadTexts, fillFromText, fillFromClipboard, fillFromField } =
+    usePasteToFill(loadForm, onFill);
   const hasUnparsedText = values.pasted_text !== '' && values.pasted_text !== parsedText;
 
   if (errorMessage !== null || hasUnparsedText) {
@@ -57,6 +55,13 @@ export function PasteBox({ loadForm, parsedText, onFill }: PasteBoxProps) {
             onPress={() => void fillFromField()}
           />
         </Row>
+        {loadTexts.length > 0 && (
+          <ListGroup title={t('paste.chooseLoad')}>
+            {loadTexts.map((text, index) => (
+              <ListRow key={index} title={text} onPress={() => void fillFromText(text)} />
+            ))}
+          </ListGroup>
+        )}
       </Card>
     );
   }
