@@ -39,7 +39,6 @@ export const enumMessages = defineMessages({
       cancelled: 'Cancelled',
     },
     offerStatus: {
-      active: 'Awaiting reply',
       countered: 'Countered',
       accepted: 'Accepted',
       withdrawn: 'Withdrawn',
@@ -69,11 +68,6 @@ export const enumMessages = defineMessages({
     },
     walletTxnStatus: { pending: 'Pending', done: 'Done', failed: 'Failed' },
     redemptionStatus: { requested: 'Requested', shipped: 'Shipped' },
-    trackingMode: {
-      background: 'Live tracking on',
-      foreground: 'Live tracking limited',
-      off: 'Location sharing off',
-    },
     fitMismatch: {
       overweight: 'Over capacity',
       other_type: 'Different truck type',
@@ -124,7 +118,6 @@ export const enumMessages = defineMessages({
       cancelled: '已取消',
     },
     offerStatus: {
-      active: '待回复',
       countered: '已还价',
       accepted: '已接受',
       withdrawn: '已撤回',
@@ -149,7 +142,6 @@ export const enumMessages = defineMessages({
     },
     walletTxnStatus: { pending: '处理中', done: '已完成', failed: '失败' },
     redemptionStatus: { requested: '待寄出', shipped: '已寄出' },
-    trackingMode: { background: '实时定位中', foreground: '实时定位受限', off: '未共享位置' },
     fitMismatch: { overweight: '超出载重', other_type: '车型不符', too_short: '车长不足' },
     fitReason: {
       distance: '距装货地{{distance}}',

@@ -6,7 +6,7 @@ export const formatMessages = defineMessages({
     datePattern: { day: 'MMM d', dayWithYear: 'MMM d, yyyy', month: 'MMMM yyyy' },
     day: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
     age: { now: 'Just now', past: '{{duration}} ago' },
-    unit: { km: 'km', tonne: 't', metre: 'm', cubicMetre: 'm³', yuan: 'yuan' },
+    unit: { tonne: 't', metre: 'm', cubicMetre: 'm³' },
     quantity: {
       minutes: '{{count}} min',
       hours: '{{count}} h',
@@ -35,7 +35,7 @@ export const formatMessages = defineMessages({
     datePattern: { day: 'M月d日', dayWithYear: 'yyyy年M月d日', month: 'yyyy年M月' },
     day: { yesterday: '昨天', today: '今天', tomorrow: '明天' },
     age: { now: '刚刚', past: '{{duration}}前' },
-    unit: { km: '公里', tonne: '吨', metre: '米', cubicMetre: '方', yuan: '元' },
+    unit: { tonne: '吨', metre: '米', cubicMetre: '方' },
     quantity: {
       minutes: '{{count}}分钟',
       hours: '{{count}}小时',

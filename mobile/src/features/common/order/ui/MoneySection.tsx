@@ -18,7 +18,7 @@ export function MoneySection({ order }: { order: Order }) {
   const { t } = useTranslation(['order', 'common']);
   const { formatYuan } = useFormat();
   const role = useRole();
-  const chargeRows = useChargeRows(order);
+  const getChargeRows = useChargeRows();
   const { policy_status: policyStatus, cargo_value_cny: cargoValueCny } = order;
 
   return (
@@ -27,7 +27,7 @@ export function MoneySection({ order }: { order: Order }) {
         <DistributionChart order={order} />
         <Divider dashed />
         <Stack gap="sm">
-          {chargeRows.map((row) => (
+          {getChargeRows(order).map((row) => (
             <ValueRow key={row.label} {...row} />
           ))}
           <ValueRow label={t(`money.total.${role}`)} value={getShipperTotal(order)} tone="brand" />

@@ -1,4 +1,5 @@
 import { calculateCharges, type Load } from '@camelbell/domain';
+import { useChargeRows } from '@/features/common/order';
 import { useTranslation } from '@/shared/i18n';
 import { useRole } from '@/shared/session';
 import type { ValueRowProps } from '@/shared/ui';
@@ -12,22 +13,16 @@ import { useCargoValue } from './useCargoValue';
 export function useDealRows(
   load: Pick<Load, 'id' | 'insured'>,
 ): ((priceCny: number) => ValueRowProps[]) | null {
-  const { t } = useTranslation(['offers', 'common']);
+  const { t } = useTranslation('offers');
   const role = useRole();
+  const getChargeRows = useChargeRows();
   const { isLoading, cargoValueCny } = useCargoValue(load);
   if (isLoading) return null;
 
   return (priceCny) => {
     const charges = calculateCharges(priceCny, cargoValueCny);
-    const premiumRow = { label: t('common:money.premium'), value: charges.premium_cny };
     return [
-      { label: t('common:money.freight'), value: charges.freight_cny },
-      {
-        label: t('common:money.infoFee'),
-        value: charges.info_fee_cny,
-        hint: role === 'driver' ? t('amounts.infoFeePayer') : undefined,
-      },
-      ...(cargoValueCny === null ? [] : [premiumRow]),
+      ...getChargeRows(charges, role === 'driver' ? t('amounts.infoFeePayer') : undefined),
       {
         label: t(`amounts.total.${role}`),
         value: getRoleTotal(charges, role),

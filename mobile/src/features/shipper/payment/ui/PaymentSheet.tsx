@@ -33,7 +33,7 @@ export function PaymentSheet({ order, now, payment, onClose }: PaymentSheetProps
   const { formatCountdown, formatLane, formatYuan } = useFormat();
   const { data: wallet } = useOwnWallet();
   const insurance = useInsurance(order);
-  const chargeRows = useChargeRows(order);
+  const getChargeRows = useChargeRows();
 
   const totalCny = getShipperTotal(order);
   const split = wallet ? splitPayment(totalCny, wallet.available_cny) : null;
@@ -49,7 +49,7 @@ export function PaymentSheet({ order, now, payment, onClose }: PaymentSheetProps
             caption={formatLane(order.load)}
             amount={totalCny}
             badge={<Badge tone="warning" icon="time-outline" label={timeLeft} />}
-            rows={chargeRows}
+            rows={getChargeRows(order)}
             total={{ label: t('common:money.total'), value: totalCny, testID: 'charge-total' }}
           />
           {showsTerms && split && (

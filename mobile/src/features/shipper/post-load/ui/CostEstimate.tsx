@@ -5,10 +5,10 @@ import { Divider, Panel, ValueRow } from '@/shared/ui';
 
 export function CostEstimate({ charges }: { charges: OrderCharges }) {
   const { t } = useTranslation('postLoad');
-  const chargeRows = useChargeRows(charges);
+  const getChargeRows = useChargeRows();
   return (
     <Panel testID="cost-estimate">
-      {chargeRows.map(({ label, value }) => (
+      {getChargeRows(charges).map(({ label, value }) => (
         <ValueRow key={label} label={label} value={value} />
       ))}
       <Divider dashed />
