@@ -74,7 +74,8 @@ service cloud.firestore {
         && data.thread_id == threadId
         && data.sequence is int
         && data.message_at is int
-        && isPartyTo(get(/databases/$(database)/documents/threads/$(threadId)).data);
+        && (threadId == 'support'
+          || isPartyTo(get(/databases/$(database)/documents/threads/$(threadId)).data));
     }
 
     function isValidPreferences(data) {

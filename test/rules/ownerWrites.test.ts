@@ -119,3 +119,10 @@ test('a read mark needs a thread that its owner is party to', async () => {
     false,
   );
 });
+
+test("only its owner writes the support chat's read mark", async () => {
+  const supportMark = { ...READ_MARK, thread_id: 'support' };
+
+  expect(await canWrite('users/shipper/readMarks/support', supportMark)).toBe(true);
+  expect(await canWrite('users/shipper/readMarks/support', supportMark, 'driver')).toBe(false);
+});

@@ -16,6 +16,8 @@ export interface User {
   verify_status: VerifyStatus;
   reject_reason: string | null;
   suspended: boolean;
+  /** Number of messages from support in the user's chat. Absent means 0. */
+  support_reply_count?: number;
   created_at: number;
   deleted_at: number | null;
 }

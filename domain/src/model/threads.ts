@@ -94,7 +94,10 @@ export interface RateWindow {
   count: number;
 }
 
-/** The last message that the owner has seen in a thread. Stored under the thread's id. */
+/**
+ * The last message that the owner has seen in a thread. Stored under the thread's id. The support
+ * chat's mark has the id `support`, and its `sequence` follows `User.support_reply_count`.
+ */
 export interface ReadMark {
   thread_id: string;
   sequence: number;

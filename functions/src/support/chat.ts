@@ -13,9 +13,13 @@ export const supportChats = defineCollection<SupportChat & { rate_window: RateWi
 
 async function appendMessage(tx: Transaction, userId: string, message: SupportMessage) {
   const chatRef = tx.doc(supportChats, userId);
-  const [user, chat] = await tx.getAll([tx.doc(collections.users, userId), chatRef]);
+  const userRef = tx.doc(collections.users, userId);
+  const [user, chat] = await tx.getAll([userRef, chatRef]);
   if (!user || user.deleted_at !== null) throw new RefusalError({ code: 'not_found' });
 
+  if (message.from === 'support') {
+    tx.set(userRef, { ...user, support_reply_count: (user.support_reply_count ?? 0) + 1 });
+  }
   const window = chat?.rate_window ?? null;
   tx.create(tx.doc(collections.supportMessages(userId), message.id), message);
   tx.set(chatRef, {

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Scenario } from '../support';
+import { expect, type Scenario } from '../support';
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -24,4 +24,25 @@ export async function openThread(page: Page): Promise<Locator> {
   await page.getByTestId('messages-button').click();
   await page.getByTestId('threads-screen').getByTestId('thread-card').click();
   return page.getByTestId('thread-screen');
+}
+
+/** Restarts the app after the server has stored the message, and before its reply arrives. */
+export async function sendMessageAndRestart(screen: Locator, text: string): Promise<void> {
+  const page = screen.page();
+  // An intercepted request would fail during the reload, which a killed app never sees.
+  const call = await page.evaluateHandle((sentText) => {
+    const state = { isStored: false };
+    const fetchResponse = window.fetch;
+    window.fetch = async (url, options) => {
+      const response = await fetchResponse(url, options);
+      if (!String(options?.body).includes(sentText)) return response;
+      state.isStored = response.ok;
+      return new Promise(() => {});
+    };
+    return state;
+  }, text);
+  await screen.getByRole('textbox').fill(text);
+  await getButton(screen, 'Send').click();
+  await expect.poll(() => call.jsonValue()).toEqual({ isStored: true });
+  await page.reload();
 }

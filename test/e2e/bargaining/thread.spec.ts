@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { collections, getThreadId, PHONE_MASK } from '@camelbell/domain';
 import { dropNextReply, dropNextRequest, expect, expectAccessible, test } from '../support';
-import { createQuotedLoad, getButton, openThread } from './steps';
+import { createQuotedLoad, getButton, openThread, sendMessageAndRestart } from './steps';
 
 test("a counter-offer appears on the driver's open thread", async ({ scenario, openPhone }) => {
   const { shipper, driver } = await createQuotedLoad(scenario);
@@ -50,6 +50,18 @@ test('a message stays in the input until it is stored, also when the reply is lo
   await expect(input).toHaveValue('');
   const messages = collections.messages(getThreadId(load.id, driver.id));
   expect(await scenario.listDocuments(messages, { from_role: 'shipper' })).toHaveLength(1);
+});
+
+test('a message that was stored before a restart is not offered for sending again', async ({
+  scenario,
+  openPhone,
+}) => {
+  const { shipper } = await createQuotedLoad(scenario);
+  const page = await openPhone(shipper);
+
+  await sendMessageAndRestart(await openThread(page), 'Use the north gate');
+
+  await expect((await openThread(page)).getByRole('textbox')).toHaveValue('');
 });
 
 test('a counter-offer whose reply was lost can be repeated at the same price', async ({

@@ -37,6 +37,21 @@ test("a reply reaches the user's chat", async ({ world, staff, shipper }) => {
   expect(messages).toMatchObject([{ from: 'support', text: '已为您处理' }]);
 });
 
+test("the user's document counts the replies, starting without the field", async ({
+  world,
+  staff,
+  shipper,
+}) => {
+  const getUser = () => world.getDocument(collections.users, shipper.id);
+  await sendSupportMessage(shipper, '怎么开发票');
+  expect(await getUser()).not.toHaveProperty('support_reply_count');
+
+  await replyToUser(staff, shipper, '您好');
+  await replyToUser(staff, shipper, '已为您处理');
+
+  expect((await getUser()).support_reply_count).toBe(2);
+});
+
 test('a reply to a deleted user is refused', async ({ staff, shipper }) => {
   await shipper.call('deleteAccount', { forfeit_cny: 0 });
 

@@ -5,6 +5,7 @@ export { useBookingResult } from './model/useBookingResult';
 export { useCargoValue, type CargoValueState } from './model/useCargoValue';
 export { useComposer } from './model/useComposer';
 export { useInviteDrivers } from './model/useInviteDrivers';
+export { useSaveReadMark } from './model/useSaveReadMark';
 export { useScheduleConflictPrompt } from './model/useScheduleConflictPrompt';
 export { useThread } from './model/useThread';
 export { useThreadActions, type ThreadActions } from './model/useThreadActions';

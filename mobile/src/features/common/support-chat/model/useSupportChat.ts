@@ -1,13 +1,14 @@
 import { useComposer } from '@/features/common/threads';
-import { callIdempotently, useLiveList } from '@/shared/api';
+import { call, useLiveList } from '@/shared/api';
 import { selectSupportMessages } from '@/shared/api/queries/support';
 import { useUserId } from '@/shared/session';
+import { useMarkRepliesRead } from './unreadReplies';
 
 export function useSupportChat() {
   const messages = useLiveList(selectSupportMessages(useUserId()));
-  const lastOwnMessageId = messages.data?.find(({ from }) => from === 'user')?.id ?? null;
-  const composer = useComposer('support', lastOwnMessageId, (text) =>
-    callIdempotently('sendSupportMessage', { text }, { previousDocumentId: lastOwnMessageId }),
+  const composer = useComposer('support', messages.data, (message) =>
+    call('sendSupportMessage', message),
   );
+  useMarkRepliesRead(messages);
   return { messages, composer };
 }

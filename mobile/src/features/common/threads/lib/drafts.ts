@@ -1,23 +1,37 @@
+/** A sent message that is not yet known to be stored. `requestId` becomes the message's id. */
+export interface SendAttempt {
+  requestId: string;
+  text: string;
+}
+
 export interface Draft {
   key: string;
   text: string;
+  attempt?: SendAttempt;
 }
 
 export const MAX_DRAFT_COUNT = 50;
 
-/** Returns `drafts` with `draft` first. Empty text deletes it, and the oldest are evicted. */
+/** Returns `drafts` with `draft` first. An empty one is deleted, and the oldest are evicted. */
 export function upsertDraft(drafts: Draft[], draft: Draft): Draft[] {
   const otherDrafts = drafts.filter(({ key }) => key !== draft.key);
-  return draft.text === '' ? otherDrafts : [draft, ...otherDrafts].slice(0, MAX_DRAFT_COUNT);
+  const isEmpty = draft.text === '' && !draft.attempt;
+  return isEmpty ? otherDrafts : [draft, ...otherDrafts].slice(0, MAX_DRAFT_COUNT);
 }
 
-export function getDraftText(drafts: Draft[], key: string): string {
-  return drafts.find((draft) => draft.key === key)?.text ?? '';
+export function getDraft(drafts: Draft[], key: string): Draft {
+  return drafts.find((draft) => draft.key === key) ?? { key, text: '' };
 }
 
-/** Removes `sentText` from the input and keeps what was typed while the request was pending. */
-export function removeSentText(currentText: string, sentText: string): string {
-  return currentText.startsWith(sentText)
-    ? currentText.slice(sentText.length).trimStart()
-    : currentText;
+/** A retry of the same text keeps its request id, so the server stores the message once. */
+export function startAttempt(draft: Draft, attempt: SendAttempt): Required<Draft> {
+  return { ...draft, attempt: draft.attempt?.text === attempt.text ? draft.attempt : attempt };
+}
+
+/** Removes a stored message from the input and keeps what was typed after it was sent. */
+export function finishAttempt(draft: Draft, requestId: string): Draft {
+  const { key, text, attempt } = draft;
+  if (attempt?.requestId !== requestId) return draft;
+  const hasSentText = text.startsWith(attempt.text);
+  return { key, text: hasSentText ? text.slice(attempt.text.length).trimStart() : text };
 }

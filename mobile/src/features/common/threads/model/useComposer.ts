@@ -1,45 +1,44 @@
 import { messageSchema, parseField } from '@camelbell/domain';
-import { useState } from 'react';
-import { isCreatedByUnansweredCall, useAction, useLostReplyRecovery } from '@/shared/api';
+import { useEffect } from 'react';
+import { useAction } from '@/shared/api';
 import { useIssueText } from '@/shared/i18n';
-import { removeSentText } from '../lib/drafts';
-import { readDraft, saveDraft, useDraft } from './draftStore';
+import { removeSentMessage, reserveMessageId, saveDraft, useDraft } from './draftStore';
 
 /** The text stays in the input until the server has stored it. */
 export function useComposer(
   draftKey: string,
-  lastOwnMessageId: string | null,
-  storeMessage: (text: string) => Promise<unknown>,
+  storedMessages: { id: string }[] | undefined,
+  storeMessage: (message: { request_id: string; text: string }) => Promise<unknown>,
 ) {
   const getIssueText = useIssueText();
-  const sendMessage = useAction(storeMessage);
-  const text = useDraft(draftKey);
-  const [sentText, setSentText] = useState('');
+  const { text, attempt } = useDraft(draftKey);
+  const { send, reset, isPending, isOffline, errorMessage } = useAction(
+    async (sentText: string) => {
+      const messageId = await reserveMessageId(draftKey, sentText);
+      await storeMessage({ request_id: messageId, text: sentText });
+      removeSentMessage(draftKey, messageId);
+    },
+  );
+
+  // The conversation shows that a message was stored whose reply was lost, also after a restart.
+  const storedMessageId = storedMessages?.find(({ id }) => id === attempt?.requestId)?.id;
+  useEffect(() => {
+    if (storedMessageId === undefined || isPending) return;
+    reset();
+    removeSentMessage(draftKey, storedMessageId);
+  }, [draftKey, isPending, reset, storedMessageId]);
 
   const parsedText = parseField(messageSchema, text);
   const isBlank = text.trim() === '';
-  const canSend = parsedText.ok && !isBlank && !sendMessage.isOffline && !sendMessage.isPending;
-
-  function removeFromDraft(messageText: string): void {
-    saveDraft(draftKey, removeSentText(readDraft(draftKey), messageText));
-  }
-
-  const isStored = isCreatedByUnansweredCall(sendMessage.error, lastOwnMessageId);
-  useLostReplyRecovery(sendMessage, isStored, () => removeFromDraft(sentText));
-
-  async function sendText(messageText: string): Promise<void> {
-    setSentText(messageText);
-    const outcome = await sendMessage.send(messageText);
-    if (outcome.ok) removeFromDraft(messageText);
-  }
+  const canSend = parsedText.ok && !isBlank && !isOffline && !isPending;
 
   function sendDraft(): void {
-    if (canSend) void sendText(text);
+    if (canSend) void send(text);
   }
 
   function sendPhrase(phrase: string): void {
     saveDraft(draftKey, phrase);
-    void sendText(phrase);
+    void send(phrase);
   }
 
   return {
@@ -49,7 +48,7 @@ export function useComposer(
     canSend,
     sendDraft,
     sendPhrase,
-    isPending: sendMessage.isPending,
-    errorMessage: parsedText.ok ? sendMessage.errorMessage : getIssueText(parsedText.issue),
+    isPending,
+    errorMessage: parsedText.ok ? errorMessage : getIssueText(parsedText.issue),
   };
 }

@@ -1,4 +1,5 @@
 import { OrderCard } from '@/features/common/order';
+import { SupportReplyNotice } from '@/features/common/support-chat';
 import { MessagesButton } from '@/features/common/threads';
 import { VerificationNotice } from '@/features/common/verification';
 import {
@@ -59,6 +60,7 @@ export function HomeScreen() {
       banner={<AvailabilityStatus control={availabilityControl} now={now} />}
     >
       <VerificationNotice />
+      <SupportReplyNotice />
       <EarningsCard />
       <CountTiles tiles={tiles} />
       {currentTrip && (

@@ -1,4 +1,5 @@
 import { OrderCard } from '@/features/common/order';
+import { SupportReplyNotice } from '@/features/common/support-chat';
 import { MessagesButton } from '@/features/common/threads';
 import { VerificationNotice } from '@/features/common/verification';
 import { LoadCard } from '@/features/shipper/shipments';
@@ -68,6 +69,7 @@ export function HomeScreen() {
       topBar={<TopBar leading={<Wordmark />} actions={topBarActions} />}
     >
       <VerificationNotice />
+      <SupportReplyNotice />
       <NearbyTrucksCard now={now} />
       {!hasNeverPosted && <CountTiles tiles={tiles} />}
       <Button icon="add" label={t('postLoad')} onPress={() => navigation.navigate('PostLoad')} />

@@ -1,0 +1,2 @@
+export { useHasUnreadReply } from './model/unreadReplies';
+export { SupportReplyNotice } from './ui/SupportReplyNotice';
