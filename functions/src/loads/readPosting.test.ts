@@ -97,6 +97,18 @@ describe('several loads', () => {
     expect(readPosting(text, NOW).load_texts).toHaveLength(3);
   });
 
+  it('on one lane are separated if each names its cargo', () => {
+    const loadTexts = ['佛山到长沙 瓷砖10吨', '佛山到长沙 钢材 3000元'];
+
+    expect(readPosting(loadTexts.join('\n'), NOW).load_texts).toEqual(loadTexts);
+  });
+
+  it('are not found in a headline that repeats the lane', () => {
+    const text = '急！佛山到长沙 求9米6\n佛山南海到长沙雨花 瓷砖10吨';
+
+    expect(readPosting(text, NOW)).toMatchObject({ min_length_m: 9.6, weight_t: 10 });
+  });
+
   it('without a separator fill nothing', () => {
     expect(listFilledFields('成都到重庆 百货10吨 成都到贵阳 运费5000')).toEqual([]);
   });

@@ -37,7 +37,7 @@ function isFreightPosting(posting: ParsedPosting, text: string): boolean {
   return truck_type !== null || fieldCount >= (FREIGHT_WORDS.test(text) ? 1 : 2);
 }
 
-/** Returns null if the text lists several loads. */
+/** Returns null if the text names several lanes. */
 function readLoad(text: string, nowMs: number): ParsedPosting | null {
   const normalizedText = normalizePosting(text);
   const scanner = new PostingScanner(normalizedText);
@@ -72,11 +72,14 @@ function readLoad(text: string, nowMs: number): ParsedPosting | null {
 
 /** Reads a chat message about a load. A field that is missing or ambiguous is null. */
 export function readPosting(text: string, nowMs: number): ParsedPosting {
-  function hasOneRoute(part: string): boolean {
+  const posting = readLoad(text, nowMs);
+
+  /** On one lane, a part without cargo may be the headline of the same load. */
+  function isSeparateLoad(part: string): boolean {
     const load = readLoad(part, nowMs);
-    return Boolean(load?.origin && load.dest);
+    return Boolean(load?.origin && load.dest && (posting === null || load.cargo_name !== null));
   }
 
-  const posting = readLoad(text, nowMs);
-  return posting ?? { ...createEmptyPosting(), load_texts: splitLoads(text, hasOneRoute) };
+  const load_texts = splitLoads(text, isSeparateLoad);
+  return posting && load_texts.length === 0 ? posting : { ...createEmptyPosting(), load_texts };
 }

@@ -5,17 +5,20 @@ const LIST_ITEM = String.raw`\n(?=\d{1,2}(?:[、)）]|[.．](?!\d))|[①-⑳])`;
 const SEPARATORS = [BLANK_LINE, `${BLANK_LINE}|${LIST_ITEM}`, '\n', '[\n;；]'];
 
 /**
- * Returns the text of each load, or nothing if they cannot be separated. The coarsest separator that
- * isolates the most routes wins. A part without a route is dropped: it could belong to any load.
+ * Returns the text of each load, or nothing if there are fewer than two. The coarsest separator that
+ * isolates the most loads wins. Any other part is dropped: it could belong to any load.
  */
-export function splitLoads(text: string, hasOneRoute: (part: string) => boolean): string[] {
+export function splitLoads(text: string, isLoad: (part: string) => boolean): string[] {
+  const partSets = SEPARATORS.map(
+    (separator) => new Set(text.split(new RegExp(separator)).map((part) => part.trim())),
+  ).filter((parts) => parts.size > 1);
+  const distinctParts = new Set(partSets.flatMap((parts) => [...parts]));
+  const loadParts = new Set([...distinctParts].filter(isLoad));
+
   let loadTexts: string[] = [];
-  for (const separator of SEPARATORS) {
-    const parts = text
-      .split(new RegExp(separator))
-      .map((part) => part.trim())
-      .filter((part) => part !== '' && hasOneRoute(part));
-    if (parts.length > loadTexts.length) loadTexts = parts;
+  for (const parts of partSets) {
+    const candidates = [...parts].filter((part) => loadParts.has(part));
+    if (candidates.length > loadTexts.length) loadTexts = candidates;
   }
   return loadTexts.length > 1 ? loadTexts : [];
 }
