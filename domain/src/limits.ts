@@ -56,11 +56,9 @@ export const MAX_SAVED_CARDS = 10;
 export const MAX_PLATE_LOOKUPS_PER_DAY = 50;
 export const MAX_PHOTOS_PER_PARTY = 6;
 
-// Gateway requests, which cost the operator money
+// Gateway requests, which could harass a party or test stolen card numbers
 export const MAX_MASKED_CALLS_PER_HOUR = 30;
 export const MAX_CARD_CHECKS_PER_DAY = 20;
-export const MAX_WITHDRAWALS_PER_DAY = 20;
-export const MAX_COLLECTIONS_PER_ORDER = 10;
 
 // Sizes
 export const MAX_NAME_LENGTH = 60;

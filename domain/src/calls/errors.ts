@@ -19,8 +19,6 @@ export type LimitName =
   | 'saved_cards'
   | 'masked_calls_per_hour'
   | 'card_checks_per_day'
-  | 'withdrawals_per_day'
-  | 'collections_per_order'
   | 'order_photos';
 
 /** Every refusal that the server can give, with its details. The clients localize them. */

@@ -40,7 +40,7 @@ export const walletCalls = {
     access: ACTIVE_SHIPPER,
     input: v.object({ order_id: idSchema, total_cny: amountSchema }),
     result: defineResult<PaymentOutcome>(),
-    errors: ['order_state_changed', 'total_changed', 'counterparty_unavailable', 'limit_reached'],
+    errors: ['order_state_changed', 'total_changed', 'counterparty_unavailable'],
   },
   /** Finds out what happened to a payment. It never starts one. */
   refreshPayment: {
@@ -84,7 +84,7 @@ export const walletCalls = {
       card_id: idSchema,
     }),
     result: defineResult<{ wallet_txn_id: string }>(),
-    errors: ['insufficient_balance', 'limit_reached'],
+    errors: ['insufficient_balance'],
   },
   /** `points_cost` is the cost that the shipper saw. */
   redeemGift: {

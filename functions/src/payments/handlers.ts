@@ -5,7 +5,6 @@ import {
   getOrderAt,
   getOrderPricing,
   getShipperTotal,
-  MAX_COLLECTIONS_PER_ORDER,
   RefusalError,
   splitPayment,
 } from '@camelbell/domain';
@@ -20,7 +19,6 @@ import {
 import { updateOrder } from '../orders/store';
 import { isActiveUser } from '../platform/access';
 import { defineHandler, defineTransaction } from '../platform/handler';
-import { assertBelowLimit } from '../platform/rateLimit';
 import { requireFound } from '../platform/reader';
 import type { Transaction } from '../platform/transaction';
 import type { PaymentCollection } from './collections';
@@ -33,7 +31,6 @@ import {
 } from './collections';
 
 async function openCollection(tx: Transaction, order: Order, amountCny: number, now: number) {
-  assertBelowLimit('collections_per_order', order.collection_count, MAX_COLLECTIONS_PER_ORDER);
   const collection_count = order.collection_count + 1;
   const reference = getCollectionReference(order.id, collection_count);
   const collection: PaymentCollection = {

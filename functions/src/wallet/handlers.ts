@@ -1,17 +1,9 @@
-import { collections, DAY_MS, MAX_WITHDRAWALS_PER_DAY, RefusalError } from '@camelbell/domain';
+import { collections, RefusalError } from '@camelbell/domain';
 import { defineHandler } from '../platform/handler';
-import type { RateLimit } from '../platform/rateLimit';
-import { consumeRateLimit, getRateWindowRef } from '../platform/rateLimit';
 import { requireFound } from '../platform/reader';
 import { addCard, cardTokens, removeCard } from './cards';
 import type { Payout } from './payouts';
 import { attemptPayout, reservePayout } from './payouts';
-
-const WITHDRAWAL_RATE_LIMIT: RateLimit = {
-  name: 'withdrawals_per_day',
-  limit: MAX_WITHDRAWALS_PER_DAY,
-  windowMs: DAY_MS,
-};
 
 const withdrawBalance = defineHandler('withdrawBalance', async (input, context) => {
   const { transactOnce, user, now } = context;
@@ -19,19 +11,13 @@ const withdrawBalance = defineHandler('withdrawBalance', async (input, context) 
 
   const result = await transactOnce(async (tx) => {
     const walletRef = tx.doc(collections.wallets, user.id);
-    const windowRef = getRateWindowRef(tx, user.id, WITHDRAWAL_RATE_LIMIT);
-    const [storedWallet, storedTokens, window] = await tx.getAll([
-      walletRef,
-      tx.doc(cardTokens, user.id),
-      windowRef,
-    ]);
+    const [storedWallet, storedTokens] = await tx.getAll([walletRef, tx.doc(cardTokens, user.id)]);
     const wallet = requireFound(storedWallet);
     const card = requireFound(wallet.cards.find(({ id }) => id === input.card_id));
     const { token } = requireFound(storedTokens?.tokens.find(({ card_id }) => card_id === card.id));
     if (input.amount_cny > wallet.available_cny) {
       throw new RefusalError({ code: 'insufficient_balance', available_cny: wallet.available_cny });
     }
-    tx.set(windowRef, consumeRateLimit(WITHDRAWAL_RATE_LIMIT, window, now));
 
     const otherCards = wallet.cards.filter(({ id }) => id !== card.id);
     tx.set(walletRef, { ...wallet, cards: [card, ...otherCards] });

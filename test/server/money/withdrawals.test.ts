@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@camelbell/domain';
+import { MINUTE_MS } from '@camelbell/domain';
 import { describe, expect, vi } from 'vitest';
 import { getRefusal } from '../../support';
 import { addCard, withdrawToNewCard } from '../../support/withdrawals';
@@ -36,16 +36,6 @@ test('a repeated request id withdraws once', async ({ world, payee }) => {
 
   expect(await payee.withdrawAmount(100, id)).toBe(id);
   expect(await getAvailableBalance(world, payee)).toBe(400);
-});
-
-test('a user withdraws 20 times a day', async ({ world, payee }) => {
-  for (let count = 0; count < 20; count += 1) await payee.withdrawAmount(10);
-
-  const refusal = await getRefusal(payee.withdrawAmount(300));
-  world.clock.advance(DAY_MS);
-
-  expect(refusal).toEqual({ code: 'limit_reached', name: 'withdrawals_per_day', limit: 20 });
-  expect(await payee.getWithdrawalState(await payee.withdrawAmount(300))).toEqual(DONE);
 });
 
 describe('a withdrawal is refused', () => {

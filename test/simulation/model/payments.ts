@@ -3,7 +3,6 @@ import type { ModelOrder, ModelState, Outcome } from './state';
 import { calculatePremium, getEntry, getTotal } from './state';
 
 const PAID_KEY = 'shipper:pay';
-const MAX_COLLECTION_COUNT = 10;
 const MANUAL_RESOLUTION_DELAY_MS = 24 * 3_600_000;
 
 export function hasBeenPaid(order: ModelOrder): boolean {
@@ -49,7 +48,6 @@ export function startPayment(state: ModelState, orderId: string, expectedTotal: 
 
   const shortfall = expectedTotal - getEntry(state.users, order.shipperId).available;
   if (shortfall <= 0) fundEscrow(state, order);
-  else if (order.collections.length >= MAX_COLLECTION_COUNT) return 'limit_reached';
   else order.collections.push({ amount: shortfall, agreedTotal: expectedTotal, isPending: true });
   return 'ok';
 }

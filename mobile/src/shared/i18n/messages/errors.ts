@@ -97,9 +97,6 @@ export const errors = defineMessages({
       saved_cards: 'You can save {{limit}} cards. Remove one first.',
       masked_calls_per_hour: 'You can start {{limit}} calls an hour. Send a message, or try later.',
       card_checks_per_day: 'You can try {{limit}} card numbers a day. Try again tomorrow.',
-      withdrawals_per_day: 'You can withdraw {{limit}} times a day. Try again tomorrow.',
-      collections_per_order:
-        'An order allows {{limit}} bank payment attempts. Check with your bank, then book again.',
       order_photos: 'You can add {{limit}} photos to an order. Contact support if you have more.',
     },
     deletionBlocked: {
@@ -214,8 +211,6 @@ export const errors = defineMessages({
       saved_cards: '最多可保存{{limit}}张银行卡，请先移除一张。',
       masked_calls_per_hour: '每小时最多拨打{{limit}}次电话，请发消息或稍后再试。',
       card_checks_per_day: '每天最多验证{{limit}}次银行卡，请明天再试。',
-      withdrawals_per_day: '每天最多提现{{limit}}次，请明天再试。',
-      collections_per_order: '每单最多发起{{limit}}次银行支付，请先联系银行，再重新下单。',
       order_photos: '每单最多上传{{limit}}张照片，如需补充请联系客服。',
     },
     deletionBlocked: {
