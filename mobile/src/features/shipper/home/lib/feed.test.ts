@@ -1,6 +1,19 @@
 import { buildOrder, LOAD, NOW } from '@camelbell/domain/src/testing/fixtures';
 import { expect, test } from 'vitest';
-import { MAX_FEED_LENGTH, mergeById, needsMoreLoads, rankFeed, type FeedItem } from './feed';
+import {
+  MAX_FEED_LENGTH,
+  mergeById,
+  needsMoreLoads,
+  rankFeed,
+  selectShipmentsTab,
+  type FeedItem,
+} from './feed';
+
+const EXPIRED_ITEM: FeedItem = {
+  kind: 'load',
+  document: { ...LOAD, status: 'expired' },
+  needsAction: true,
+};
 
 function buildLoadItem(updatedAt: number, needsAction = false): FeedItem {
   return { kind: 'load', document: { ...LOAD, updated_at: updatedAt }, needsAction };
@@ -20,6 +33,17 @@ test('an old load with a quote is not displaced by newer loads', () => {
 test('an unpaid order comes before a newer quote', () => {
   const unpaid: FeedItem = { kind: 'order', document: buildOrder(), needsAction: true };
   expect(rankFeed([buildLoadItem(NOW + 1, true), unpaid])[0]).toBe(unpaid);
+});
+
+test('a feed of expired loads leads to the Cancelled tab', () => {
+  expect(selectShipmentsTab([EXPIRED_ITEM])).toBe('cancelled');
+});
+
+test.each([
+  ['open', buildLoadItem(NOW)],
+  ['under_way', { kind: 'order', document: buildOrder(), needsAction: false }],
+])('the first active card selects the %s tab', (expectedTab, activeItem) => {
+  expect(selectShipmentsTab([EXPIRED_ITEM, activeItem])).toBe(expectedTab);
 });
 
 test('a quoted load beyond the first page needs another page', () => {

@@ -1,4 +1,5 @@
 import type { Load, Order } from '@camelbell/domain';
+import type { ShipmentsTab } from '@/shared/navigation';
 
 export const MAX_FEED_LENGTH = 10;
 
@@ -21,6 +22,13 @@ export function rankFeed(items: FeedItem[]): FeedItem[] {
         second.document.updated_at - first.document.updated_at,
     )
     .slice(0, MAX_FEED_LENGTH);
+}
+
+/** Returns the tab of the first active card, or that of expired loads if `items` has no other. */
+export function selectShipmentsTab(items: FeedItem[]): ShipmentsTab {
+  const activeItem = items.find(({ document }) => document.status !== 'expired');
+  if (activeItem === undefined) return 'cancelled';
+  return activeItem.kind === 'order' ? 'under_way' : 'open';
 }
 
 /** True if a load with unanswered quotes lies beyond `listedLoads` and the feed has room for it. */

@@ -16,7 +16,7 @@ import {
   TopBar,
   Wordmark,
 } from '@/shared/ui';
-import type { FeedItem } from '../lib/feed';
+import { selectShipmentsTab, type FeedItem } from '../lib/feed';
 import { useHomeSummary } from '../model/useHomeSummary';
 import { NearbyTrucksCard } from './NearbyTrucksCard';
 import { PointsButton } from './PointsButton';
@@ -83,7 +83,7 @@ export function HomeScreen() {
             title={t('active')}
             action={{
               label: t('common:actions.seeAll'),
-              onPress: () => openShipments(items[0]?.kind === 'order' ? 'under_way' : 'open'),
+              onPress: () => openShipments(selectShipmentsTab(items)),
             }}
           >
             {items.map(renderFeedItem)}
