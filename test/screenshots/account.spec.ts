@@ -81,8 +81,15 @@ test('support-chat', async ({ launchApp, scenario }) => {
   await phone.capture('empty');
   await phone.tapButton('actions.send');
   await phone.getByText('supportChat:emptyTitle').waitFor({ state: 'hidden' });
+  await phone.goBack();
   const text = '您好，我们正在联系司机。';
   await staff.call('replyToUser', { request_id: randomUUID(), user_id: shipper.id, text });
+  await phone.waitForText('supportChat:unread.badge');
+  await phone.capture('me-unread');
+  await phone.tapTestId('tab-ShipperHome');
+  await phone.waitForTestId('support-reply-notice');
+  await phone.capture('home-unread');
+  await phone.tapExactButton('supportChat:unread.open');
   await phone.page.getByText(text).waitFor();
   await phone.capture('answered');
 });

@@ -9,7 +9,8 @@ test('posting', async ({ launchApp, scenario }) => {
   await phone.tapButton('shipperHome:postLoad');
   await phone.waitForTestId('load-form');
   await phone.capture('form-empty');
-  await phone.pasteLoad(TYPICAL_POSTING);
+  await phone.pasteMessage(TYPICAL_POSTING);
+  await phone.waitForRouteEstimate();
   await phone.capture('form-pasted', { tall: true, dark: true });
   await phone.tapButton('postLoad:window.load_from.label');
   await phone.waitForTestId('date-time-input');
@@ -42,6 +43,9 @@ test('posting', async ({ launchApp, scenario }) => {
   await phone.tapButton('shipperHome:postLoad');
   await phone.waitForText('postLoad:recentRoutes');
   await phone.capture('form-recent-routes');
+  await phone.pasteMessage(`1.${TYPICAL_POSTING}\n2.佛山到南宁 铝材15吨 3100元`);
+  await phone.waitForText('postLoad:paste.chooseLoad');
+  await phone.capture('form-several-loads');
 });
 
 test('places', async ({ launchApp, scenario }) => {

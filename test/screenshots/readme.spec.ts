@@ -60,7 +60,8 @@ test('readme', async ({ launchApp, scenario, page }) => {
 
   const phone = await launchApp(shipper);
   await phone.tapButton('shipperHome:postLoad');
-  await phone.pasteLoad(TYPICAL_POSTING);
+  await phone.pasteMessage(TYPICAL_POSTING);
+  await phone.waitForRouteEstimate();
   await addScreen(phone, 'Post a load');
   await phone.goBack();
 

@@ -13,8 +13,8 @@ test('expired-load', { tag: '@clock' }, async ({ launchApp, scenario, advanceClo
   const shipperPhone = await launchApp(shipper);
   await shipperPhone.waitForText('shipments:postAgain');
   await shipperPhone.capture('shipper-home');
-  await shipperPhone.tapTestId('tab-Shipments');
-  await shipperPhone.tapControl('tab', 'shipments:tabs.cancelled');
+  await shipperPhone.tapButton('actions.seeAll');
+  await shipperPhone.waitForTestId('shipments-screen');
   await shipperPhone.waitForTestId('load-card');
   await shipperPhone.capture('shipper-shipments');
   await shipperPhone.tapTestId('load-card');
