@@ -1,7 +1,7 @@
 import type { RateWindow, SupportChat, SupportMessage } from '@camelbell/domain';
 import { collections, defineCollection, RefusalError } from '@camelbell/domain';
 import { MESSAGE_RATE_LIMIT } from '../offers/threadStore';
-import { defineHandler } from '../platform/handler';
+import { defineHandler, defineTransaction } from '../platform/handler';
 import { listPage } from '../platform/paging';
 import { consumeRateLimit } from '../platform/rateLimit';
 import type { Transaction } from '../platform/transaction';
@@ -36,19 +36,24 @@ async function appendMessage(tx: Transaction, userId: string, message: SupportMe
 }
 
 export const chatHandlers = [
-  defineHandler('sendSupportMessage', ({ request_id, text }, { transactOnce, user, now }) =>
-    transactOnce(async (tx) => {
+  defineTransaction('sendSupportMessage', {
+    listRefs: (tx, _input, userId) => [tx.doc(supportChats, userId)],
+    async run({ request_id, text }, { tx, user, now }) {
       await appendMessage(tx, user.id, { id: request_id, from: 'user', text, created_at: now });
       return null;
-    }),
-  ),
-  defineHandler('replyToUser', ({ request_id, user_id, text }, { transactOnce, logAction, now }) =>
-    transactOnce(async (tx) => {
+    },
+  }),
+  defineTransaction('replyToUser', {
+    listRefs: (tx, { user_id }) => [
+      tx.doc(collections.users, user_id),
+      tx.doc(supportChats, user_id),
+    ],
+    async run({ request_id, user_id, text }, { tx, logAction, now }) {
       await appendMessage(tx, user_id, { id: request_id, from: 'support', text, created_at: now });
       logAction(tx, user_id, null);
       return null;
-    }),
-  ),
+    },
+  }),
   defineHandler('listSupportChats', ({ cursor }, { db }) =>
     listPage(db.collection(supportChats), { orderBy: 'updated_at', direction: 'desc', cursor }),
   ),
