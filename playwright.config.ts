@@ -12,7 +12,7 @@ export default defineConfig({
   testDir: process.env.CAMELBELL_SPEC_DIRECTORY ?? 'test/e2e',
   testMatch: '**/*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
-  // The emulator can drop a listener's update under load. A retried test is reported as flaky.
+  // On the emulator, a document's listener can miss its creation; see docs/testing.md.
   retries: 1,
   reporter: 'list',
   timeout: 120_000,

@@ -1,8 +1,10 @@
 import type { CollectionPath } from '@camelbell/domain';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
-/** Reads that bypass the security rules. */
-export function createDocumentReaders(firestore: Firestore) {
+const BATCH_SIZE = 500;
+
+/** Reads and writes that bypass the security rules. */
+export function createDocumentAccess(firestore: Firestore) {
   async function findDocument<Document>(collection: CollectionPath<Document>, id: string) {
     const snapshot = await firestore.collection(collection.path).doc(id).get();
     return snapshot.exists ? (snapshot.data() as Document) : null;
@@ -28,5 +30,20 @@ export function createDocumentReaders(firestore: Firestore) {
       .map((snapshot) => snapshot.data() as Document);
   }
 
-  return { findDocument, getDocument, listDocuments };
+  /** Bypasses the handlers, for bulk data that is copied from a real document. */
+  async function writeDocuments<Document extends object>(
+    collection: CollectionPath<Document>,
+    documents: Document[],
+    getId: (document: Document) => string,
+  ): Promise<void> {
+    for (let startIndex = 0; startIndex < documents.length; startIndex += BATCH_SIZE) {
+      const batch = firestore.batch();
+      for (const document of documents.slice(startIndex, startIndex + BATCH_SIZE)) {
+        batch.set(firestore.collection(collection.path).doc(getId(document)), document);
+      }
+      await batch.commit();
+    }
+  }
+
+  return { findDocument, getDocument, listDocuments, writeDocuments };
 }

@@ -4,14 +4,10 @@ import { getLoopbackUrl, LOOPBACK_HOST, PROJECT_ID } from '../control/addresses'
 import { callFunction } from '../control/callFunction';
 import { createControlCaller } from '../control/client';
 import { connectFirestore } from '../runner/firestore';
+import { readTokenClaim } from './tokens';
 import type { Caller, Session, SignInTransport, Transport } from './transport';
 
 const SIGN_IN_PATH = '/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo';
-
-function readUserId(idToken: string): string {
-  const [, payload = ''] = idToken.split('.');
-  return (JSON.parse(Buffer.from(payload, 'base64url').toString()) as { sub: string }).sub;
-}
 
 async function openSession(ports: StackPorts, customToken: string): Promise<Session> {
   const response = await fetch(getLoopbackUrl(ports.auth) + SIGN_IN_PATH, {
@@ -30,7 +26,7 @@ async function openSession(ports: StackPorts, customToken: string): Promise<Sess
   }
 
   return {
-    userId: readUserId(idToken),
+    userId: readTokenClaim(idToken, 'sub'),
     callApp: createCaller('app'),
     callSupport: createCaller('support'),
   };

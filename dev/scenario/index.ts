@@ -1,5 +1,5 @@
 import { createAccountBuilders } from './accounts';
-import { createDocumentReaders } from './documents';
+import { createDocumentAccess } from './documents';
 import { createLoadBuilders } from './loads';
 import { createOrderBuilders } from './orders';
 import type { Transport } from './transport';
@@ -15,7 +15,7 @@ export * from './samplePhoto';
 export function createScenario(transport: Transport, staffPhone?: string) {
   const accounts = createAccountBuilders(transport, staffPhone);
   return {
-    ...createDocumentReaders(transport.firestore),
+    ...createDocumentAccess(transport.firestore),
     ...accounts,
     ...createLoadBuilders(transport),
     ...createOrderBuilders(transport, accounts),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Load, LoadInput, Offer, Order, PlaceRef } from '@camelbell/domain';
 import { collections, DAY_MS, getChinaDayStart, HOUR_MS } from '@camelbell/domain';
 import type { Account } from './accounts';
-import { createDocumentReaders } from './documents';
+import { createDocumentAccess } from './documents';
 import type { Transport } from './transport';
 
 export const CITY_CODES = {
@@ -45,7 +45,7 @@ export function createLoadInput(now: number, overrides: Partial<LoadInput> = {})
 }
 
 export function createLoadBuilders(transport: Transport) {
-  const { getDocument } = createDocumentReaders(transport.firestore);
+  const { getDocument } = createDocumentAccess(transport.firestore);
 
   async function postLoad(shipper: Account, overrides: Partial<LoadInput> = {}): Promise<Load> {
     const load = createLoadInput(await transport.getServerTime(), overrides);

@@ -1,7 +1,7 @@
 import type { Coordinates, Load, LoadInput, Order, OrderStatus, TripStep } from '@camelbell/domain';
 import { collections, getShipperTotal } from '@camelbell/domain';
 import type { Account, AccountBuilders, DriverAccount, UserAccount } from './accounts';
-import { createDocumentReaders } from './documents';
+import { createDocumentAccess } from './documents';
 import { createLoadBuilders } from './loads';
 import type { Transport } from './transport';
 
@@ -59,7 +59,7 @@ function listStagesBetween(current: OrderStage, target: OrderStage): OrderStage[
 }
 
 export function createOrderBuilders(transport: Transport, accounts: AccountBuilders) {
-  const { getDocument } = createDocumentReaders(transport.firestore);
+  const { getDocument } = createDocumentAccess(transport.firestore);
   const { postLoad, quoteLoad, acceptOffer } = createLoadBuilders(transport);
 
   async function enterStage({ shipper, driver }: OrderParties, order: Order, stage: OrderStage) {

@@ -2,13 +2,23 @@ import type { BankBehaviour, TransferOutcome } from '../../../dev/fakes/records'
 import type { UserAccount } from '../../../dev/scenario';
 import { callControl } from './stack';
 
+const changedParties: string[] = [];
+
 function listBankParties(account: UserAccount): string[] {
   return [account.id, account.legal_name];
 }
 
-/** Affects only this account's collections, cards and payouts. */
+/** Affects only this account's collections, cards and payouts, until the test ends. */
 export async function setBankBehaviour(account: UserAccount, behaviour: BankBehaviour) {
-  await callControl('setBankBehaviour', { behaviour, parties: listBankParties(account) });
+  const parties = listBankParties(account);
+  changedParties.push(...parties);
+  await callControl('setBankBehaviour', { behaviour, parties });
+}
+
+/** A later test's account can have the same random name. */
+export async function resetBankBehaviours(): Promise<void> {
+  const parties = changedParties.splice(0);
+  if (parties.length > 0) await callControl('setBankBehaviour', { behaviour: 'pay', parties });
 }
 
 /** Gives the bank's late answer to each pending transfer of the account. */

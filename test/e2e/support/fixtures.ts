@@ -6,7 +6,8 @@ import { getConsoleUrl, getPhoneUrl } from '../../../dev/control/addresses';
 import type { Account, Scenario, StaffAccount } from '../../../dev/scenario';
 import { createScenario } from '../../../dev/scenario';
 import { createHttpTransport } from '../../../dev/scenario/httpTransport';
-import { trackFirestoreSessions } from './firestoreSessions';
+import { resetBankBehaviours } from './bank';
+import { trackFirestoreListeners } from './firestoreListeners';
 import { guardContext } from './guards';
 import { callControl, stackPorts } from './stack';
 
@@ -28,6 +29,7 @@ interface PhoneOptions extends PageOptions {
 interface TestFixtures {
   /** Page errors and external requests so far. The test fails unless it ends empty. */
   violations: string[];
+  bankReset: void;
   /** Opens `url` in a browser context of its own. */
   openPage(url: string, options?: PageOptions): Promise<Page>;
   /** Opens the app, signed in as `account` or signed out. */
@@ -53,29 +55,38 @@ export const test = baseTest.extend<TestFixtures, { scenario: Scenario }>({
     expect(violations).toEqual([]);
   },
 
+  bankReset: [
+    async ({}, provide) => {
+      await provide();
+      await resetBankBehaviours();
+    },
+    { auto: true },
+  ],
+
   context: async ({ context, violations }, provide) => {
-    const endSessions = trackFirestoreSessions(context);
+    const removeListeners = await trackFirestoreListeners(context);
     await guardContext(context, violations);
     await provide(context);
-    await endSessions();
+    await Promise.all(context.pages().map((page) => page.close()));
+    await removeListeners();
   },
 
   openPage: async ({ browser, violations }, provide) => {
-    const contexts: { context: BrowserContext; endSessions: () => Promise<unknown> }[] = [];
+    const contexts: { context: BrowserContext; removeListeners: () => Promise<unknown> }[] = [];
     await provide(async (url, { language = 'en', ...options } = {}) => {
       const context = await browser.newContext({ locale: LOCALES[language], ...options });
-      contexts.push({ context, endSessions: trackFirestoreSessions(context) });
+      contexts.push({ context, removeListeners: await trackFirestoreListeners(context) });
       await guardContext(context, violations);
       const page = await context.newPage();
       await page.goto(url);
       return page;
     });
-    for (const { context, endSessions } of contexts) {
+    for (const { context, removeListeners } of contexts) {
       // The test is over. Removing an offline page's routes fails any file that it still loads.
       context.removeAllListeners('weberror');
       for (const page of context.pages()) await page.unrouteAll({ behavior: 'ignoreErrors' });
       await context.close();
-      await endSessions();
+      await removeListeners();
     }
   },
 
