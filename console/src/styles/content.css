@@ -74,8 +74,15 @@
   }
 }
 
+/* Its height is fixed, so that Approve and Reject do not move when the photo arrives. */
+.photo-frame {
+  height: 320px;
+}
+
 .photo {
+  display: block;
   width: 100%;
+  height: 100%;
   padding: 0;
   overflow: hidden;
   border: 1px solid var(--border);
@@ -86,7 +93,7 @@
   img {
     display: block;
     width: 100%;
-    max-height: 320px;
+    height: 100%;
     object-fit: contain;
   }
 }
@@ -134,7 +141,7 @@
   grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
   gap: 12px;
 
-  .photo img {
+  .photo-frame {
     height: 140px;
   }
 }

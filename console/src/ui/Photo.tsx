@@ -12,23 +12,25 @@ export function Photo({ photoId, description }: { photoId: string; description: 
   // A photo never changes, and each fetch writes the staff log.
   const query = useCallQuery('getPhoto', { photo_id: photoId }, { staleTime: 'static' });
   return (
-    <QueryView query={query}>
-      {({ photo }) => {
-        const image = <img src={`data:image/jpeg;base64,${photo}`} alt={description} />;
-        return (
-          <>
-            <button type="button" className="photo" onClick={() => setIsEnlarged(true)}>
-              {image}
-            </button>
-            {isEnlarged && (
-              <Dialog title={description} onClose={() => setIsEnlarged(false)}>
+    <div className="photo-frame">
+      <QueryView query={query}>
+        {({ photo }) => {
+          const image = <img src={`data:image/jpeg;base64,${photo}`} alt={description} />;
+          return (
+            <>
+              <button type="button" className="photo" onClick={() => setIsEnlarged(true)}>
                 {image}
-                <Button onClick={() => setIsEnlarged(false)}>{t('common.close')}</Button>
-              </Dialog>
-            )}
-          </>
-        );
-      }}
-    </QueryView>
+              </button>
+              {isEnlarged && (
+                <Dialog title={description} onClose={() => setIsEnlarged(false)}>
+                  {image}
+                  <Button onClick={() => setIsEnlarged(false)}>{t('common.close')}</Button>
+                </Dialog>
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+    </div>
   );
 }
