@@ -1,7 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { expoPhotoPicker } from '@/adapters/photoPicker';
 import { App, type AppProps } from '@/app/App';
 import { defineTrackingTask } from '@/features/driver/tracking';
@@ -11,6 +10,7 @@ import { browserNetworkMonitor } from './src/browserNetworkMonitor';
 import { subscribeToDesk } from './src/desk';
 import { deviceStorage } from './src/deviceStorage';
 import { emulatorServices, signInFromUrl } from './src/emulators';
+import { enableHiddenScreens } from './src/hiddenScreens';
 import { subscribeToAppState } from './src/location/fakeAppState';
 import { createFakeLocation } from './src/location/fakeLocation';
 import { restrictPageToLoopback } from './src/loopbackPolicy';
@@ -35,8 +35,7 @@ const appProps: AppProps = {
 
 async function startDevApp(): Promise<void> {
   restrictPageToLoopback();
-  // Off by default on the web, where a hidden tab's controls would stay focusable.
-  enableScreens();
+  enableHiddenScreens();
   await subscribeToDesk();
   await signInFromUrl();
   subscribeToAppState();

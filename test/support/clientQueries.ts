@@ -51,6 +51,7 @@ export const QUERY_ARGUMENTS: Record<string, unknown[][]> = {
   selectReturnCandidates: listCombinations(RETURN_CRITERIA, [LIMIT]),
   selectSavedPlaces: [[ID]],
   selectSupportMessages: [[ID]],
+  selectSupportReadMark: [[ID]],
   selectUnansweredQuotes: [[ID]],
   selectWalletTxns: listCombinations([ID], [null, 'release']),
 };

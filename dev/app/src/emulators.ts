@@ -20,14 +20,23 @@ keepSessionDuringAuthOutage();
 
 const app = initializeApp({ apiKey: 'demo-api-key', projectId: PROJECT_ID }, deviceName);
 const auth = initializeAuth(app, { persistence: browserLocalPersistence });
-const firestore = getFirestore(app);
 const functions = getFunctions(app, FUNCTIONS_REGION);
 
 connectAuthEmulator(auth, `http://${host}:${stackPorts.auth}`, { disableWarnings: true });
-connectFirestoreEmulator(firestore, host, stackPorts.firestore);
 connectFunctionsEmulator(functions, host, stackPorts.functions);
 
-export const emulatorServices: FirebaseServices = { auth, firestore, functions };
+function getEmulatedFirestore() {
+  const firestore = getFirestore(app);
+  // A repeated call with the same address does nothing.
+  connectFirestoreEmulator(firestore, host, stackPorts.firestore);
+  return firestore;
+}
+
+export const emulatorServices: FirebaseServices = {
+  auth,
+  functions,
+  getFirestore: getEmulatedFirestore,
+};
 
 /** Signs in with the custom token that the desk or a test got from `verifyCode`. */
 export async function signInFromUrl(): Promise<void> {

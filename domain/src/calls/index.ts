@@ -1,5 +1,7 @@
 export { signInCalls, truckSchema } from './accounts';
-export * from './contract';
+// By name, because `export *` would evaluate every call's schema when the app launches.
+export { allCalls, appCalls } from './contract';
+export type * from './contract';
 export type { Access, CallDefinition } from './define';
 export * from './errors';
 export { TRIP_STEPS, type TripStep } from './orders';

@@ -15,6 +15,7 @@ const app = initializeApp(firebase);
 /** Created once per process, and shared by the app and its background tasks. */
 export const firebaseServices: FirebaseServices = {
   auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
-  firestore: initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
   functions: getFunctions(app, functionsRegion),
+  // With equal settings, a repeated call returns the first instance.
+  getFirestore: () => initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
 };

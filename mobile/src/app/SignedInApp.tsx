@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { PushBanner } from '@/features/common/push';
 import { TrackingService } from '@/features/driver/tracking';
@@ -20,10 +21,13 @@ export function SignedInApp() {
   if (role === null) return <AuthNavigator step="RoleChoice" />;
   return (
     <NavigationRoot initialState={initialState}>
-      {role === 'shipper' ? <ShipperNavigator /> : <DriverNavigator />}
-      <SessionServices />
-      {role === 'driver' && <TrackingService />}
-      <PushBanner />
+      {/* Sheets render here, so their content sees only the contexts above this provider. */}
+      <BottomSheetModalProvider>
+        {role === 'shipper' ? <ShipperNavigator /> : <DriverNavigator />}
+        <SessionServices />
+        {role === 'driver' && <TrackingService />}
+        <PushBanner />
+      </BottomSheetModalProvider>
     </NavigationRoot>
   );
 }

@@ -10,7 +10,7 @@ let isReconnecting = false;
 export async function reconnectFirestore(): Promise<void> {
   if (isReconnecting) return;
   isReconnecting = true;
-  const { firestore } = getFirebaseServices();
+  const firestore = getFirebaseServices().getFirestore();
   try {
     await disableNetwork(firestore);
     await enableNetwork(firestore);

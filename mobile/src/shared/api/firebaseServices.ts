@@ -4,8 +4,9 @@ import type { Functions } from 'firebase/functions';
 
 export interface FirebaseServices {
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
+  /** A function, so that Sign in and the background task run without loading the SDK. */
+  getFirestore: () => Firestore;
 }
 
 let currentServices: FirebaseServices | null = null;

@@ -1,6 +1,5 @@
 export { ApiError, isCreatedByUnansweredCall, toApiError } from './apiError';
 export { call, callSignIn } from './calls/call';
-export { callIdempotently } from './calls/callIdempotently';
 export { useAction, type ActionOutcome, type ActionState } from './calls/useAction';
 export { useCall } from './calls/useCall';
 export { useCallQuery } from './calls/useCallQuery';

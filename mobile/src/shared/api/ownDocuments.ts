@@ -24,10 +24,10 @@ export function setOwnDocument<Document extends object>(
   document: Document,
 ): Promise<void> {
   return runWrite(() =>
-    setDoc(doc(getFirebaseServices().firestore, collection.path, id), document),
+    setDoc(doc(getFirebaseServices().getFirestore(), collection.path, id), document),
   );
 }
 
 export function deleteOwnDocument(collection: CollectionPath<object>, id: string): Promise<void> {
-  return runWrite(() => deleteDoc(doc(getFirebaseServices().firestore, collection.path, id)));
+  return runWrite(() => deleteDoc(doc(getFirebaseServices().getFirestore(), collection.path, id)));
 }

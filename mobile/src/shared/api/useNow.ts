@@ -12,14 +12,15 @@ export function useNow(intervalMs: number = MINUTE_MS): number {
     if (!isActive) return;
     // A new time renders every card, which must not delay a tap or a scroll.
     const updateNow = () => startTransition(() => setNow(getNow()));
-    updateNow();
-    const timer = setInterval(updateNow, intervalMs);
+    // A screen that was hidden only briefly keeps its time until the update is due.
+    const elapsedMs = getNow() - now;
+    const timer = setTimeout(updateNow, elapsedMs < 0 ? 0 : Math.max(0, intervalMs - elapsedMs));
     const unsubscribe = useClockStore.subscribe(updateNow);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       unsubscribe();
     };
-  }, [intervalMs, isActive]);
+  }, [intervalMs, isActive, now]);
 
   return now;
 }

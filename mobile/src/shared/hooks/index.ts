@@ -1,3 +1,4 @@
 export * from './useAndroidBackButton';
 export * from './useDebouncedValue';
+export * from './useIsAfterFirstFrame';
 export * from './useIsScreenActive';

@@ -7,8 +7,8 @@ export function useIsAppActive(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
-/** True while the app is in the foreground and the enclosing screen, if any, is focused. */
-export function useIsScreenActive(): boolean {
+/** True while the enclosing screen, if any, is focused. */
+export function useIsScreenFocused(): boolean {
   const navigation = useContext(NavigationContext);
   const [isFocused, setIsFocused] = useState(() => navigation?.isFocused() ?? true);
 
@@ -25,5 +25,10 @@ export function useIsScreenActive(): boolean {
     };
   }, [navigation]);
 
+  return isFocused;
+}
+
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsScreenFocused();
   return useIsAppActive() && isFocused;
 }

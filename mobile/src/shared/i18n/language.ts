@@ -1,6 +1,6 @@
 import type { Language } from '@camelbell/domain';
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { createDeviceStore } from '../storage';
 import { i18n } from './i18n';
 
@@ -25,7 +25,13 @@ function setLanguage(language: Language): void {
   void i18n.changeLanguage(language);
 }
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** Most parts of a card call this, and `useTranslation` would copy `i18n` at each mount. */
 export function useLanguage() {
-  const translation = useTranslation();
-  return { language: toLanguage(translation.i18n.language), setLanguage };
+  const language = useSyncExternalStore(subscribeToLanguage, () => toLanguage(i18n.language));
+  return { language, setLanguage };
 }

@@ -16,14 +16,14 @@ import {
 } from 'firebase/firestore';
 import { getFirebaseServices } from '../firebaseServices';
 import type { ListSpec, QuerySpec } from '../queries/querySpec';
-import type { PageRange, PageRow } from './pagedSource';
+import type { PageRange, PageRow } from './pages';
 import type { LiveSource, SourceObserver } from './source';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 export function buildQuery<Document>(spec: QuerySpec<Document>): Query {
   return query(
-    collection(getFirebaseServices().firestore, spec.collection.path),
+    collection(getFirebaseServices().getFirestore(), spec.collection.path),
     ...spec.filters.map(({ field, operator, value }) => where(field, operator, value)),
     ...(spec.orderBy ? [orderBy(spec.orderBy.field, spec.orderBy.direction)] : []),
     limit(spec.limit),
@@ -60,7 +60,7 @@ export function createDocumentSource<Document>(
 ): LiveSource<Document | null> {
   return (observer) => ({
     stop: onSnapshot(
-      doc(getFirebaseServices().firestore, path, id),
+      doc(getFirebaseServices().getFirestore(), path, id),
       LISTEN_OPTIONS,
       (snapshot) =>
         forwardSnapshot(observer, snapshot.metadata, () =>

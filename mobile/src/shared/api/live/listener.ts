@@ -17,6 +17,7 @@ const CONFIRMED: SyncStatus = { isConfirmed: true, error: null };
 export interface Listener {
   restart(): void;
   loadMore(): void;
+  setVisibleRowIds(rowIds: string[]): void;
   stop(): void;
 }
 
@@ -79,6 +80,7 @@ export function startListener<Data>(
       startSource();
     },
     loadMore: () => handle?.loadMore?.(),
+    setVisibleRowIds: (rowIds) => handle?.setVisibleRowIds?.(rowIds),
     stop: stopSource,
   };
 }

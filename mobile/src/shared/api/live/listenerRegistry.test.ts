@@ -4,6 +4,7 @@ import { queryClient } from '../queryClient';
 import { FIRST_RETRY_DELAY_MS, SYNC_TIMEOUT_MS } from './listener';
 import {
   RELEASE_DELAY_MS,
+  reportVisibleRows,
   retainListener,
   stopAllListeners,
   useSyncStatuses,
@@ -14,9 +15,10 @@ const getStatus = () => useSyncStatuses.getState()[hashKey(QUERY_KEY)];
 
 let observer;
 const stopSource = vi.fn();
+const setVisibleRowIds = vi.fn();
 const source = vi.fn((newObserver) => {
   observer = newObserver;
-  return { stop: stopSource };
+  return { stop: stopSource, setVisibleRowIds };
 });
 
 beforeEach(() => vi.useFakeTimers());
@@ -77,4 +79,17 @@ test('the retry delay doubles after each error', () => {
   expect(source).toHaveBeenCalledTimes(2);
   vi.advanceTimersByTime(FIRST_RETRY_DELAY_MS);
   expect(source).toHaveBeenCalledTimes(3);
+});
+
+test("a list with one subscriber gets that subscriber's visible rows", () => {
+  retainListener(QUERY_KEY, source);
+  reportVisibleRows(hashKey(QUERY_KEY), ['load-1']);
+  expect(setVisibleRowIds).toHaveBeenCalledExactlyOnceWith(['load-1']);
+});
+
+test('a list with two subscribers keeps every row live', () => {
+  retainListener(QUERY_KEY, source);
+  retainListener(QUERY_KEY, source);
+  reportVisibleRows(hashKey(QUERY_KEY), ['load-1']);
+  expect(setVisibleRowIds).toHaveBeenCalledExactlyOnceWith([]);
 });

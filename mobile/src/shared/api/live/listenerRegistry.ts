@@ -65,6 +65,12 @@ export function findListener(keyHash: string): Listener | undefined {
   return registrations.get(keyHash)?.listener;
 }
 
+/** A shared list keeps every row live, because another subscriber may count or show other rows. */
+export function reportVisibleRows(keyHash: string, rowIds: string[]): void {
+  const registration = registrations.get(keyHash);
+  registration?.listener.setVisibleRowIds(registration.subscriberCount > 1 ? [] : rowIds);
+}
+
 export function stopAllListeners(): void {
   [...registrations.keys()].forEach(removeListener);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createPagedSource } from './pagedSource';
+import { createPagedSource, toPageRows } from './pagedSource';
 
 const PAGE_SIZE = 3;
 
@@ -19,17 +19,23 @@ function openList(rowCount) {
   const listeners = new Set();
   const list = { data: undefined, openedRanges: [], listeners };
 
-  const handle = createPagedSource({
-    direction: 'desc',
-    pageSize: PAGE_SIZE,
-    firstPageSize: PAGE_SIZE,
-    createPageSource: (range) => (observer) => {
-      const listener = { range, observer };
-      listeners.add(listener);
-      list.openedRanges.push(range);
-      return { stop: () => listeners.delete(listener) };
-    },
-  })({ onData: (data) => (list.data = data) });
+  function createSource(visibleRowIds) {
+    return createPagedSource({
+      direction: 'desc',
+      pageSize: PAGE_SIZE,
+      getInitialRows: () => (list.data ? toPageRows(list.data) : []),
+      visibleRowIds,
+      createPageSource: (range) => (observer) => {
+        const listener = { range, observer };
+        listeners.add(listener);
+        list.openedRanges.push(range);
+        return { stop: () => listeners.delete(listener) };
+      },
+    });
+  }
+  const observer = { onData: (data) => (list.data = data) };
+  let source = createSource([]);
+  let handle = source(observer);
 
   function sendSnapshots() {
     rows.sort(compareDescending);
@@ -43,7 +49,22 @@ function openList(rowCount) {
   sendSnapshots();
 
   return Object.assign(list, {
-    stop: handle.stop,
+    stop: () => handle.stop(),
+    restart(visibleRowIds) {
+      handle.stop();
+      source = createSource(visibleRowIds);
+      handle = source(observer);
+      sendSnapshots();
+    },
+    retry() {
+      handle.stop();
+      handle = source(observer);
+      sendSnapshots();
+    },
+    showRows(rowIds) {
+      handle.setVisibleRowIds(rowIds);
+      sendSnapshots();
+    },
     listStoredIds: () => rows.map((row) => row.id),
     loadMore() {
       handle.loadMore();
@@ -57,6 +78,13 @@ function openList(rowCount) {
       sendSnapshots();
     },
   });
+}
+
+/** Opens ten pages, with the rows from 029 down to 000. */
+function openLongList() {
+  const list = openList(10 * PAGE_SIZE);
+  for (let pageCount = 1; pageCount < 10; pageCount += 1) list.loadMore();
+  return list;
 }
 
 test('a further page opens one listener, for its own rows', () => {
@@ -88,18 +116,95 @@ test('stopping the list stops every page listener', () => {
   expect(list.listeners.size).toBe(0);
 });
 
+test('only the visible page, its neighbours and the last page keep a listener', () => {
+  const list = openLongList();
+  list.showRows(['016']);
+  const startIds = [...list.listeners].map(({ range }) => range.startAfter.id);
+  expect(startIds).toEqual(['021', '018', '015', '003']);
+});
+
+test('a restart keeps every row and reads only four pages', () => {
+  const list = openLongList();
+  list.openedRanges.length = 0;
+  list.restart(['016']);
+  expect(list.data.documents).toEqual(list.listStoredIds());
+  expect(list.openedRanges).toHaveLength(4);
+});
+
+test('a retry after an error keeps the visible pages', () => {
+  const list = openLongList();
+  list.showRows(['016']);
+  list.retry();
+  expect(list.listeners.size).toBe(4);
+});
+
+test('a list that missed many rows starts again from its first page', () => {
+  const list = openLongList();
+  list.stop();
+  for (let index = 30; index < 200; index += 1) list.writeRow(index, index);
+  list.restart(['029']);
+  expect(list.data).toMatchObject({ documents: ['199', '198', '197'], hasMore: true });
+  expect(Math.max(...list.openedRanges.map((range) => range.limit))).toBe(4 * PAGE_SIZE);
+});
+
+test('a list that gets many rows while live keeps them all', () => {
+  const list = openLongList();
+  for (let index = 30; index < 200; index += 1) list.writeRow(index, index);
+  expect(list.data.documents).toEqual(list.listStoredIds());
+});
+
+test('a list restored from the phone, which has no cursors, starts at its first page', () => {
+  const list = openLongList();
+  list.data = { documents: list.data.documents, hasMore: true };
+  list.restart(['016']);
+  expect(list.data).toMatchObject({ documents: ['029', '028', '027'], hasMore: true });
+});
+
+test('a paused page drops a deleted row when the visible rows come near', () => {
+  const list = openLongList();
+  list.showRows(['010']);
+  list.writeRow(28, null);
+  list.showRows(['025']);
+  expect(list.data.documents).not.toContain('028');
+});
+
+test('a row that moves out of a paused page shows once, at its new index', () => {
+  const list = openLongList();
+  list.showRows(['029']);
+  list.writeRow(10, 99);
+  expect(list.data.documents).toEqual(list.listStoredIds());
+});
+
+const rowIndexArbitrary = fc.nat(35);
+const visibleIdsArbitrary = rowIndexArbitrary.map((index) => [createRow(index).id]);
+const loadMoreStep = fc.constant(['loadMore']);
+const writeStep = fc.tuple(fc.constant('writeRow'), rowIndexArbitrary, fc.option(fc.nat(30)));
+const scrollStep = fc.tuple(fc.constantFrom('showRows', 'restart'), visibleIdsArbitrary);
+
+function expectPrefixOfCollection(list) {
+  const { documents, hasMore } = list.data;
+  expect(documents).toEqual(list.listStoredIds().slice(0, hasMore ? documents.length : Infinity));
+}
+
 test('after any writes and page loads, the list is a prefix of the collection', () => {
-  const write = fc.tuple(fc.nat(25), fc.option(fc.nat(15)));
-  const steps = fc.array(fc.oneof(fc.constant('loadMore'), write, write), { size: 'medium' });
+  const steps = fc.array(fc.oneof(loadMoreStep, writeStep, writeStep), { size: 'medium' });
   const property = fc.property(steps, (generatedSteps) => {
     const list = openList(12);
-    for (const step of generatedSteps) {
-      if (step === 'loadMore') list.loadMore();
-      else list.writeRow(...step);
-      const { documents, hasMore } = list.data;
-      const expectedLength = hasMore ? documents.length : Infinity;
-      expect(documents).toEqual(list.listStoredIds().slice(0, expectedLength));
+    for (const [method, ...args] of generatedSteps) {
+      list[method](...args);
+      expectPrefixOfCollection(list);
     }
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('after any pauses and restarts, resuming every page gives a prefix of the collection', () => {
+  const steps = fc.array(fc.oneof(loadMoreStep, writeStep, scrollStep), { size: 'medium' });
+  const property = fc.property(steps, (generatedSteps) => {
+    const list = openList(24);
+    for (const [method, ...args] of generatedSteps) list[method](...args);
+    list.showRows([]);
+    expectPrefixOfCollection(list);
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -1,24 +1,12 @@
 import type { SortDirection } from '../queries/querySpec';
+import type { Cursor, Page, PageRange, PageRow } from './pages';
+import { createPages, getLastRowIfFull, hasOverflowed, joinPages, selectLivePages } from './pages';
 import type { LiveSource, SourceHandle } from './source';
-
-/** A row's position in the list: the sort field's value, then the document id. */
-export interface Cursor {
-  sortValue: number;
-  id: string;
-}
-
-export interface PageRow<Document> extends Cursor {
-  document: Document;
-}
-
-export interface PageRange {
-  startAfter: Cursor | null;
-  endAt: Cursor | null;
-  limit: number;
-}
 
 export interface PagedData<Document> {
   documents: Document[];
+  /** One for each document. The copy that is saved on the phone has none. */
+  cursors?: Cursor[];
   hasMore: boolean;
 }
 
@@ -26,92 +14,120 @@ interface PagedSourceOptions<Document> {
   createPageSource(range: PageRange): LiveSource<PageRow<Document>[]>;
   direction: SortDirection;
   pageSize: number;
-  firstPageSize: number;
+  /** Returns the rows to start from, so that a list that is shown again keeps its length. */
+  getInitialRows(): PageRow<Document>[];
+  /** The initial value of `setVisibleRowIds`. */
+  visibleRowIds: string[];
 }
 
-interface Page<Document> extends PageRange {
-  /** Null while the page's listener is not in sync with the server. */
-  rows: PageRow<Document>[] | null;
-  handle?: SourceHandle;
+/** A page that missed more rows than fill this many pages does not read them all. */
+const MAX_CATCH_UP_PAGE_COUNT = 4;
+
+export function toPageRows<Document>({
+  documents,
+  cursors = [],
+}: PagedData<Document>): PageRow<Document>[] {
+  return documents.flatMap((document, index) => {
+    const cursor = cursors[index];
+    return cursor ? [{ ...cursor, document }] : [];
+  });
 }
 
 /**
  * Joins one listener per page into one list. Loading a page fixes the boundary with the page
- * before it, whose listener keeps running, so only the new page is read. A page is read again only
- * when new rows overflow its limit, which would otherwise leave a gap before the boundary.
+ * before it, whose listener keeps running, so only the new page is read. A page far from the
+ * visible rows keeps its rows without a listener, so the cost does not grow with the list. A page is
+ * read again when the visible rows come near it, or when new rows overflow its limit, which would
+ * otherwise leave a gap before the boundary.
  */
 export function createPagedSource<Document>(
   options: PagedSourceOptions<Document>,
 ): LiveSource<PagedData<Document>> {
-  function isBefore(first: Cursor, second: Cursor): boolean {
-    const [lower, upper] = options.direction === 'asc' ? [first, second] : [second, first];
-    if (lower.sortValue === upper.sortValue) return lower.id < upper.id;
-    return lower.sortValue < upper.sortValue;
-  }
-
-  function getLastRowIfFull(page: Page<Document> | undefined): Cursor | undefined {
-    return page?.rows?.[page.limit - 1];
-  }
-
-  function hasOverflowed(page: Page<Document>): boolean {
-    const lastRow = getLastRowIfFull(page);
-    return lastRow !== undefined && page.endAt !== null && isBefore(lastRow, page.endAt);
-  }
-
-  /** A listener that started before its boundary was fixed can return rows of the next page. */
-  function getRowsInRange({ rows, endAt }: Page<Document>): PageRow<Document>[] {
-    return (rows ?? []).filter((row) => endAt === null || !isBefore(endAt, row));
-  }
+  const { direction, pageSize } = options;
+  // These outlast a restart after an error.
+  const pages: Page<Document>[] = [];
+  let { visibleRowIds } = options;
 
   return (observer) => {
-    const pages: Page<Document>[] = [];
+    if (pages.length === 0) pages.push(...createPages(options.getInitialRows(), pageSize));
+    const handlesByPage = new Map<Page<Document>, SourceHandle>();
 
     function publishList(): void {
-      if (pages.some((page) => page.rows === null)) return;
-      // A row whose sort value changed is in two pages until both listeners have fired.
-      const rows = pages.flatMap(getRowsInRange);
-      const documentsById = new Map(rows.map((row) => [row.id, row.document]));
+      if (pages.some((page) => page.status === 'syncing')) return;
+      const rows = joinPages(pages, direction);
       observer.onData({
-        documents: [...documentsById.values()],
+        documents: rows.map((row) => row.document),
+        cursors: rows.map(({ id, sortValue }) => ({ id, sortValue })),
         hasMore: getLastRowIfFull(pages.at(-1)) !== undefined,
       });
     }
 
+    function pausePage(page: Page<Document>): void {
+      handlesByPage.get(page)?.stop();
+      handlesByPage.delete(page);
+      page.status = 'paused';
+    }
+
+    function updatePage(page: Page<Document>, rows: PageRow<Document>[]): void {
+      const canGrow = page.status === 'synced' || page.limit < MAX_CATCH_UP_PAGE_COUNT * pageSize;
+      page.rows = rows;
+      page.status = 'synced';
+      if (!hasOverflowed(page, direction)) return publishList();
+
+      pausePage(page);
+      if (canGrow) {
+        page.limit *= 2;
+      } else {
+        // Makes this the last page, which leaves no gap.
+        pages.splice(pages.indexOf(page) + 1).forEach(pausePage);
+        page.endAt = null;
+        page.limit = pageSize;
+      }
+      listenToPage(page);
+    }
+
     function listenToPage(page: Page<Document>): void {
       const { startAfter, endAt, limit } = page;
-      page.handle?.stop();
-      page.rows = null;
-      page.handle = options.createPageSource({ startAfter, endAt, limit })({
-        onData(rows) {
-          page.rows = rows;
-          if (!hasOverflowed(page)) return publishList();
-          page.limit *= 2;
-          listenToPage(page);
-        },
+      page.status = 'syncing';
+      const handle = options.createPageSource({ startAfter, endAt, limit })({
+        onData: (rows) => updatePage(page, rows),
         onOutOfSync() {
-          page.rows = null;
+          page.status = 'syncing';
           observer.onOutOfSync();
         },
         onError: (error) => observer.onError(error),
       });
+      handlesByPage.set(page, handle);
     }
 
-    function appendPage(startAfter: Cursor | null, limit: number): void {
-      const page: Page<Document> = { startAfter, endAt: null, limit, rows: null };
-      pages.push(page);
-      listenToPage(page);
+    function updateListeners(): void {
+      const livePages = selectLivePages(pages, visibleRowIds);
+      for (const page of pages) {
+        if (!livePages.includes(page)) pausePage(page);
+        else if (page.status === 'paused') listenToPage(page);
+      }
     }
 
-    appendPage(null, options.firstPageSize);
+    updateListeners();
 
     return {
-      stop: () => pages.forEach((page) => page.handle?.stop()),
+      stop: () => pages.forEach(pausePage),
+      setVisibleRowIds(rowIds) {
+        const wasSyncing = pages.some((page) => page.status === 'syncing');
+        visibleRowIds = rowIds;
+        updateListeners();
+        // The page that the list was waiting for may be paused now.
+        if (wasSyncing) publishList();
+      },
       loadMore() {
         const lastPage = pages.at(-1);
         const boundary = getLastRowIfFull(lastPage);
-        if (lastPage === undefined || boundary === undefined) return;
+        if (lastPage?.status !== 'synced' || boundary === undefined) return;
         lastPage.endAt = boundary;
-        appendPage(boundary, options.pageSize);
+        const range = { startAfter: boundary, endAt: null, limit: pageSize };
+        const page: Page<Document> = { ...range, rows: [], status: 'paused' };
+        pages.push(page);
+        listenToPage(page);
       },
     };
   };

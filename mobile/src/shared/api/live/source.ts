@@ -10,6 +10,8 @@ export interface SourceObserver<Data> {
 export interface SourceHandle {
   stop(): void;
   loadMore?(): void;
+  /** Limits a list's updates to the rows near `rowIds`. With none, every row is updated. */
+  setVisibleRowIds?(rowIds: string[]): void;
 }
 
 /** Starts listening to a document, a query or a paged list. */

@@ -9,20 +9,30 @@ import { CONNECTING } from './listener';
 import { findListener, retainListener, useSyncStatuses } from './listenerRegistry';
 import type { LiveSource } from './source';
 
+type SourceKind = 'document' | 'query' | 'list';
+
+export function createLiveKey(
+  kind: SourceKind,
+  userId: string | null,
+  identity: unknown[],
+): QueryKey {
+  return [kind, userId, ...identity];
+}
+
 /**
  * Listens to `source` while the screen is active, and returns its cached data. `kind` and
  * `identity` must determine the source. A null `source` disables the hook.
  */
 export function useLiveSource<Data>(
-  kind: 'document' | 'query' | 'list',
+  kind: SourceKind,
   identity: unknown[],
   source: LiveSource<Data> | null,
-): { state: QueryState<Data>; keyHash: string } {
+): { state: QueryState<Data>; keyHash: string; isListening: boolean } {
   const userId = useSessionUserId();
-  const queryKey: QueryKey = [kind, userId, ...identity];
+  const queryKey = createLiveKey(kind, userId, identity);
   const keyHash = hashKey(queryKey);
   const isEnabled = source !== null && userId !== null;
-  const shouldListen = useIsScreenActive() && isEnabled;
+  const isListening = useIsScreenActive() && isEnabled;
 
   // `queryKey` and `source` are new objects on each render; only `keyHash` restarts the listener.
   const latestInputRef = useRef({ queryKey, source });
@@ -30,9 +40,9 @@ export function useLiveSource<Data>(
     latestInputRef.current = { queryKey, source };
   });
   useEffect(() => {
-    if (!shouldListen || latestInputRef.current.source === null) return;
+    if (!isListening || latestInputRef.current.source === null) return;
     return retainListener(latestInputRef.current.queryKey, latestInputRef.current.source);
-  }, [keyHash, shouldListen]);
+  }, [keyHash, isListening]);
 
   const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
   const syncStatus = useSyncStatuses((statuses) => statuses[keyHash] ?? CONNECTING);
@@ -48,5 +58,5 @@ export function useLiveSource<Data>(
     });
   }, [data, isOffline, keyHash, syncStatus]);
 
-  return { state, keyHash };
+  return { state, keyHash, isListening };
 }

@@ -30,8 +30,8 @@ export function selectAvailableTrucks(area: SearchArea | null): QuerySpec<Availa
 }
 
 /**
- * A query, not a document listener: on the emulator, a listener on the missing document sometimes
- * missed its creation while Home's other listeners were starting.
+ * A query, not a document listener. The emulator can report a document as missing at a time after
+ * its creation, and the SDK then discards the document as outdated.
  */
 export function selectOwnAvailability(driverId: string): QuerySpec<AvailableTruck> {
   return {

@@ -1,6 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ViewToken,
+} from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { useIsAfterFirstFrame } from '../../hooks';
 import { createStyles, useTheme, type Spacing } from '../../theme';
 import { LoadingState, Spinner } from '../../ui';
 import type { Pagination } from '../live/useLiveList';
@@ -14,12 +20,16 @@ import { QueryFailure, StaleNotice } from './QueryView';
 const FOLLOW_NEW_ROWS =
   Platform.OS === 'web' ? { disabled: true } : { autoscrollToTopThreshold: 80 };
 
+/** How far beyond the screen rows are built, in points. The first frame builds none there. */
+const DRAW_DISTANCE = 250;
+
 interface LiveListProps<Item> extends Pick<
   FlashListProps<Item>,
   'maintainVisibleContentPosition' | 'testID'
 > {
   /** The result of `useLiveList` or `useLiveQuery`. */
   state: QueryState<Item[]> & Partial<Pagination>;
+  /** Returns the id of the item's document. */
   getKey: (item: Item) => string;
   /** Rows are recycled, so they must hold no state. */
   renderItem: (item: Item) => ReactElement;
@@ -42,6 +52,7 @@ export function LiveList<Item>({
 }: LiveListProps<Item>) {
   const styles = useStyles();
   const rowStyle = { paddingBottom: useTheme().spacing[gap] };
+  const drawDistance = useIsAfterFirstFrame() ? DRAW_DISTANCE : 0;
   const placeholders = {
     loading: <LoadingState />,
     failed: <QueryFailure state={state} />,
@@ -50,18 +61,32 @@ export function LiveList<Item>({
   };
   const isLoadingMore = state.hasMore === true && state.status === 'ready';
 
+  // FlashList reports a change of the visible indexes, but not of the rows at those indexes.
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const items = state.data ?? [];
+  const firstKey = items[0] && getKey(items[0]);
+  useEffect(() => listRef.current?.recomputeViewableItems(), [firstKey, items.length]);
+
+  function handleVisibleRows({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void {
+    // A fast scroll reports no rows, which would start a listener for every page.
+    if (viewableItems.length > 0) state.setVisibleRowIds?.(viewableItems.map(({ key }) => key));
+  }
+
   return (
     <>
       <StaleNotice banner state={state} />
       <FlashList
         {...listProps}
-        data={state.data ?? []}
+        ref={listRef}
+        data={items}
         keyExtractor={getKey}
         renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListEmptyComponent={placeholders[state.status]}
         ListFooterComponent={isLoadingMore ? <Spinner /> : null}
+        drawDistance={drawDistance}
         onEndReached={state.loadMore}
+        onViewableItemsChanged={handleVisibleRows}
         maintainVisibleContentPosition={maintainVisibleContentPosition}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 export { BottomBar } from './BottomBar';
+export { DeferredContent } from './DeferredContent';
 export { FactGrid, type Fact } from './FactGrid';
 export { FullScreenModal } from './FullScreenModal';
 export { ListGroup } from './ListGroup';

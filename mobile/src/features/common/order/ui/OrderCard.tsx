@@ -1,5 +1,5 @@
 import { getOrderAt, getOtherRole, isOrderEnded, MINUTE_MS, type Order } from '@camelbell/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useConnectivity } from '@/shared/api';
 import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -16,7 +16,11 @@ interface OrderCardProps {
 }
 
 /** An order in a list of either role. Pressing it opens the order. */
-export function OrderCard({ order: storedOrder, now, footer }: OrderCardProps) {
+export const OrderCard = memo(function OrderCard({
+  order: storedOrder,
+  now,
+  footer,
+}: OrderCardProps) {
   const { t } = useTranslation('orderStage');
   const { formatAge, formatDuration, formatPartyName } = useFormat();
   const navigation = useAppNavigation();
@@ -27,8 +31,12 @@ export function OrderCard({ order: storedOrder, now, footer }: OrderCardProps) {
   const isWaiting = isOrderWaitingFor(order, role, now);
   const isUnpaid = order.status === 'awaiting_payment';
   const deadline = getOrderDeadline(order);
+  // `now` can be a minute old, which would show 31 of 30 minutes on a new order.
+  const latestTime = Math.max(now, order.updated_at);
   const time = deadline
-    ? t(`timeLeft.${deadline.kind}`, { duration: formatDuration((deadline.at - now) / MINUTE_MS) })
+    ? t(`timeLeft.${deadline.kind}`, {
+        duration: formatDuration((deadline.at - latestTime) / MINUTE_MS),
+      })
     : formatAge(order.ended_at ?? order.updated_at, now);
 
   return (
@@ -59,4 +67,4 @@ export function OrderCard({ order: storedOrder, now, footer }: OrderCardProps) {
       </Row>
     </RouteCard>
   );
-}
+});

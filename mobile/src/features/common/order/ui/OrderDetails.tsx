@@ -2,7 +2,7 @@ import { formatOrderNumber, type Order } from '@camelbell/domain';
 import type { ReactNode } from 'react';
 import { CargoFacts, RouteSummary } from '@/features/common/load-facts';
 import { useTranslation } from '@/shared/i18n';
-import { Card, ListGroup, ListRow, Section, Timeline } from '@/shared/ui';
+import { Card, DeferredContent, ListGroup, ListRow, Section, Timeline } from '@/shared/ui';
 import { useTimelineSteps } from '../model/useTimelineSteps';
 import { CopyButton } from './CopyButton';
 import { CounterpartyCard } from './CounterpartyCard';
@@ -29,23 +29,25 @@ export function OrderDetails({ order, now, children }: OrderDetailsProps) {
       <DeliveryPhotosCard order={order} />
       {children}
       <CounterpartyCard order={order} now={now} />
-      <MoneySection order={order} />
-      <Section title={t('timeline.title')}>
-        <Card testID="order-timeline">
-          <Timeline steps={timelineSteps} />
-        </Card>
-      </Section>
-      <Section title={t('route')}>
-        <RouteSummary load={order.load} />
-      </Section>
-      <CargoFacts load={order.load} />
-      <ListGroup>
-        <ListRow
-          title={t('number.title')}
-          subtitle={orderNumber}
-          accessory={<CopyButton label={t('number.copy')} text={orderNumber} />}
-        />
-      </ListGroup>
+      <DeferredContent>
+        <MoneySection order={order} />
+        <Section title={t('timeline.title')}>
+          <Card testID="order-timeline">
+            <Timeline steps={timelineSteps} />
+          </Card>
+        </Section>
+        <Section title={t('route')}>
+          <RouteSummary load={order.load} />
+        </Section>
+        <CargoFacts load={order.load} />
+        <ListGroup>
+          <ListRow
+            title={t('number.title')}
+            subtitle={orderNumber}
+            accessory={<CopyButton label={t('number.copy')} text={orderNumber} />}
+          />
+        </ListGroup>
+      </DeferredContent>
     </>
   );
 }

@@ -1,17 +1,14 @@
-import { collections, type SupportMessage } from '@camelbell/domain';
+import type { SupportMessage } from '@camelbell/domain';
 import { useSaveReadMark } from '@/features/common/threads';
-import { useLiveDocument, type QueryState } from '@/shared/api';
+import { useLiveQuery, type QueryState } from '@/shared/api';
+import { selectSupportReadMark, SUPPORT_READ_MARK_ID } from '@/shared/api/queries/support';
 import { useCurrentUser } from '@/shared/session';
-
-/** `firestore.rules` names this id too. */
-const READ_MARK_ID = 'support';
 
 /** Reads no document for a user to whom support has never written. */
 export function useHasUnreadReply(): boolean {
   const { id, support_reply_count: replyCount = 0 } = useCurrentUser();
-  const markId = replyCount > 0 ? READ_MARK_ID : null;
-  const { data: mark } = useLiveDocument(collections.readMarks(id), markId);
-  return mark !== undefined && replyCount > (mark?.sequence ?? 0);
+  const { data: marks } = useLiveQuery(replyCount > 0 ? selectSupportReadMark(id) : null);
+  return marks !== undefined && replyCount > (marks[0]?.sequence ?? 0);
 }
 
 /** Marks the replies as read once the server has confirmed the `messages` on screen. */
@@ -21,7 +18,7 @@ export function useMarkRepliesRead(messages: QueryState<SupportMessage[]>): void
   const lastMessage = messages.isConfirmed ? messages.data?.[0] : undefined;
   useSaveReadMark(
     hasUnreadReply && lastMessage
-      ? { thread_id: READ_MARK_ID, sequence, message_at: lastMessage.created_at }
+      ? { thread_id: SUPPORT_READ_MARK_ID, sequence, message_at: lastMessage.created_at }
       : null,
   );
 }

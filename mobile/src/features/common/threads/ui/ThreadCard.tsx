@@ -1,4 +1,5 @@
 import { getOtherRole, type Thread } from '@camelbell/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { joinFacts, useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
@@ -17,7 +18,12 @@ interface ThreadCardProps {
   hideLoad?: boolean;
 }
 
-export function ThreadCard({ thread, now, isUnread, hideLoad }: ThreadCardProps) {
+export const ThreadCard = memo(function ThreadCard({
+  thread,
+  now,
+  isUnread,
+  hideLoad,
+}: ThreadCardProps) {
   const { t } = useTranslation('threads');
   const { formatAge, formatLane, formatPartyName, formatYuan } = useFormat();
   const navigation = useAppNavigation();
@@ -75,4 +81,4 @@ export function ThreadCard({ thread, now, isUnread, hideLoad }: ThreadCardProps)
       </Row>
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { WalletTxnType } from '@camelbell/domain';
+import { memo } from 'react';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { Avatar, Card, Row, Stack, Text, type IconName } from '@/shared/ui';
@@ -15,13 +16,12 @@ const TXN_ICONS: Record<WalletTxnType, IconName> = {
   reward: 'gift-outline',
 };
 
-interface EntryRowProps {
-  entry: WalletEntry;
+interface EntryRowProps extends WalletEntry {
   now: number;
-  onPress: () => void;
+  onSelect: (txnId: string) => void;
 }
 
-export function EntryRow({ entry: { txn, startsMonth }, now, onPress }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({ txn, startsMonth, now, onSelect }: EntryRowProps) {
   const { t } = useTranslation(['wallet', 'common']);
   const { formatDateTime, formatLane, formatMonth, formatSignedYuan } = useFormat();
   const isCredit = txn.amount_cny > 0;
@@ -33,7 +33,7 @@ export function EntryRow({ entry: { txn, startsMonth }, now, onPress }: EntryRow
           {formatMonth(txn.created_at)}
         </Text>
       )}
-      <Card padding="md" onPress={onPress} testID={`wallet-entry-${txn.type}`}>
+      <Card padding="md" onPress={() => onSelect(txn.id)} testID={`wallet-entry-${txn.type}`}>
         <Row gap="md">
           <Avatar size="sm" icon={TXN_ICONS[txn.type]} tone={isCredit ? 'success' : 'brand'} />
           <Stack flex gap="xxs">
@@ -64,4 +64,4 @@ export function EntryRow({ entry: { txn, startsMonth }, now, onPress }: EntryRow
       </Card>
     </Stack>
   );
-}
+});

@@ -73,9 +73,7 @@ export function WalletScreen() {
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         header={header}
         getKey={({ txn }) => txn.id}
-        renderItem={(entry) => (
-          <EntryRow entry={entry} now={now} onPress={() => selectTxn(entry.txn.id)} />
-        )}
+        renderItem={(entry) => <EntryRow {...entry} now={now} onSelect={selectTxn} />}
         empty={empty}
       />
       {selectedTxn && <ReceiptSheet txn={selectedTxn} onClose={() => selectTxn(null)} />}

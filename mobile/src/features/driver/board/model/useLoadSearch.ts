@@ -53,9 +53,8 @@ export function useLoadSearch(savedFilters: BoardFilters, driver: DriverContext)
   const sourceState = isPaged ? pagedState : mapQueryState(candidatesState, () => candidateLoads);
   const { hasMore, loadMore } = pagedState;
   const state: ListState<Load> = {
+    ...pagedState,
     ...mapQueryState(sourceState, (loads) => rankLoads(loads, filters, driver)),
-    hasMore,
-    loadMore,
   };
 
   const needsMoreRows = hasMore && (state.data?.length ?? 0) < MIN_VISIBLE_ROWS;

@@ -1,5 +1,5 @@
 import { getLoadStatus, type Load } from '@camelbell/domain';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { CargoFacts, RouteMap, RouteSummary } from '@/features/common/load-facts';
 import {
   BookingFailureNotice,
@@ -10,7 +10,7 @@ import {
 import { useNow } from '@/shared/api';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { LoadStatusBadge, Notice, Screen, ValueRow, type Fact } from '@/shared/ui';
+import { DeferredContent, LoadStatusBadge, Notice, Screen, ValueRow, type Fact } from '@/shared/ui';
 import { ClosedLoadBar } from './ClosedLoadBar';
 import { MatchingTruckSection } from './MatchingTruckSection';
 import { OpenLoadBar } from './OpenLoadBar';
@@ -28,8 +28,6 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
   const showsTargetPrice = isOpen || (status !== 'booked' && load.target_price_cny !== null);
   // The map would push the first quote off a small screen.
   const isMapBelowQuotes = isOpen && load.quote_count > 0;
-  // False in the first render, so that the screen opens before its lower sections are built.
-  const showsLowerSections = useDeferredValue(true, false);
 
   const insuredValue = cargoValueCny === null ? null : formatYuan(cargoValueCny);
   const insuranceFact: Fact = {
@@ -71,14 +69,12 @@ export function LoadDetail({ load, topBar }: { load: Load; topBar: ReactNode }) 
       </RouteSummary>
       {!isMapBelowQuotes && <RouteMap load={load} />}
       {isOpen && <QuoteSection load={load} now={now} threadActions={threadActions} />}
-      {showsLowerSections && (
-        <>
-          {isMapBelowQuotes && <RouteMap load={load} />}
-          {isOpen && <MatchingTruckSection load={load} now={now} />}
-          <OtherThreadSection load={load} now={now} />
-          <CargoFacts load={load} extraFacts={[insuranceFact]} />
-        </>
-      )}
+      <DeferredContent>
+        {isMapBelowQuotes && <RouteMap load={load} />}
+        {isOpen && <MatchingTruckSection load={load} now={now} />}
+        <OtherThreadSection load={load} now={now} />
+        <CargoFacts load={load} extraFacts={[insuranceFact]} />
+      </DeferredContent>
       {threadActions.offerSheet && (
         <ThreadOfferSheet
           load={load}

@@ -1,6 +1,6 @@
 import { formatYuan, getShipperTotal, type Order } from '@camelbell/domain';
 import { useEffect } from 'react';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsScreenFocused } from '@/shared/hooks';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
 import { useToast } from '@/shared/ui';
@@ -10,7 +10,7 @@ import type { PaymentPhase } from '../lib/paymentPhase';
 export function usePaymentSheet(order: Order, phase: PaymentPhase) {
   const { t } = useTranslation('payment');
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const showToast = useToast();
   const { openPayment = false } = useRouteParams<'Order'>();
   const isPaid = phase.status === 'paid';

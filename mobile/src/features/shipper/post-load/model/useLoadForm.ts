@@ -2,6 +2,7 @@ import type { LoadingWindow } from '@camelbell/domain';
 import { useStore } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
 import { getNow, useNow } from '@/shared/api';
+import { useIsAfterFirstFrame } from '@/shared/hooks';
 import { useAppForm } from '@/shared/ui';
 import type { LoadFormValues } from '../lib/formValues';
 import { findFormIssues, groupIssueFields, parseLoadInput } from '../lib/validation';
@@ -20,10 +21,11 @@ export function useLoadForm(initialValues: LoadFormValues, savedWindow?: Loading
   const form = useAppForm({ defaultValues, validators: { onChange: validateValues } });
   const values = useStore(form.store, (state) => state.values);
 
-  // Validates on mount, and again as time passes, which can invalidate the window.
+  // Validates once the deferred fields are mounted, and as time passes, which can end the window.
+  const isAfterFirstFrame = useIsAfterFirstFrame();
   useEffect(() => {
-    void form.validateField('window', 'change');
-  }, [form, now]);
+    if (isAfterFirstFrame) void form.validateField('window', 'change');
+  }, [form, isAfterFirstFrame, now]);
 
   function replaceValues(nextValues: LoadFormValues): void {
     form.reset(nextValues, { keepDefaultValues: true });

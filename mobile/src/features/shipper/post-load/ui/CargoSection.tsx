@@ -1,7 +1,7 @@
 import { SINGLE_TRUCK_WEIGHT_T } from '@camelbell/domain';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
-import { Card, Notice, Row, Section, Stack } from '@/shared/ui';
+import { Card, DeferredContent, Notice, Row, Section, Stack } from '@/shared/ui';
 import { exceedsSingleTruck } from '../lib/estimates';
 import { HandlingField } from './HandlingField';
 import { LengthField } from './LengthField';
@@ -58,17 +58,19 @@ export function CargoSection({ loadForm, autoFilledFields }: SectionProps) {
           message={t('cargo.splitHint', { weight: formatTonnes(SINGLE_TRUCK_WEIGHT_T) })}
         />
       )}
-      <TruckTypeField
-        form={form}
-        value={values.truck_type}
-        autoFilled={autoFilledFields.includes('truck_type')}
-      />
-      <LengthField
-        form={form}
-        value={values.min_length_m}
-        autoFilled={autoFilledFields.includes('min_length_m')}
-      />
-      <HandlingField form={form} autoFilled={autoFilledFields.includes('handling_tags')} />
+      <DeferredContent>
+        <TruckTypeField
+          form={form}
+          value={values.truck_type}
+          autoFilled={autoFilledFields.includes('truck_type')}
+        />
+        <LengthField
+          form={form}
+          value={values.min_length_m}
+          autoFilled={autoFilledFields.includes('min_length_m')}
+        />
+        <HandlingField form={form} autoFilled={autoFilledFields.includes('handling_tags')} />
+      </DeferredContent>
     </Card>
   );
 }

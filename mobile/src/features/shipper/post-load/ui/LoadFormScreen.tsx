@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
-import { Card, Screen, TopBar } from '@/shared/ui';
+import { Card, DeferredContent, Screen, TopBar } from '@/shared/ui';
 import type { FieldName } from '../lib/formValues';
 import type { StopName } from '../lib/stops';
 import type { LoadForm } from '../model/useLoadForm';
@@ -55,20 +55,22 @@ export function LoadFormScreen({
         {children}
         <RouteSection {...sectionProps} stopFields={stopFields} onPickStop={setPickerStopName} />
         <CargoSection {...sectionProps} />
-        <PriceSection {...sectionProps} pricePerTonneCny={pricePerTonneCny} />
-        <Card>
-          <form.AppField name="notes">
-            {(field) => (
-              <field.TextField
-                optional
-                multiline
-                label={t('fields.notes')}
-                placeholder={t('notes.placeholder')}
-                hint={t('notes.hint')}
-              />
-            )}
-          </form.AppField>
-        </Card>
+        <DeferredContent>
+          <PriceSection {...sectionProps} pricePerTonneCny={pricePerTonneCny} />
+          <Card>
+            <form.AppField name="notes">
+              {(field) => (
+                <field.TextField
+                  optional
+                  multiline
+                  label={t('fields.notes')}
+                  placeholder={t('notes.placeholder')}
+                  hint={t('notes.hint')}
+                />
+              )}
+            </form.AppField>
+          </Card>
+        </DeferredContent>
       </Screen>
       {pickerStopName && (
         <StopPicker

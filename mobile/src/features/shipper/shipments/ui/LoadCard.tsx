@@ -1,4 +1,5 @@
 import { getLoadStatus, type Load } from '@camelbell/domain';
+import { memo } from 'react';
 import { useFormat } from '@/shared/format';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -12,7 +13,7 @@ interface LoadCardProps {
   unansweredQuotes?: QuoteSummary;
 }
 
-export function LoadCard({ load, now, unansweredQuotes }: LoadCardProps) {
+export const LoadCard = memo(function LoadCard({ load, now, unansweredQuotes }: LoadCardProps) {
   const { t } = useTranslation(['shipments', 'loadDetail']);
   const { formatAge } = useFormat();
   const navigation = useAppNavigation();
@@ -60,4 +61,4 @@ export function LoadCard({ load, now, unansweredQuotes }: LoadCardProps) {
       testID="load-card"
     />
   );
-}
+});
