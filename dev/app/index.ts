@@ -35,8 +35,10 @@ const appProps: AppProps = {
 
 async function startDevApp(): Promise<void> {
   restrictPageToLoopback();
+  // Started first, so that the desk answers while the libraries load.
+  const deskSubscription = subscribeToDesk();
   enableHiddenScreens();
-  await subscribeToDesk();
+  await deskSubscription;
   await signInFromUrl();
   subscribeToAppState();
   defineTrackingTask(appProps);
