@@ -26,6 +26,8 @@ export function setClockOffset(offsetMs: number): void {
 
 /** Corrects the offset if `serverTime` contradicts it. The other two are device times. */
 export function recordServerTime(serverTime: number, sentAt: number, receivedAt: number): void {
+  // The device's clock was set back during the call, so the two times have no midpoint.
+  if (receivedAt < sentAt) return;
   const isConsistent =
     serverTime >= toServerTime(sentAt) - OFFSET_TOLERANCE_MS &&
     serverTime <= toServerTime(receivedAt) + OFFSET_TOLERANCE_MS;
