@@ -1,10 +1,5 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-  type ViewToken,
-} from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type ViewToken } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useIsAfterFirstFrame } from '../../hooks';
 import { createStyles, useTheme, type Spacing } from '../../theme';
@@ -61,23 +56,31 @@ export function LiveList<Item>({
   };
   const isLoadingMore = state.hasMore === true && state.status === 'ready';
 
-  // FlashList reports a change of the visible indexes, but not of the rows at those indexes.
-  const listRef = useRef<FlashListRef<Item>>(null);
   const items = state.data ?? [];
-  const firstKey = items[0] && getKey(items[0]);
-  useEffect(() => listRef.current?.recomputeViewableItems(), [firstKey, items.length]);
+  const visibleIndexes = useRef<number[]>([]);
+
+  function reportVisibleRows(): void {
+    const rowIds = items.filter((_, index) => visibleIndexes.current.includes(index)).map(getKey);
+    // A fast scroll reports no rows, which would start a listener for every page.
+    if (rowIds.length > 0) state.setVisibleRowIds?.(rowIds);
+  }
 
   function handleVisibleRows({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void {
-    // A fast scroll reports no rows, which would start a listener for every page.
-    if (viewableItems.length > 0) state.setVisibleRowIds?.(viewableItems.map(({ key }) => key));
+    visibleIndexes.current = viewableItems.flatMap(({ index }) => index ?? []);
+    reportVisibleRows();
   }
+
+  // FlashList reports a change of the visible indexes, but not of the rows at those indexes. Its
+  // `recomputeViewableItems` throws if the list has become shorter.
+  const handleRowChange = useEffectEvent(reportVisibleRows);
+  const firstKey = items[0] && getKey(items[0]);
+  useEffect(() => handleRowChange(), [firstKey, items.length]);
 
   return (
     <>
       <StaleNotice banner state={state} />
       <FlashList
         {...listProps}
-        ref={listRef}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
