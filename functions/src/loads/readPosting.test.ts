@@ -71,6 +71,7 @@ describe('several loads', () => {
   it.each([
     ['lines', ['1.成都到重庆 百货10吨', '2.成都到贵阳 运费5000'], '\r\n'],
     ['clauses', ['成都到重庆 百货10吨', '成都到贵阳 运费5000'], '；'],
+    ['sentences', ['成都到重庆 百货10吨', '成都到贵阳 运费5000'], '。'],
     ['paragraphs', ['百货10吨\n成都到重庆', '运费5000\n成都到贵阳'], '\n \n'],
     ['numbered blocks', ['1、成都到重庆\n9.6米厢车', '2、成都到贵阳\n运费5000'], '\n'],
     [
@@ -97,21 +98,65 @@ describe('several loads', () => {
     expect(readPosting(text, NOW).load_texts).toHaveLength(3);
   });
 
-  it('on one lane are separated if each names its cargo', () => {
-    const loadTexts = ['佛山到长沙 瓷砖10吨', '佛山到长沙 钢材 3000元'];
-
+  it.each([
+    ['a cargo each', ['佛山到长沙 瓷砖10吨', '佛山到长沙 瓷砖 3000元']],
+    ['different weights', ['佛山到长沙 18吨 5000元', '佛山到长沙 8吨 厢车']],
+    ['different trucks', ['佛山到长沙 13米平板 6000元', '佛山到长沙 4.2米 3吨']],
+    ['different days', ['佛山到长沙 今天装 18吨', '佛山到长沙 明天装 5000元']],
+    ['different districts', ['佛山南海到长沙 18吨', '佛山顺德到长沙 5000元']],
+  ])('on one lane are separated if they have %s', (_difference, loadTexts) => {
     expect(readPosting(loadTexts.join('\n'), NOW).load_texts).toEqual(loadTexts);
   });
 
-  it('are not found in a headline that repeats the lane', () => {
-    const text = '急！佛山到长沙 求9米6\n佛山南海到长沙雨花 瓷砖10吨';
+  it.each([
+    ['the lane', '佛山到长沙', ['钢材18吨 5000元', '家具8吨 6.8米厢车']],
+    ['the origin', '佛山装：', ['到武汉 18吨 5000元', '到长沙 8吨 6.8米厢车']],
+    ['the destination', '到长沙：', ['东莞装 18吨 5000元', '佛山装 8吨 6.8米厢车']],
+  ])('share a heading that states %s', (_sharedDetail, heading, lines) => {
+    const { load_texts } = readPosting([heading, ...lines].join('\n'), NOW);
 
+    expect(load_texts).toHaveLength(2);
+    expect(readPosting(load_texts[1], NOW)).toMatchObject({
+      origin: { code: '440600' },
+      dest: { code: '430100' },
+      weight_t: 8,
+      target_price_cny: null,
+    });
+  });
+
+  it.each([
+    ['a headline that repeats the lane', '急！佛山到长沙 求9米6\n佛山南海到长沙雨花 瓷砖10吨'],
+    ['a headline that repeats the truck', '今天 佛山到长沙 9米6\n佛山到长沙 10吨 9米6 今晚8点装'],
+    ['a mixed cargo', '佛山到长沙\n钢材6吨\n家具4吨\n共10吨 9.6米 5000元'],
+    ['terms spread over lines', '佛山到长沙\n钢材10吨 9.6米\n45方 运费5000'],
+  ])('are not found in %s', (_layout, text) => {
     expect(readPosting(text, NOW)).toMatchObject({ min_length_m: 9.6, weight_t: 10 });
   });
 
-  it('without a separator fill nothing', () => {
-    expect(listFilledFields('成都到重庆 百货10吨 成都到贵阳 运费5000')).toEqual([]);
+  it.each([
+    '成都到重庆 百货10吨 成都到贵阳 运费5000',
+    '成都到重庆 18吨 运费5000 成都到重庆 8吨 6.8米厢车',
+  ])('without a separator fill nothing: %s', (text) => {
+    expect(listFilledFields(text)).toEqual([]);
   });
+});
+
+it('reads the districts of a lane that a headline states by city', () => {
+  expect(readPosting('急！佛山到长沙\n佛山南海到长沙雨花 瓷砖10吨', NOW)).toMatchObject({
+    origin: { code: '440605' },
+    dest: { code: '430111' },
+  });
+});
+
+it.each([
+  ['佛山到长沙 急找车\n佛山南海到长沙雨花 10吨', null],
+  ['深圳到长沙到武汉 18吨', null],
+  ['深圳装 长沙卸 18吨 长沙 到付', null],
+  ['起点：北京 终点：长春 卸货地址：朝阳区前进大街 8吨', null],
+  ['深圳到武汉 石棉18吨', '石棉'],
+  ['烟台到武汉 烟台苹果18吨', '烟台苹果'],
+])('distinguishes places from the cargo in %j', (text, expected) => {
+  expect(readPosting(text, NOW).cargo_name).toBe(expected);
 });
 
 describe('any text', { timeout: 60_000 }, () => {

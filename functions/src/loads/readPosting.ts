@@ -1,85 +1,32 @@
 import type { ParsedPosting } from '@camelbell/domain';
-import { extractCargoName } from './posting/cargo';
-import { extractHandlingTags } from './posting/handling';
-import { extractLoadingWindow } from './posting/loadingWindow';
-import { extractVolume, extractWeight } from './posting/measures';
-import { normalizePosting } from './posting/normalizePosting';
-import { extractPrice, extractPricePerTonne } from './posting/price';
-import { extractRoute } from './posting/route';
-import { PostingScanner } from './posting/scanner';
+import { areDistinctLoads, hasLane, hasOwnTerms } from './posting/distinctLoads';
+import { createEmptyPosting, readLoad } from './posting/readLoad';
 import { splitLoads } from './posting/splitLoads';
-import { extractTruck } from './posting/truck';
 
-const FREIGHT_WORDS = /[货吨装卸→]|运费|[求找要]车|\b(?:load|truck|cargo|freight)/i;
+/** Returns the text of each load, or nothing if the message is about one load. */
+function listLoadTexts(text: string, hasSeveralLoads: boolean, nowMs: number): string[] {
+  const loadsByPart = new Map<string, ParsedPosting>();
 
-function createEmptyPosting(): ParsedPosting {
-  return {
-    origin: null,
-    dest: null,
-    cargo_name: null,
-    weight_t: null,
-    volume_m3: null,
-    truck_type: null,
-    min_length_m: null,
-    load_from: null,
-    load_to: null,
-    target_price_cny: null,
-    price_per_tonne_cny: null,
-    handling_tags: [],
-    load_texts: [],
-  };
-}
+  function readPart(part: string): ParsedPosting {
+    const load = loadsByPart.get(part) ?? readLoad(part, nowMs) ?? createEmptyPosting();
+    loadsByPart.set(part, load);
+    return load;
+  }
 
-/** Ordinary chat also has places, times and numbers, so one of them alone is not a posting. */
-function isFreightPosting(posting: ParsedPosting, text: string): boolean {
-  const { origin, dest, weight_t, volume_m3, truck_type, min_length_m } = posting;
-  const fieldCount = [origin, dest, weight_t, volume_m3, min_length_m].filter(Boolean).length;
-  return truck_type !== null || fieldCount >= (FREIGHT_WORDS.test(text) ? 1 : 2);
-}
+  const partsWithLane = splitLoads(text, (part) => hasLane(readPart(part)));
+  if (hasSeveralLoads || areDistinctLoads(partsWithLane.map(readPart))) return partsWithLane;
 
-/** Returns null if the text names several lanes. */
-function readLoad(text: string, nowMs: number): ParsedPosting | null {
-  const normalizedText = normalizePosting(text);
-  const scanner = new PostingScanner(normalizedText);
-
-  // Each extractor consumes what it reads. Those with the most distinctive patterns run first,
-  // which leaves a bare number for the price and a bare word for the cargo.
-  const truck = extractTruck(scanner);
-  const pricePerTonneCny = extractPricePerTonne(scanner);
-  const weight = extractWeight(scanner);
-  const volume = extractVolume(scanner);
-  const window = extractLoadingWindow(scanner, nowMs);
-  const route = extractRoute(scanner);
-  if (!route) return null;
-  const price = extractPrice(scanner, pricePerTonneCny, weight.value);
-  const handlingTags = extractHandlingTags(scanner);
-  const cargoName = extractCargoName(scanner, [...weight.ranges, ...volume.ranges]);
-
-  const posting: ParsedPosting = {
-    ...route,
-    ...truck,
-    ...price,
-    cargo_name: cargoName,
-    weight_t: weight.value,
-    volume_m3: volume.value,
-    load_from: window?.load_from ?? null,
-    load_to: window?.load_to ?? null,
-    handling_tags: handlingTags,
-    load_texts: [],
-  };
-  return isFreightPosting(posting, normalizedText) ? posting : createEmptyPosting();
+  // A heading may state the lane, or only the origin, for all the loads under it.
+  const partsWithTerms = splitLoads(text, (part) => hasOwnTerms(readPart(part)));
+  const [firstPart] = partsWithTerms;
+  if (firstPart === undefined || !areDistinctLoads(partsWithTerms.map(readPart))) return [];
+  const heading = text.slice(0, text.indexOf(firstPart)).trimStart();
+  return partsWithTerms.map((part) => heading + part);
 }
 
 /** Reads a chat message about a load. A field that is missing or ambiguous is null. */
 export function readPosting(text: string, nowMs: number): ParsedPosting {
   const posting = readLoad(text, nowMs);
-
-  /** On one lane, a part without cargo may be the headline of the same load. */
-  function isSeparateLoad(part: string): boolean {
-    const load = readLoad(part, nowMs);
-    return Boolean(load?.origin && load.dest && (posting === null || load.cargo_name !== null));
-  }
-
-  const load_texts = splitLoads(text, isSeparateLoad);
+  const load_texts = listLoadTexts(text, posting === null, nowMs);
   return posting && load_texts.length === 0 ? posting : { ...createEmptyPosting(), load_texts };
 }

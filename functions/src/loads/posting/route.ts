@@ -13,6 +13,11 @@ interface StopInContext extends Stop {
 
 type RouteStops = Partial<Record<'origin' | 'dest', StopInContext>>;
 
+interface ParsedRoute extends Pick<ParsedPosting, 'origin' | 'dest'> {
+  /** Whether the text states the lane more than once. */
+  isRepeated: boolean;
+}
+
 const ORIGIN_LABEL =
   /(?:(?:[装发提取][货车]?|起运|始发|出发|起始?)(?:地[点址]?|[点站]|城市|(?= ?:))|\b(?:from|origin|pick ?up|load(?:ing)?(?=:| at| in))(?: at| in)?)[\s:█]*$/i;
 const DEST_LABEL =
@@ -75,6 +80,25 @@ function hasSeveralLanes(routes: RouteStops[]): boolean {
   return new Set(lanes).size > 1;
 }
 
+/** A headline may name the cities, and a later line their districts. */
+function findMostSpecificRoute(routes: RouteStops[]): RouteStops {
+  const hasDistrict = ({ origin, dest }: RouteStops) =>
+    Boolean(origin?.place.district || dest?.place.district);
+  return routes.find(hasDistrict) ?? routes[0] ?? {};
+}
+
+/** Returns the stops that their context marks as places. Another may be a cargo: 石棉, asbestos. */
+function listCertainStops(stops: StopInContext[]): StopInContext[] {
+  const isLinkedToPrevious = (index: number) => index > 0 && LINK.test(stops[index]?.before ?? '');
+  return stops.filter(
+    ({ before, after }, index) =>
+      isLinkedToPrevious(index) ||
+      isLinkedToPrevious(index + 1) ||
+      [ORIGIN_LABEL, DEST_LABEL].some((label) => label.test(before)) ||
+      /^[装卸]/.test(after),
+  );
+}
+
 function findRouteStops(stops: StopInContext[], linkedRoute: RouteStops): RouteStops {
   const labelledDest = stops.find(({ before }) => DEST_LABEL.test(before));
   const originCandidates = stops.filter((stop) => stop !== labelledDest);
@@ -112,9 +136,7 @@ function resolveStop(stop: StopInContext, otherStop: Stop | undefined): Place | 
 }
 
 /** Returns null if the text lists several routes, whose details could not be told apart. */
-export function extractRoute(
-  scanner: PostingScanner,
-): Pick<ParsedPosting, 'origin' | 'dest'> | null {
+export function extractRoute(scanner: PostingScanner): ParsedRoute | null {
   const text = scanner.remainingText;
   const stops = findStops(text).map((stop, index, allStops) => ({
     ...stop,
@@ -124,10 +146,15 @@ export function extractRoute(
   const linkedRoutes = listLinkedRoutes(stops);
   if ([linkedRoutes, listLabelledRoutes(stops)].some(hasSeveralLanes)) return null;
 
-  const { origin, dest } = findRouteStops(stops, linkedRoutes[0] ?? {});
-  if (origin) scanner.consumeRange(origin);
-  if (dest) scanner.consumeRange(dest);
+  const { origin, dest } = findRouteStops(stops, findMostSpecificRoute(linkedRoutes));
+  const repeatedEnds = stops.filter(
+    (stop) => isWholeWord(stop) && [origin?.name, dest?.name].includes(stop.name),
+  );
+  for (const stop of [origin, dest, ...repeatedEnds, ...listCertainStops(stops)]) {
+    if (stop) scanner.consumeRange(stop);
+  }
   return {
+    isRepeated: linkedRoutes.length > 1,
     origin: origin
       ? resolveStop(origin, dest)
       : findPlaceByStem(dest?.before.match(WORD_BEFORE_LINK)?.[1]),

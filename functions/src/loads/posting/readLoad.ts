@@ -1,0 +1,72 @@
+import type { ParsedPosting } from '@camelbell/domain';
+import { extractCargoName } from './cargo';
+import { extractHandlingTags } from './handling';
+import { extractLoadingWindow } from './loadingWindow';
+import { extractVolume, extractWeight } from './measures';
+import { normalizePosting } from './normalizePosting';
+import { extractPrice, extractPricePerTonne } from './price';
+import { extractRoute } from './route';
+import { PostingScanner } from './scanner';
+import { extractTruck } from './truck';
+
+const FREIGHT_WORDS = /[货吨装卸→]|运费|[求找要]车|\b(?:load|truck|cargo|freight)/i;
+
+export function createEmptyPosting(): ParsedPosting {
+  return {
+    origin: null,
+    dest: null,
+    cargo_name: null,
+    weight_t: null,
+    volume_m3: null,
+    truck_type: null,
+    min_length_m: null,
+    load_from: null,
+    load_to: null,
+    target_price_cny: null,
+    price_per_tonne_cny: null,
+    handling_tags: [],
+    load_texts: [],
+  };
+}
+
+/** Ordinary chat also has places, times and numbers, so one of them alone is not a posting. */
+function isFreightPosting(posting: ParsedPosting, text: string): boolean {
+  const { origin, dest, weight_t, volume_m3, truck_type, min_length_m } = posting;
+  const fieldCount = [origin, dest, weight_t, volume_m3, min_length_m].filter(Boolean).length;
+  return truck_type !== null || fieldCount >= (FREIGHT_WORDS.test(text) ? 1 : 2);
+}
+
+/** Returns null for several loads: several lanes, or a repeated lane with several weights. */
+export function readLoad(text: string, nowMs: number): ParsedPosting | null {
+  const normalizedText = normalizePosting(text);
+  const scanner = new PostingScanner(normalizedText);
+
+  // Each extractor consumes what it reads. Those with the most distinctive patterns run first,
+  // which leaves a bare number for the price and a bare word for the cargo.
+  const truck = extractTruck(scanner);
+  const pricePerTonneCny = extractPricePerTonne(scanner);
+  const weight = extractWeight(scanner);
+  const volume = extractVolume(scanner);
+  const window = extractLoadingWindow(scanner, nowMs);
+  const route = extractRoute(scanner);
+  const hasSeveralWeights = weight.value === null && weight.ranges.length > 1;
+  if (!route || (route.isRepeated && hasSeveralWeights)) return null;
+  const price = extractPrice(scanner, pricePerTonneCny, weight.value);
+  const handlingTags = extractHandlingTags(scanner);
+  const cargoName = extractCargoName(scanner, [...weight.ranges, ...volume.ranges]);
+
+  const posting: ParsedPosting = {
+    origin: route.origin,
+    dest: route.dest,
+    ...truck,
+    ...price,
+    cargo_name: cargoName,
+    weight_t: weight.value,
+    volume_m3: volume.value,
+    load_from: window?.load_from ?? null,
+    load_to: window?.load_to ?? null,
+    handling_tags: handlingTags,
+    load_texts: [],
+  };
+  return isFreightPosting(posting, normalizedText) ? posting : createEmptyPosting();
+}
