@@ -8,8 +8,7 @@ import {
 } from '@camelbell/domain';
 import { getCurrentOrder } from '../orders/steps';
 import { paymentCollections } from '../payments/collections';
-import { requireLiveUser } from '../platform/access';
-import { defineHandler } from '../platform/handler';
+import { defineTransaction } from '../platform/handler';
 import { staffMembers } from '../platform/staff';
 import type { Transaction } from '../platform/transaction';
 import { supportChats } from '../support/chat';
@@ -103,11 +102,10 @@ const COLLECTIONS_KEYED_BY_USER = [
   staffMembers,
 ];
 
-export const deleteAccount = defineHandler('deleteAccount', async ({ forfeit_cny }, context) => {
-  const { db, now } = context;
-  await db.transact(async (tx) => {
-    const userRef = tx.doc(collections.users, context.user.id);
-    const user = requireLiveUser(await tx.get(userRef));
+export const deleteAccount = defineTransaction('deleteAccount', {
+  listRefs: (tx, _input, userId) => [tx.doc(collections.wallets, userId)],
+  async run({ forfeit_cny }, context) {
+    const { tx, user, now, runAfterCommit } = context;
     if (user.role) {
       const blocker = await findBlocker(tx, user.id, user.role, now);
       if (blocker) throw new RefusalError({ code: 'deletion_blocked', blocker });
@@ -117,7 +115,7 @@ export const deleteAccount = defineHandler('deleteAccount', async ({ forfeit_cny
 
     tx.delete(tx.doc(phoneOwners, user.phone));
     for (const path of COLLECTIONS_KEYED_BY_USER) tx.delete(tx.doc<unknown>(path, user.id));
-    tx.set(userRef, {
+    tx.set(tx.doc(collections.users, user.id), {
       ...user,
       phone: '',
       legal_name: null,
@@ -126,7 +124,10 @@ export const deleteAccount = defineHandler('deleteAccount', async ({ forfeit_cny
       deleted_at: now,
     });
     scheduleCleanup(tx, user.id, now);
-  });
-  await startCleanup(context, context.user);
-  return null;
+    runAfterCommit(async () => {
+      await startCleanup(context, user);
+      return null;
+    });
+    return null;
+  },
 });

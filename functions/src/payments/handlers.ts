@@ -86,16 +86,17 @@ async function preparePayment(
   return null;
 }
 
-const payOrder = defineHandler(
-  'payOrder',
-  async ({ order_id, total_cny }, context): Promise<PaymentOutcome> => {
-    const { db, user, now } = context;
-    const collection = await db.transact(async (tx) =>
-      preparePayment(tx, await getOwnCurrentOrder(tx, user, order_id, now), total_cny, now),
-    );
-    return collection ? sendCollection(context, collection) : { status: 'paid' };
+const payOrder = defineTransaction('payOrder', {
+  listRefs: listOrderRefs,
+  async run({ order_id, total_cny }, context): Promise<PaymentOutcome> {
+    const { tx, user, now, runAfterCommit } = context;
+    const order = await getOwnCurrentOrder(tx, user, order_id, now);
+    const collection = await preparePayment(tx, order, total_cny, now);
+    if (!collection) return { status: 'paid' };
+    runAfterCommit(() => sendCollection(context, collection));
+    return { status: 'pending' };
   },
-);
+});
 
 const refreshPayment = defineHandler(
   'refreshPayment',

@@ -37,9 +37,14 @@ export interface BaseCallContext<Result> extends ServerContext {
 
 export type CallContext<Name extends CallName> = BaseCallContext<CallResult<Name>> & Caller<Name>;
 
-interface BaseTransactionContext extends ServerContext {
+/** Work that follows a call's commit, such as a gateway request. It returns the call's result. */
+export type Continuation<Result> = () => Promise<Result>;
+
+interface BaseTransactionContext<Result> extends ServerContext {
   now: number;
   tx: Transaction;
+  /** A repeat of the call's `request_id` skips `continuation`, and gets the result of `run`. */
+  runAfterCommit: (continuation: Continuation<Result>) => void;
 }
 
 interface TransactionDefinition<Input, Context, Result> {
@@ -51,7 +56,11 @@ interface TransactionDefinition<Input, Context, Result> {
   run(input: Input, context: Context): Promise<Result | RefusalError>;
 }
 
-type TransactionHandler = TransactionDefinition<unknown, BaseTransactionContext, unknown>;
+export type TransactionHandler = TransactionDefinition<
+  unknown,
+  BaseTransactionContext<unknown>,
+  unknown
+>;
 
 interface PlainHandler {
   run(input: unknown, context: BaseCallContext<unknown>): unknown;
@@ -72,14 +81,14 @@ export function defineHandler<Name extends CallName>(
 }
 
 /**
- * `defineHandler` for a call that is one transaction. The pipeline checks access inside it, and
- * reads the caller's documents in one round trip with those of `listRefs`.
+ * `defineHandler` for a call that starts with a transaction. The pipeline checks access inside it,
+ * and reads the caller's documents in one round trip with those of `listRefs`.
  */
 export function defineTransaction<Name extends AppCallName | SupportCallName>(
   name: Name,
   definition: TransactionDefinition<
     ParsedCallInput<Name>,
-    BaseTransactionContext & Caller<Name>,
+    BaseTransactionContext<CallResult<Name>> & Caller<Name>,
     CallResult<Name>
   >,
 ): Handler {

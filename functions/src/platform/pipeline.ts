@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { ServerContext } from './context';
 import type { Gate } from './gates';
 import { createAppGate, createSupportGate, SIGN_IN_GATE } from './gates';
-import type { BaseCallContext, Handler } from './handler';
+import type { BaseCallContext, Continuation, Handler, TransactionHandler } from './handler';
 import { computeKeyedHash } from './hash';
 import { tryParseInput } from './input';
 import { KeyedMutex } from './keyedMutex';
@@ -25,27 +25,40 @@ interface ParsedCall {
   now: number;
 }
 
+type TransactOnce = BaseCallContext<unknown>['transactOnce'];
+
 /** Does the live-user check, access control, parsing and idempotency, once for all calls. */
 export function createPipeline(server: ServerContext, handlers: readonly Handler[]) {
   const { db, ports, settings } = server;
   const mutex = new KeyedMutex();
   const handlersByName = new Map(handlers.map((handler) => [handler.name, handler]));
 
-  async function runHandler(
-    { handler, input, gate, now }: ParsedCall,
-    transactOnce: BaseCallContext<unknown>['transactOnce'],
+  async function runTransactionHandler(
+    handler: TransactionHandler,
+    { input, gate, now }: ParsedCall,
+    transactOnce: TransactOnce,
   ) {
-    if (!('listRefs' in handler)) {
-      const caller = await gate.authorize(db, now);
-      return handler.run(input, { ...server, ...caller, now, transactOnce });
-    }
-    return mutex.runExclusive(handler.getLockKeys?.(input) ?? [], () =>
+    let continuation: Continuation<unknown> | undefined;
+    const runAfterCommit = (callback: Continuation<unknown>) => {
+      continuation = callback;
+    };
+    const result = await mutex.runExclusive(handler.getLockKeys?.(input) ?? [], () =>
       transactOnce(async (tx) => {
+        // An attempt that did not commit may have set one.
+        continuation = undefined;
         await tx.prefetch([...gate.refs, ...handler.listRefs(tx, input, gate.userId)]);
         const caller = await gate.authorize(tx, now);
-        return handler.run(input, { ...server, ...caller, now, tx });
+        return handler.run(input, { ...server, ...caller, now, tx, runAfterCommit });
       }),
     );
+    return continuation ? continuation() : result;
+  }
+
+  async function runHandler(call: ParsedCall, transactOnce: TransactOnce) {
+    const { handler, input, gate, now } = call;
+    if ('listRefs' in handler) return runTransactionHandler(handler, call, transactOnce);
+    const caller = await gate.authorize(db, now);
+    return handler.run(input, { ...server, ...caller, now, transactOnce });
   }
 
   async function runCall(name: CallName, rawInput: unknown, gate: Gate): Promise<unknown> {

@@ -12,7 +12,7 @@ import { startCleanup } from '../accounts/cleanup';
 import { phoneOwners, plateOwners } from '../accounts/registries';
 import { saveSuspension } from '../accounts/suspension';
 import type { Database } from '../platform/database';
-import { defineHandler } from '../platform/handler';
+import { defineHandler, defineTransaction } from '../platform/handler';
 import { requireFound } from '../platform/reader';
 import { assertNotOwnCase } from '../platform/staff';
 
@@ -51,23 +51,28 @@ const findUser = defineHandler('findUser', async ({ query }, { db, logAction }) 
   return { user: toUserSummary(user), vehicle, wallet, recent_orders };
 });
 
-const setSuspension = defineHandler('setSuspension', async (input, context) => {
-  const { db, staff, logAction, now } = context;
-  assertNotOwnCase(staff, [input.user_id]);
-  const { suspended } = input;
-  const users = await db.transact(async (tx) => {
-    const subjectRef = tx.doc(collections.users, input.user_id);
-    await tx.prefetch([subjectRef, tx.doc(driverActivities, input.user_id)]);
-    const subject = await tx.getRequired(subjectRef);
+const setSuspension = defineTransaction('setSuspension', {
+  listRefs: (tx, { user_id }) => [
+    tx.doc(collections.users, user_id),
+    tx.doc(driverActivities, user_id),
+  ],
+  async run({ user_id, suspended, reason }, context) {
+    const { tx, staff, logAction, now, runAfterCommit } = context;
+    assertNotOwnCase(staff, [user_id]);
+    const subject = await tx.getRequired(tx.doc(collections.users, user_id));
     // Deletion erased the ID number's hash, so the change would reach nobody.
     if (subject.deleted_at !== null) throw new RefusalError({ code: 'not_found' });
-    logAction(tx, subject.id, input.reason, suspended ? 'suspended' : 'reinstated');
-    return saveSuspension(tx, subject, suspended, now);
-  });
-  // A shipper's open loads can be too many for the transaction above.
-  const shipper = users.find(({ role }) => role === 'shipper');
-  if (suspended && shipper) await startCleanup(context, shipper);
-  return null;
+    logAction(tx, subject.id, reason, suspended ? 'suspended' : 'reinstated');
+    const users = await saveSuspension(tx, subject, suspended, now);
+
+    // A shipper's open loads can be too many for one transaction.
+    const shipper = users.find(({ role }) => role === 'shipper');
+    runAfterCommit(async () => {
+      if (suspended && shipper) await startCleanup(context, shipper);
+      return null;
+    });
+    return null;
+  },
 });
 
 export const userHandlers = [findUser, setSuspension];

@@ -1,20 +1,21 @@
 import { collections, RefusalError } from '@camelbell/domain';
-import { defineHandler } from '../platform/handler';
+import { defineTransaction } from '../platform/handler';
 import { requireFound } from '../platform/reader';
 import { addCard, cardTokens, removeCard } from './cards';
-import type { Payout } from './payouts';
 import { attemptPayout, reservePayout } from './payouts';
 
-const withdrawBalance = defineHandler('withdrawBalance', async (input, context) => {
-  const { transactOnce, user, now } = context;
-  let payout: Payout | undefined;
-
-  const result = await transactOnce(async (tx) => {
+const withdrawBalance = defineTransaction('withdrawBalance', {
+  listRefs: (tx, _input, userId) => [
+    tx.doc(collections.wallets, userId),
+    tx.doc(cardTokens, userId),
+  ],
+  async run(input, context) {
+    const { tx, user, now, runAfterCommit } = context;
     const walletRef = tx.doc(collections.wallets, user.id);
-    const [storedWallet, storedTokens] = await tx.getAll([walletRef, tx.doc(cardTokens, user.id)]);
-    const wallet = requireFound(storedWallet);
+    const wallet = await tx.getRequired(walletRef);
+    const { tokens } = await tx.getRequired(tx.doc(cardTokens, user.id));
     const card = requireFound(wallet.cards.find(({ id }) => id === input.card_id));
-    const { token } = requireFound(storedTokens?.tokens.find(({ card_id }) => card_id === card.id));
+    const { token } = requireFound(tokens.find(({ card_id }) => card_id === card.id));
     if (input.amount_cny > wallet.available_cny) {
       throw new RefusalError({ code: 'insufficient_balance', available_cny: wallet.available_cny });
     }
@@ -29,12 +30,14 @@ const withdrawBalance = defineHandler('withdrawBalance', async (input, context) 
       card_last_four: card.last_four,
       amount_cny: input.amount_cny,
     };
-    payout = await reservePayout(tx, newPayout, now);
-    return { wallet_txn_id: payout.id };
-  });
-
-  await attemptPayout(context, requireFound(payout));
-  return result;
+    const payout = await reservePayout(tx, newPayout, now);
+    const result = { wallet_txn_id: payout.id };
+    runAfterCommit(async () => {
+      await attemptPayout(context, payout);
+      return result;
+    });
+    return result;
+  },
 });
 
 export const walletHandlers = [addCard, removeCard, withdrawBalance];
