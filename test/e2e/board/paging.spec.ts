@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { collections, DAY_MS, type Load } from '@camelbell/domain';
 import type { Locator } from '@playwright/test';
+import { RELEASE_DELAY_MS } from '../../../mobile/src/shared/api/live/releaseDelay';
 import { getButton } from '../bargaining/steps';
 import { test as baseTest, CITY_CODES, createPlaceRef, expect } from '../support';
 import { createParties, getLoadCard, openBoard, selectRegion } from './steps';
 
 /** Four pages, so that the first has no listener while the last is on the screen. */
 const LOAD_COUNT = 70;
-/** Exceeds the second for which the app keeps the listeners of a hidden screen. */
-const LISTENER_RELEASE_MS = 2_000;
+const LISTENER_RELEASE_MS = 2 * RELEASE_DELAY_MS;
 
 const test = baseTest.extend<{ market: { board: Locator; firstLoad: Load; lastLoad: Load } }>({
   market: async ({ scenario, openPhone }, provide) => {

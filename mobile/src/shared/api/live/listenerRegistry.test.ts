@@ -3,12 +3,12 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { queryClient } from '../queryClient';
 import { FIRST_RETRY_DELAY_MS, SYNC_TIMEOUT_MS } from './listener';
 import {
-  RELEASE_DELAY_MS,
   reportVisibleRows,
   retainListener,
   stopAllListeners,
   useSyncStatuses,
 } from './listenerRegistry';
+import { RELEASE_DELAY_MS } from './releaseDelay';
 
 const QUERY_KEY = ['query', 'user-1', 'loads'];
 const getStatus = () => useSyncStatuses.getState()[hashKey(QUERY_KEY)];

@@ -1,12 +1,9 @@
-import { SECOND_MS } from '@camelbell/domain';
 import { focusManager, hashKey, type QueryKey } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { queryClient } from '../queryClient';
 import { startListener, type Listener, type SyncStatus } from './listener';
+import { RELEASE_DELAY_MS } from './releaseDelay';
 import type { LiveSource } from './source';
-
-/** Lets the next screen take over a listener without reading its result again. */
-export const RELEASE_DELAY_MS = SECOND_MS;
 
 interface Registration {
   listener: Listener;
