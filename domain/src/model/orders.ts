@@ -99,6 +99,9 @@ export interface Policy extends PartyIds {
   status: PolicyStatus;
 }
 
+/** Why an order missed its payment deadline through no fault of the shipper. */
+export type ExpiryCause = 'late_confirmation' | 'driver_unavailable';
+
 export interface Order extends PartyIds, OrderCharges {
   id: string;
   load_id: string;
@@ -118,6 +121,7 @@ export interface Order extends PartyIds, OrderCharges {
   /** The latest collection, while its result is not known. */
   pending_collection_id: string | null;
   payment_due_at: number;
+  expiry_cause?: ExpiryCause;
   arrived_at: number | null;
   delivered_at: number | null;
   auto_release_at: number | null;

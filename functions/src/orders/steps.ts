@@ -13,6 +13,7 @@ import type { UserWithRole } from '../platform/handler';
 import type { Reader, Ref } from '../platform/reader';
 import type { Transaction } from '../platform/transaction';
 import { haulCounts } from '../trucks/haulCounts';
+import { getCounterpartyRef, recordCancellation } from './cancellations';
 import { notifyStep } from './notifications';
 import { postStepTransfers } from './orderMoney';
 import { listProfileRefs, updateProfile } from './reputation';
@@ -23,12 +24,14 @@ interface StepOptions {
   cancelLoad?: boolean;
 }
 
-function listStepRefs(tx: Transaction, { after, entry }: OrderStep): Ref[] {
+function listStepRefs(tx: Transaction, step: OrderStep): Ref[] {
+  const { after, entry } = step;
   const walletRefs = ROLES.map((role) => tx.doc(collections.wallets, getPartyId(after, role)));
   const changesProfiles = after.status === 'completed' || after.status === 'cancelled';
   return [
     ...(entry.transfers.length > 0 ? walletRefs : []),
     ...(changesProfiles ? listProfileRefs(tx, after) : []),
+    ...(after.status === 'cancelled' ? [getCounterpartyRef(tx, step)] : []),
   ];
 }
 
@@ -37,13 +40,6 @@ async function recordCompletion(tx: Transaction, order: Order): Promise<void> {
     await updateProfile(tx, order, role, ({ trip_count }) => ({ trip_count: trip_count + 1 }));
   }
   tx.increment(tx.doc(haulCounts(order.shipper_id), order.driver_id), 'count', 1);
-}
-
-/** A missed payment deadline counts against the shipper. */
-function recordCancellation(tx: Transaction, { after, entry }: OrderStep): Promise<void> {
-  return updateProfile(tx, after, entry.by === 'driver' ? 'driver' : 'shipper', (profile) => ({
-    cancellation_count: profile.cancellation_count + 1,
-  }));
 }
 
 /** Writes a step's status, journal entries, outbox items and other consequences together. */
@@ -95,11 +91,10 @@ export function listOrderRefs(tx: Transaction, { order_id }: { order_id: string 
 
 /** Reads an order and applies a passed deadline first, so that a late sweep changes no outcome. */
 export async function getCurrentOrder(tx: Transaction, orderId: string, now: number) {
-  const order = await tx.getRequired(tx.doc(collections.orders, orderId));
-  const dueStep = findDueStep(order, now);
-  if (!dueStep) return order;
-  await applyStep(tx, dueStep);
-  return dueStep.after;
+  const orderRef = tx.doc(collections.orders, orderId);
+  const dueStep = findDueStep(await tx.getRequired(orderRef), now);
+  if (dueStep) await applyStep(tx, dueStep);
+  return tx.getRequired(orderRef);
 }
 
 /** Returns the stored order. Someone else's is `not_found`, so that ids reveal nothing. */

@@ -8,8 +8,8 @@ import {
   planOrderCommand,
 } from '@camelbell/domain';
 import * as logger from 'firebase-functions/logger';
+import { recordLateConfirmation } from '../orders/cancellations';
 import { getLaneNames } from '../orders/orderMoney';
-import { updateProfile } from '../orders/reputation';
 import { applyStep, getCurrentOrder } from '../orders/steps';
 import { updateOrder } from '../orders/store';
 import { isActiveUser } from '../platform/access';
@@ -60,13 +60,6 @@ async function creditWallet(
   saveWalletTxn(tx, { ...entry, user_id: payer_id, type: 'top_up', lane: getLaneNames(order) });
 }
 
-/** The gateway takes no money after the deadline, so only its answer was late, not the shipper. */
-async function excuseExpiry(tx: Transaction, order: Order): Promise<void> {
-  await updateProfile(tx, order, 'shipper', ({ cancellation_count }) => ({
-    cancellation_count: cancellation_count - 1,
-  }));
-}
-
 /**
  * Pays the order if it is still payable, at the agreed total, and covered by the wallet. A party
  * who was suspended while the collection was pending makes it unpayable.
@@ -82,7 +75,9 @@ async function payIfPossible(tx: Transaction, order: Order, agreedTotalCny: numb
     getShipperTotal(order) === agreedTotalCny && wallet.available_cny >= agreedTotalCny;
   const canPay = plan.kind === 'step' && parties.every(isActiveUser) && isCovered;
   if (canPay) await applyStep(tx, plan);
-  if (isCovered && findTimelineEntry(order, 'expire_payment')) await excuseExpiry(tx, order);
+  if (isCovered && findTimelineEntry(order, 'expire_payment')) {
+    await recordLateConfirmation(tx, order, now);
+  }
   return canPay;
 }
 

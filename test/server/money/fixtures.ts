@@ -53,6 +53,13 @@ export async function refundIntoWallet(
   await world.advanceOrder(deal, 'cancelled');
 }
 
+export async function startCheckout(world: TestWorld, deal: BoundDeal) {
+  world.paymentGateway.setBehaviour('checkout');
+  const outcome = await deal.payOrder();
+  world.paymentGateway.setBehaviour('pay');
+  return outcome;
+}
+
 export function settleLatestTransfer(
   { paymentGateway }: TestWorld,
   outcome: 'paid' | 'declined',

@@ -10,7 +10,7 @@ export const evidence = defineMessages({
     orderEvent: {
       pay: 'Paid into escrow',
       cancel: 'Cancelled',
-      expire_payment: 'Not paid in time',
+      expire_payment: 'Payment deadline passed',
       arrive: 'Arrived at pickup',
       load: 'Loaded',
       ping: 'Set off',
@@ -63,7 +63,7 @@ export const evidence = defineMessages({
     orderEvent: {
       pay: '运费已托管',
       cancel: '订单已取消',
-      expire_payment: '超时未支付',
+      expire_payment: '支付时限已到',
       arrive: '到达装货地',
       load: '已装货',
       ping: '开始运输',

@@ -54,7 +54,7 @@ export const order = defineMessages({
     event: {
       pay: 'Payment',
       cancel: 'Cancelled by {{actor}}',
-      expire_payment: 'Cancelled: not paid in time',
+      expire_payment: 'Cancelled at the payment deadline',
       arrive: 'Arrived at pickup',
       load: 'Loaded',
       ping: 'In transit',
@@ -160,7 +160,7 @@ export const order = defineMessages({
     event: {
       pay: '支付运费',
       cancel: '{{actor}}取消订单',
-      expire_payment: '超时未付，自动取消',
+      expire_payment: '支付时限已到，自动取消',
       arrive: '到达装货地',
       load: '装货完成',
       ping: '运输中',

@@ -41,6 +41,14 @@ export const orderStage = defineMessages({
         title: 'Not paid in time',
         body: 'The order was cancelled. Open the load to book a truck again.',
       },
+      late_confirmation: {
+        title: 'The bank confirmed too late',
+        body: 'Your payment went to your wallet, and no cancellation counts against you. Open the load to book again.',
+      },
+      driver_unavailable: {
+        title: 'The driver became unavailable',
+        body: 'No cancellation counts against you. Open the load to find another truck.',
+      },
       cancelled_by_shipper: {
         title: 'You cancelled this order',
         body: 'The driver is no longer booked for this load.',
@@ -81,6 +89,14 @@ export const orderStage = defineMessages({
         title: 'The shipper did not pay in time',
         body: 'The order was cancelled. You are free to take other loads.',
       },
+      late_confirmation: {
+        title: 'The bank confirmed too late',
+        body: 'The shipper paid in time, but the order was already cancelled. You can quote again.',
+      },
+      driver_unavailable: {
+        title: 'The shipper could not pay you',
+        body: 'Your account was suspended, so the order was cancelled.',
+      },
       cancelled_by_shipper: {
         title: 'The shipper cancelled',
         body: 'You are free to take other loads.',
@@ -116,6 +132,14 @@ export const orderStage = defineMessages({
       completed: { title: '订单已完成', body: '司机已收到{{driverShare}}。' },
       refunded: { title: '客服已裁定退款', body: '{{refund}}已退回您的钱包。' },
       payment_expired: { title: '超时未支付', body: '订单已自动取消，可打开货源重新找车。' },
+      late_confirmation: {
+        title: '银行确认超时，订单已取消',
+        body: '款项已存入您的钱包，不计入取消次数。可打开货源重新找车。',
+      },
+      driver_unavailable: {
+        title: '司机无法承运，订单已取消',
+        body: '不计入您的取消次数，可打开货源重新找车。',
+      },
       cancelled_by_shipper: { title: '您已取消订单', body: '该司机不再承运这票货。' },
       cancelled_by_driver: { title: '司机已取消订单', body: '可打开货源，重新找车。' },
     },
@@ -138,6 +162,14 @@ export const orderStage = defineMessages({
       completed: { title: '行程已完成', body: '{{driverShare}}已到您的钱包。' },
       refunded: { title: '客服已裁定退款给货主', body: '可在纠纷详情中查看理由。' },
       payment_expired: { title: '货主超时未支付', body: '订单已自动取消，您可以继续找货。' },
+      late_confirmation: {
+        title: '银行确认超时，订单已取消',
+        body: '货主已按时支付，但银行确认晚了。您可以重新报价。',
+      },
+      driver_unavailable: {
+        title: '货主无法向您支付',
+        body: '您的账号当时已被停用，订单已自动取消。',
+      },
       cancelled_by_shipper: { title: '货主已取消订单', body: '您可以继续找货。' },
       cancelled_by_driver: { title: '您已取消订单', body: '您可以继续找货。' },
     },

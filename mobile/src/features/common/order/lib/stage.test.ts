@@ -29,6 +29,13 @@ test('attributes a missed payment deadline to neither party', () => {
   expect(getOrderStage(getOrderAt(buildOrder(), NOW + PAYMENT_TIMEOUT_MS))).toBe('payment_expired');
 });
 
+test('uses the recorded cause of an expiry as its stage', () => {
+  const expiredOrder = getOrderAt(buildOrder(), NOW + PAYMENT_TIMEOUT_MS);
+  expect(getOrderStage({ ...expiredOrder, expiry_cause: 'late_confirmation' })).toBe(
+    'late_confirmation',
+  );
+});
+
 test.each([
   ['an unpaid', [], { kind: 'payment', at: NOW + PAYMENT_TIMEOUT_MS }],
   ['a paid', [PAY], null],

@@ -1,6 +1,7 @@
 import {
   findTimelineEntry,
   listAvailableEvents,
+  type ExpiryCause,
   type Order,
   type OrderEvent,
   type OrderStatus,
@@ -12,6 +13,7 @@ export type OrderStage =
   | Exclude<OrderStatus, 'picked_up' | 'cancelled'>
   | 'arrived'
   | 'payment_expired'
+  | ExpiryCause
   | `cancelled_by_${Role}`;
 
 /** The events that an order cannot advance without, unlike cancelling or disputing. */
@@ -19,7 +21,7 @@ const ADVANCING_EVENTS: OrderEvent[] = ['pay', 'arrive', 'load', 'deliver', 'con
 
 function getCancellationStage(order: Order): OrderStage {
   const entry = findTimelineEntry(order, 'cancel');
-  if (entry === undefined) return 'payment_expired';
+  if (entry === undefined) return order.expiry_cause ?? 'payment_expired';
   return entry.by === 'driver' ? 'cancelled_by_driver' : 'cancelled_by_shipper';
 }
 
