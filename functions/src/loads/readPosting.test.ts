@@ -72,6 +72,7 @@ describe('several loads', () => {
     ['lines', ['1.成都到重庆 百货10吨', '2.成都到贵阳 运费5000'], '\r\n'],
     ['clauses', ['成都到重庆 百货10吨', '成都到贵阳 运费5000'], '；'],
     ['sentences', ['成都到重庆 百货10吨', '成都到贵阳 运费5000'], '。'],
+    ['clauses of sentences', ['成都到重庆。百货10吨', '成都到贵阳。运费5000'], '；'],
     ['paragraphs', ['百货10吨\n成都到重庆', '运费5000\n成都到贵阳'], '\n \n'],
     ['numbered blocks', ['1、成都到重庆\n9.6米厢车', '2、成都到贵阳\n运费5000'], '\n'],
     [
@@ -125,9 +126,27 @@ describe('several loads', () => {
   });
 
   it.each([
+    ['a second heading', '深圳装：\n到长沙 18吨 4500\n东莞装：\n到南昌 10吨 3000'],
+    ['a load in it', '深圳装：\n到武汉 3800元\n到长沙 18吨 4500\n到南昌 10吨 3000'],
+    ['a long text in it', `深圳装${'，急'.repeat(40)}\n到长沙 18吨 4500\n到南昌 10吨 3000`],
+  ])('do not share a heading if there is %s', (_cause, text) => {
+    expect(readPosting(text, NOW).load_texts).toEqual(['到长沙 18吨 4500', '到南昌 10吨 3000']);
+  });
+
+  it.each([
+    '济南到青岛 纸品 18吨 9.6米 1800\n更正：20吨 运费2000',
+    '济南到青岛 纸品 30吨 13米\n运费2000 不超32吨',
+    '济南到青岛18吨急走！济南到青岛，纸品18吨，运费2000',
+  ])('are not found in a second weight of one load: %j', (text) => {
+    expect(readPosting(text, NOW)).toMatchObject({ cargo_name: '纸品', target_price_cny: 2000 });
+  });
+
+  it.each([
     ['a headline that repeats the lane', '急！佛山到长沙 求9米6\n佛山南海到长沙雨花 瓷砖10吨'],
     ['a headline that repeats the truck', '今天 佛山到长沙 9米6\n佛山到长沙 10吨 9米6 今晚8点装'],
     ['a mixed cargo', '佛山到长沙\n钢材6吨\n家具4吨\n共10吨 9.6米 5000元'],
+    ['an alternative truck', '佛山到长沙，瓷砖10吨，要9.6米。13米也可以，运费4500。'],
+    ['a remark that repeats the lane', '佛山到长沙 瓷砖10吨 9.6米 今天装\n佛山到长沙明天也有'],
     ['terms spread over lines', '佛山到长沙\n钢材10吨 9.6米\n45方 运费5000'],
   ])('are not found in %s', (_layout, text) => {
     expect(readPosting(text, NOW)).toMatchObject({ min_length_m: 9.6, weight_t: 10 });
@@ -153,11 +172,19 @@ it.each([
   ['深圳到长沙到武汉 18吨', null],
   ['深圳装 长沙卸 18吨 长沙 到付', null],
   ['起点：北京 终点：长春 卸货地址：朝阳区前进大街 8吨', null],
+  ['长沙 18吨 9.6米', null],
   ['深圳到武汉 石棉18吨', '石棉'],
   ['烟台到武汉 烟台苹果18吨', '烟台苹果'],
 ])('distinguishes places from the cargo in %j', (text, expected) => {
   expect(readPosting(text, NOW).cargo_name).toBe(expected);
 });
+
+it.each(['卸车费200元', '压车费300', '搬运费200', '装卸费用200'])(
+  'does not read the fee %s as the freight',
+  (fee) => {
+    expect(readPosting(`武汉到南昌 食品8吨 1800元 ${fee}`, NOW).target_price_cny).toBe(1800);
+  },
+);
 
 describe('any text', { timeout: 60_000 }, () => {
   const fragments = [

@@ -22,7 +22,7 @@ const NON_CARGO_WORDS = new RegExp(
     '师傅|司机|老板|经理|先生|女士|小姐|[总生哥姐]$|电话|手机|联系|电联|来电|微信|私聊|同号|谢|大家|各位',
     '[价费付急求找谁吗了请勿你我]|现金|现结|月结|油卡|[含开发]票|含税|[面电可]议|[定订押]金|车[型长辆主队]',
     '[有空包派回]车|回程|回头|顺路|长期|大量|每天|天天|随时|时间|日期|地[址点]|目的|[起终]点|信息|高速|禁区',
-    '[装卸][货车卸好]|[好就能可][装卸走]|[都均]可|可以|都行|优先|不[限要用超压等]|以[上下]|附近|左右|或者|需要|零担|拼车|配货|绿通|全程|零下',
+    '[装卸][货车卸好]|[好就能可][装卸走]|[都均]可|可以|[都也]行|保底|每吨|更正|优先|不[限要用超压等]|以[上下]|附近|左右|或者|需要|零担|拼车|配货|绿通|全程|零下',
     String.raw`\b(?:call|contact|trucks?|need\w*|wanted|looking|urgent|price|negotiable|load\w*|pick ?up|deliver\w*|from|to|or|at|by|on|for|please|thanks|mr|ms|weight|volume|ready|required)\b`,
   ].join('|'),
   'i',
@@ -33,6 +33,10 @@ const CARGO_ENDING =
 /** Goods whose names NON_CARGO_WORDS or TRAILING_WORDS would reject. */
 const EXCEPTIONAL_CARGO = /花生$|车厘子$|沙发$/;
 const MAX_NAME_LENGTH = { chinese: 10, english: 30 };
+
+export function hasCargoEnding(name: string): boolean {
+  return CARGO_ENDING.test(name) || EXCEPTIONAL_CARGO.test(name);
+}
 
 function trimFillerWords(word: string): string {
   const name = word.replace(LEADING_WORDS, '');
@@ -71,7 +75,6 @@ export function extractCargoName(
     .map(({ name, range }) => ({
       name,
       isLabelled: CARGO_LABEL.test(text.slice(0, range.startIndex)),
-      hasCargoEnding: CARGO_ENDING.test(name) || EXCEPTIONAL_CARGO.test(name),
       isBesideMeasure: measureRanges.some((measure) =>
         /^[ ,:/|()-]{0,3}$/.test(getGap(text, range, measure)),
       ),
@@ -79,8 +82,8 @@ export function extractCargoName(
     }));
   const cargo =
     candidates.find(({ isLabelled }) => isLabelled) ??
-    candidates.find(({ hasCargoEnding, isBesideMeasure }) => hasCargoEnding && isBesideMeasure) ??
-    candidates.find(({ hasCargoEnding }) => hasCargoEnding) ??
+    candidates.find(({ name, isBesideMeasure }) => hasCargoEnding(name) && isBesideMeasure) ??
+    candidates.find(({ name }) => hasCargoEnding(name)) ??
     candidates.find(({ isBesideMeasure, isBeforePhone }) => isBesideMeasure && !isBeforePhone);
   return cargo?.name ?? null;
 }

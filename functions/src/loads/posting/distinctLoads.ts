@@ -15,15 +15,6 @@ const DETAIL_GETTERS: ((load: ParsedPosting) => unknown)[] = [
   (load) => load.target_price_cny,
 ];
 
-export function hasLane({ origin, dest }: ParsedPosting): boolean {
-  return origin !== null && dest !== null;
-}
-
-/** One term alone is a line of a longer posting, or one item of a mixed cargo. */
-export function hasOwnTerms({ weight_t, min_length_m, target_price_cny }: ParsedPosting): boolean {
-  return [weight_t, min_length_m, target_price_cny].filter(Boolean).length > 1;
-}
-
 /** False if all of `loads` could describe the same one, as a headline and its details do. */
 export function areDistinctLoads(loads: ParsedPosting[]): boolean {
   const cargoCount = loads.filter(({ cargo_name }) => cargo_name !== null).length;

@@ -32,6 +32,7 @@ const NON_VOLUME_PATTERN = createPattern('第三方', '[一三四八十]方(?=�
 
 export interface Measure {
   value: number | null;
+  hasConflictingValues: boolean;
   /** Where the posting states the measure. The cargo's name is usually adjacent. */
   ranges: TextRange[];
 }
@@ -43,10 +44,11 @@ function extractMeasure(
 ): Measure {
   const matches = scanner.consumeAll(pattern);
   const totals = matches.filter(({ input, index }) => TOTAL_LABEL.test(input.slice(0, index)));
-  // Several values, even equal ones, may be parts of one load or separate loads.
-  const [match, ...otherMatches] = totals.length > 0 ? totals : matches;
+  const values = (totals.length > 0 ? totals : matches).map(([text]) => parseOrNull(schema, text));
   return {
-    value: otherMatches.length === 0 ? parseOrNull(schema, match?.[0]) : null,
+    // Several values, even equal ones, may be parts of one load or separate loads.
+    value: values.length === 1 ? (values[0] ?? null) : null,
+    hasConflictingValues: new Set(values).size > 1,
     ranges: matches.map(getMatchRange),
   };
 }

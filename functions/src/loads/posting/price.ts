@@ -18,7 +18,7 @@ const MONEY = `${CURRENCY_PREFIX}?${AMOUNT}${CURRENCY_SUFFIX}?`;
 const COUNT_UNIT = `(?:${[
   '[件箱袋托桶卷台辆个捆根只头片套支瓶筐棵株条把双盒平里年度号栋室%℃]',
   '张(?![师先经老总生工哥姐]|.{0,3}[*])',
-  '包(?![车干邮过高油装卸含税票到])',
+  '包(?![车干邮过高油装卸含税票到船])',
   ' ?(?:公里|千米|[国省县]道|[件箱袋桶])',
   String.raw` ?(?:km|pcs|pieces|boxes|cartons|bags|pallets|units)\b`,
 ].join('|')})`;
@@ -34,7 +34,9 @@ const PER_OTHER_UNIT_PATTERN = createPattern(
   `每(?:立?方|公里)${LABEL_SEPARATOR}${MONEY}`,
 );
 
-const OTHER_AMOUNT_LABEL = String.raw`(?:(?:信息|中介|服务|装卸|装车|卸车|装货|卸货|过路|高速|进门|进场|压车|押车|放空|搬运|保险?)费|[定订押]金|保证金|货值|价值|保价|保额|保险|罚款?|扣|加|补贴?|尾号|[单编群]号|电话|手机|微信|\b(?:qq|tel|deposit|fee|value|worth|insurance|order|ref|no\.))`;
+const FEE_LABEL =
+  '(?:信息|中介|服务|装卸|[装卸压押吊叉停]车|装货|卸货|过路|高速|进门|进场|放空|搬运|保险?)费用?';
+const OTHER_AMOUNT_LABEL = String.raw`(?:${FEE_LABEL}|[定订押]金|保证金|货值|价值|保价|保额|保险|罚款?|扣|加|补贴?|尾号|[单编群]号|电话|手机|微信|\b(?:qq|tel|deposit|fee|value|worth|insurance|order|ref|no\.))`;
 const OTHER_AMOUNT_PATTERN = createPattern(
   `${OTHER_AMOUNT_LABEL}${LABEL_SEPARATOR}${MONEY}`,
   String.raw`${MONEY}的?(?:信息费|[定订押]金)(?!${LABEL_SEPARATOR}${MONEY})`,
@@ -46,7 +48,7 @@ const INSTALMENT_PATTERN = createPattern(
 );
 
 const LABELLED_PRICE_PATTERN = createPattern(
-  String.raw`(?:运费|运价|价格|价钱|[总报出口]价|车费|费用|预算|包车|\b(?:price|rate|freight|budget|pay(?:ing)?|offer(?:ing)?))(?:\(元\))?${LABEL_SEPARATOR}${MONEY}${NOT_A_COUNT}`,
+  String.raw`(?:运费|运价|价格|价钱|[总报出口]价|车费|费用|预算|包车|\b(?:price|rate|freight|budget|pay(?:ing)?|offer(?:ing)?))(?<!${FEE_LABEL})(?:\(元\))?${LABEL_SEPARATOR}${MONEY}${NOT_A_COUNT}`,
 );
 const CURRENCY_PRICE_PATTERN = createPattern(
   `${CURRENCY_PREFIX}${AMOUNT}`,

@@ -36,7 +36,7 @@ function isFreightPosting(posting: ParsedPosting, text: string): boolean {
   return truck_type !== null || fieldCount >= (FREIGHT_WORDS.test(text) ? 1 : 2);
 }
 
-/** Returns null for several loads: several lanes, or a repeated lane with several weights. */
+/** Returns null for several loads: several lanes, or a repeated lane with different weights. */
 export function readLoad(text: string, nowMs: number): ParsedPosting | null {
   const normalizedText = normalizePosting(text);
   const scanner = new PostingScanner(normalizedText);
@@ -49,8 +49,7 @@ export function readLoad(text: string, nowMs: number): ParsedPosting | null {
   const volume = extractVolume(scanner);
   const window = extractLoadingWindow(scanner, nowMs);
   const route = extractRoute(scanner);
-  const hasSeveralWeights = weight.value === null && weight.ranges.length > 1;
-  if (!route || (route.isRepeated && hasSeveralWeights)) return null;
+  if (!route || (route.isRepeated && weight.hasConflictingValues)) return null;
   const price = extractPrice(scanner, pricePerTonneCny, weight.value);
   const handlingTags = extractHandlingTags(scanner);
   const cargoName = extractCargoName(scanner, [...weight.ranges, ...volume.ranges]);

@@ -26,6 +26,8 @@ const DEST_LABEL =
 const CONNECTOR = String.raw`(?:→|[-~]+|[发送运拉开][往到至去]?|[到至去往回]|\bto\b)`;
 /** All that may stand between the two ends: an unknown locality or a remark, then the connector. */
 const LINK = new RegExp(String.raw`^(?:[^\n,。;→装卸]{0,20}?[\s,]*${CONNECTOR}|一+)[\s:]*$`, 'i');
+/** Directly after the first stop, this verb belongs to it and is not the next stop's label. */
+const OPENING_VERB = /^(?:装[货车]?[:,。\n]|发[货车]?:)/;
 const ORIGIN_PREFIX = /(?:[从←]|(?:^|[\s,█])装[货车]?) ?$/;
 const ORIGIN_SUFFIX =
   /^[\u4E00-\u9FFF]{0,6}?[ █]*(?:(?<![服包袋桶箱散吨瓶])装|提货|出发|发[货车]|起运|有货)/;
@@ -90,12 +92,15 @@ function findMostSpecificRoute(routes: RouteStops[]): RouteStops {
 /** Returns the stops that their context marks as places. Another may be a cargo: 石棉, asbestos. */
 function listCertainStops(stops: StopInContext[]): StopInContext[] {
   const isLinkedToPrevious = (index: number) => index > 0 && LINK.test(stops[index]?.before ?? '');
+  const isRepeated = (stop: Stop) =>
+    stops.some((other) => other !== stop && other.name.includes(stop.name));
   return stops.filter(
-    ({ before, after }, index) =>
+    (stop, index) =>
       isLinkedToPrevious(index) ||
       isLinkedToPrevious(index + 1) ||
-      [ORIGIN_LABEL, DEST_LABEL].some((label) => label.test(before)) ||
-      /^[装卸]/.test(after),
+      [ORIGIN_LABEL, DEST_LABEL].some((label) => label.test(stop.before)) ||
+      /^[装卸]/.test(stop.after) ||
+      (isWholeWord(stop) && (!stop.place.district || isRepeated(stop))),
   );
 }
 
@@ -103,6 +108,7 @@ function findRouteStops(stops: StopInContext[], linkedRoute: RouteStops): RouteS
   const labelledDest = stops.find(({ before }) => DEST_LABEL.test(before));
   const originCandidates = stops.filter((stop) => stop !== labelledDest);
   const origin =
+    originCandidates.find((stop) => stop === stops[0] && OPENING_VERB.test(stop.after)) ??
     originCandidates.find(({ before }) => ORIGIN_LABEL.test(before)) ??
     linkedRoute.origin ??
     originCandidates.find(hasLoadingVerb) ??
@@ -147,10 +153,7 @@ export function extractRoute(scanner: PostingScanner): ParsedRoute | null {
   if ([linkedRoutes, listLabelledRoutes(stops)].some(hasSeveralLanes)) return null;
 
   const { origin, dest } = findRouteStops(stops, findMostSpecificRoute(linkedRoutes));
-  const repeatedEnds = stops.filter(
-    (stop) => isWholeWord(stop) && [origin?.name, dest?.name].includes(stop.name),
-  );
-  for (const stop of [origin, dest, ...repeatedEnds, ...listCertainStops(stops)]) {
+  for (const stop of [origin, dest, ...listCertainStops(stops)]) {
     if (stop) scanner.consumeRange(stop);
   }
   return {

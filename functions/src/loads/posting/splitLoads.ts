@@ -2,7 +2,7 @@ const BLANK_LINE = String.raw`\n\s*\n`;
 const LIST_ITEM = String.raw`\n(?=\d{1,2}(?:[、)）]|[.．](?!\d))|[①-⑳])`;
 
 /** From the coarsest to the finest. Each includes the ones before it. */
-const SEPARATORS = [BLANK_LINE, `${BLANK_LINE}|${LIST_ITEM}`, '\n', '[\n;；。]'];
+const SEPARATORS = [BLANK_LINE, `${BLANK_LINE}|${LIST_ITEM}`, '\n', '[\n;；]', '[\n;；。]'];
 
 /**
  * Returns the text of each load, or nothing if there are fewer than two. The coarsest separator that
