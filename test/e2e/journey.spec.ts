@@ -71,6 +71,7 @@ test('two new users take a load from sign-up to paid delivery', async ({
     await fillCargo(shipperPage);
     await getField(shipperPage, 'Cargo').fill(load.cargo_name);
     await getSubmitButton(shipperPage).click();
+    await expect(shipperPage.getByTestId('load-detail-screen')).toBeVisible();
   });
 
   await test.step('they bargain from ¥2,400 to ¥2,000', async () => {

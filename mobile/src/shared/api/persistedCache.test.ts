@@ -34,3 +34,15 @@ test('a long list is saved with its first rows only', () => {
     hasMore: true,
   });
 });
+
+test('a list is saved with one cursor for each saved row', () => {
+  const documents = Array.from({ length: 100 }, (_, index) => index);
+  const cursors = documents.map((index) => ({ id: `row-${index}`, sortValue: index }));
+  const list = { queryKey: ['list', 'user-1'], state: { data: { documents, cursors } } };
+
+  const saved = JSON.parse(serializeCache({ clientState: { queries: [list] } }));
+
+  expect(saved.clientState.queries[0].state.data.cursors).toEqual(
+    cursors.slice(0, MAX_SAVED_LIST_ROWS),
+  );
+});

@@ -39,9 +39,10 @@ function compareByPriority(first: PersistedQuery, second: PersistedQuery): numbe
 /** Without this, a long list would be serialized at every change and then dropped for its size. */
 function truncateList(query: PersistedQuery): PersistedQuery {
   if (query.queryKey[0] !== 'list') return query;
-  const { documents, hasMore } = query.state.data as PagedData<unknown>;
+  const { documents, cursors, hasMore } = query.state.data as PagedData<unknown>;
   const data: PagedData<unknown> = {
     documents: documents.slice(0, MAX_SAVED_LIST_ROWS),
+    cursors: cursors?.slice(0, MAX_SAVED_LIST_ROWS),
     hasMore: hasMore || documents.length > MAX_SAVED_LIST_ROWS,
   };
   return { ...query, state: { ...query.state, data } };

@@ -31,6 +31,8 @@ export function startListener<Data>(
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  /** Kept for a restart, because the user can scroll while the source is stopped. */
+  let visibleRowIds: string[] | undefined;
 
   function reportError(error: ApiError): void {
     onStatus({ isConfirmed: false, error });
@@ -69,6 +71,7 @@ export function startListener<Data>(
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       },
     });
+    if (visibleRowIds) handle.setVisibleRowIds?.(visibleRowIds);
   }
 
   startSource();
@@ -80,7 +83,10 @@ export function startListener<Data>(
       startSource();
     },
     loadMore: () => handle?.loadMore?.(),
-    setVisibleRowIds: (rowIds) => handle?.setVisibleRowIds?.(rowIds),
+    setVisibleRowIds(rowIds) {
+      visibleRowIds = rowIds;
+      handle?.setVisibleRowIds?.(rowIds);
+    },
     stop: stopSource,
   };
 }

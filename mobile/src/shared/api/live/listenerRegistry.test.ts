@@ -93,3 +93,11 @@ test('a list with two subscribers keeps every row live', () => {
   reportVisibleRows(hashKey(QUERY_KEY), ['load-1']);
   expect(setVisibleRowIds).toHaveBeenCalledExactlyOnceWith([]);
 });
+
+test('visible rows that are reported during a retry delay reach the restarted source', () => {
+  retainListener(QUERY_KEY, source);
+  observer.onError(new Error('unavailable'));
+  reportVisibleRows(hashKey(QUERY_KEY), ['load-1']);
+  vi.advanceTimersByTime(FIRST_RETRY_DELAY_MS);
+  expect(setVisibleRowIds).toHaveBeenCalledExactlyOnceWith(['load-1']);
+});

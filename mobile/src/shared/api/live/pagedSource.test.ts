@@ -33,7 +33,7 @@ function openList(rowCount) {
       },
     });
   }
-  const observer = { onData: (data) => (list.data = data) };
+  const observer = { onData: (data) => (list.data = data), onOutOfSync() {} };
   let source = createSource([]);
   let handle = source(observer);
 
@@ -50,6 +50,7 @@ function openList(rowCount) {
 
   return Object.assign(list, {
     stop: () => handle.stop(),
+    loseSync: () => listeners.forEach((listener) => listener.observer.onOutOfSync()),
     restart(visibleRowIds) {
       handle.stop();
       source = createSource(visibleRowIds);
@@ -153,7 +154,22 @@ test('a list that gets many rows while live keeps them all', () => {
   expect(list.data.documents).toEqual(list.listStoredIds());
 });
 
-test('a list restored from the phone, which has no cursors, starts at its first page', () => {
+test('a page that grew while live keeps the later pages after it misses one row', () => {
+  const list = openLongList();
+  for (let index = 30; index < 39; index += 1) list.writeRow(index, index);
+  list.loseSync();
+  list.writeRow(39, 39);
+  expect(list.data.documents).toEqual(list.listStoredIds());
+});
+
+test('a page that is requested while out of sync loads after the resync', () => {
+  const list = openList(10);
+  list.loseSync();
+  list.loadMore();
+  expect(list.data.documents).toHaveLength(2 * PAGE_SIZE);
+});
+
+test('a saved list without cursors starts at its first page', () => {
   const list = openLongList();
   list.data = { documents: list.data.documents, hasMore: true };
   list.restart(['016']);

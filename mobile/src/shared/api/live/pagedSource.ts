@@ -5,7 +5,7 @@ import type { LiveSource, SourceHandle } from './source';
 
 export interface PagedData<Document> {
   documents: Document[];
-  /** One for each document. The copy that is saved on the phone has none. */
+  /** One for each document. A copy that was saved on the phone may have none. */
   cursors?: Cursor[];
   hasMore: boolean;
 }
@@ -21,7 +21,7 @@ interface PagedSourceOptions<Document> {
 }
 
 /** A page that missed more rows than fill this many pages does not read them all. */
-const MAX_CATCH_UP_PAGE_COUNT = 4;
+const MAX_CATCH_UP_PAGE_COUNT = 3;
 
 export function toPageRows<Document>({
   documents,
@@ -51,6 +51,7 @@ export function createPagedSource<Document>(
   return (observer) => {
     if (pages.length === 0) pages.push(...createPages(options.getInitialRows(), pageSize));
     const handlesByPage = new Map<Page<Document>, SourceHandle>();
+    let isNextPageRequested = false;
 
     function publishList(): void {
       if (pages.some((page) => page.status === 'syncing')) return;
@@ -69,10 +70,16 @@ export function createPagedSource<Document>(
     }
 
     function updatePage(page: Page<Document>, rows: PageRow<Document>[]): void {
-      const canGrow = page.status === 'synced' || page.limit < MAX_CATCH_UP_PAGE_COUNT * pageSize;
+      const catchUpLimit = page.completeRowCount + MAX_CATCH_UP_PAGE_COUNT * pageSize;
+      const canGrow = page.status === 'synced' || page.limit < catchUpLimit;
       page.rows = rows;
       page.status = 'synced';
-      if (!hasOverflowed(page, direction)) return publishList();
+      if (!hasOverflowed(page, direction)) {
+        page.completeRowCount = rows.length;
+        publishList();
+        if (isNextPageRequested) loadMore();
+        return;
+      }
 
       pausePage(page);
       if (canGrow) {
@@ -100,6 +107,19 @@ export function createPagedSource<Document>(
       handlesByPage.set(page, handle);
     }
 
+    function loadMore(): void {
+      const lastPage = pages.at(-1);
+      const boundary = getLastRowIfFull(lastPage);
+      // The last row of a page that is out of sync may change, so the request waits for it.
+      isNextPageRequested = boundary !== undefined && lastPage?.status !== 'synced';
+      if (lastPage?.status !== 'synced' || boundary === undefined) return;
+      lastPage.endAt = boundary;
+      const range = { startAfter: boundary, endAt: null, limit: pageSize };
+      const page: Page<Document> = { ...range, rows: [], completeRowCount: 0, status: 'paused' };
+      pages.push(page);
+      listenToPage(page);
+    }
+
     function updateListeners(): void {
       const livePages = selectLivePages(pages, visibleRowIds);
       for (const page of pages) {
@@ -119,16 +139,7 @@ export function createPagedSource<Document>(
         // The page that the list was waiting for may be paused now.
         if (wasSyncing) publishList();
       },
-      loadMore() {
-        const lastPage = pages.at(-1);
-        const boundary = getLastRowIfFull(lastPage);
-        if (lastPage?.status !== 'synced' || boundary === undefined) return;
-        lastPage.endAt = boundary;
-        const range = { startAfter: boundary, endAt: null, limit: pageSize };
-        const page: Page<Document> = { ...range, rows: [], status: 'paused' };
-        pages.push(page);
-        listenToPage(page);
-      },
+      loadMore,
     };
   };
 }

@@ -19,6 +19,8 @@ export interface PageRange {
 export interface Page<Document> extends PageRange {
   /** Outdated unless `status` is `synced`. */
   rows: PageRow<Document>[];
+  /** The length of `rows` when they last reached the page's end. */
+  completeRowCount: number;
   status: 'paused' | 'syncing' | 'synced';
 }
 
@@ -38,6 +40,7 @@ export function createPages<Document>(
       // With `endAt`, a higher limit costs no read, and one new row does not overflow it.
       limit: isLastPage ? pageSize : 2 * pageSize,
       rows: pageRows,
+      completeRowCount: pageRows.length,
       status: 'paused',
     };
   });
