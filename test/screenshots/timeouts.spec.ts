@@ -1,5 +1,7 @@
-import { MINUTE_MS, PAYMENT_TIMEOUT_MS } from '@camelbell/domain';
+import { getShipperTotal, MINUTE_MS, PAYMENT_TIMEOUT_MS } from '@camelbell/domain';
 import { createParties } from '../e2e/board/steps';
+import { setBankBehaviour } from '../e2e/support';
+import { suspendUser } from '../support/marketActions';
 import { test, TYPICAL_LOAD } from './support';
 
 test('expired-load', { tag: '@clock' }, async ({ launchApp, scenario, advanceClock }) => {
@@ -54,5 +56,40 @@ test('unpaid-order', { tag: '@clock' }, async ({ launchApp, scenario, advanceClo
   await driverPhone.capture('driver-trips');
   await driverPhone.tapTestId('order-card');
   await driverPhone.waitForText('orderStage:driver.payment_expired.title');
+  await driverPhone.capture('driver-trip');
+});
+
+test('late-confirmation', { tag: '@clock' }, async ({ launchApp, scenario, advanceClock }) => {
+  const { shipper, driver, order } = await scenario.createDeal({ load: TYPICAL_LOAD });
+  const driverPhone = await launchApp(driver);
+  await driverPhone.tapTestId('order-card');
+  await setBankBehaviour(shipper, 'lose_reply');
+  await shipper.call('payOrder', { order_id: order.id, total_cny: getShipperTotal(order) });
+  await advanceClock(PAYMENT_TIMEOUT_MS);
+  await setBankBehaviour(shipper, 'pay');
+  await shipper.call('refreshPayment', { order_id: order.id });
+  await driverPhone.waitForText('orderStage:driver.late_confirmation.body');
+  await driverPhone.capture('driver-trip');
+
+  const shipperPhone = await launchApp(shipper);
+  await shipperPhone.tapTestId('tab-Shipments');
+  await shipperPhone.tapControl('tab', 'shipments:tabs.cancelled');
+  await shipperPhone.tapTestId('order-card');
+  await shipperPhone.waitForText('orderStage:shipper.late_confirmation.body');
+  await shipperPhone.capture('shipper-order', { tall: true });
+});
+
+test('suspended-driver', { tag: '@clock' }, async ({ launchApp, scenario, advanceClock }) => {
+  const { shipper, driver } = await scenario.createDeal({ load: TYPICAL_LOAD });
+  const shipperPhone = await launchApp(shipper);
+  await shipperPhone.tapTestId('order-card');
+  const driverPhone = await launchApp(driver);
+  await driverPhone.tapTestId('order-card');
+  await suspendUser(await scenario.getStaff(), driver);
+  await advanceClock(PAYMENT_TIMEOUT_MS);
+
+  await shipperPhone.waitForText('orderStage:shipper.driver_unavailable.body');
+  await shipperPhone.capture('shipper-order');
+  await driverPhone.waitForText('orderStage:driver.driver_unavailable.body');
   await driverPhone.capture('driver-trip');
 });

@@ -43,7 +43,7 @@ export const orderStage = defineMessages({
       },
       late_confirmation: {
         title: 'The bank confirmed too late',
-        body: 'Your payment went to your wallet, and no cancellation counts against you. Open the load to book again.',
+        body: 'No cancellation counts against you. Open the load to book a truck again.',
       },
       driver_unavailable: {
         title: 'The driver became unavailable',
@@ -134,11 +134,11 @@ export const orderStage = defineMessages({
       payment_expired: { title: '超时未支付', body: '订单已自动取消，可打开货源重新找车。' },
       late_confirmation: {
         title: '银行确认超时，订单已取消',
-        body: '款项已存入您的钱包，不计入取消次数。可打开货源重新找车。',
+        body: '不计入取消次数，可打开货源重新找车。',
       },
       driver_unavailable: {
         title: '司机无法承运，订单已取消',
-        body: '不计入您的取消次数，可打开货源重新找车。',
+        body: '不计入取消次数，可打开货源重新找车。',
       },
       cancelled_by_shipper: { title: '您已取消订单', body: '该司机不再承运这票货。' },
       cancelled_by_driver: { title: '司机已取消订单', body: '可打开货源，重新找车。' },
