@@ -160,8 +160,11 @@ describe('several loads', () => {
   });
 });
 
-it('reads the districts of a lane that a headline states by city', () => {
-  expect(readPosting('急！佛山到长沙\n佛山南海到长沙雨花 瓷砖10吨', NOW)).toMatchObject({
+it.each([
+  '急！佛山到长沙\n佛山南海到长沙雨花 瓷砖10吨',
+  '佛山装，长沙卸\n装货地址：佛山南海区\n卸货地址：长沙雨花区',
+])('reads the districts of a lane that a headline states by city: %j', (text) => {
+  expect(readPosting(text, NOW)).toMatchObject({
     origin: { code: '440605' },
     dest: { code: '430111' },
   });

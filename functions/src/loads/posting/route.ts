@@ -104,12 +104,19 @@ function listCertainStops(stops: StopInContext[]): StopInContext[] {
   );
 }
 
+/** After an opening such as 深圳装, a label counts only if it gives an address in that city. */
+function findStatedOrigin(candidates: StopInContext[], firstStop: StopInContext | undefined) {
+  const labelledStops = candidates.filter(({ before }) => ORIGIN_LABEL.test(before));
+  const opening = candidates.find((stop) => stop === firstStop && OPENING_VERB.test(stop.after));
+  if (!opening) return labelledStops[0];
+  return labelledStops.find(({ place }) => place.city_code === opening.place.city_code) ?? opening;
+}
+
 function findRouteStops(stops: StopInContext[], linkedRoute: RouteStops): RouteStops {
   const labelledDest = stops.find(({ before }) => DEST_LABEL.test(before));
   const originCandidates = stops.filter((stop) => stop !== labelledDest);
   const origin =
-    originCandidates.find((stop) => stop === stops[0] && OPENING_VERB.test(stop.after)) ??
-    originCandidates.find(({ before }) => ORIGIN_LABEL.test(before)) ??
+    findStatedOrigin(originCandidates, stops[0]) ??
     linkedRoute.origin ??
     originCandidates.find(hasLoadingVerb) ??
     originCandidates.find(
