@@ -71,7 +71,7 @@ export function HomeScreen() {
       <VerificationNotice />
       <SupportReplyNotice />
       <NearbyTrucksCard now={now} />
-      {!hasNeverPosted && <CountTiles tiles={tiles} />}
+      <CountTiles tiles={tiles} />
       <Button icon="add" label={t('postLoad')} onPress={() => navigation.navigate('PostLoad')} />
       <QueryView
         state={feedState}
