@@ -51,10 +51,10 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   if (isOffline) {
     // Chromium treats a fulfilled document as public, and would block its requests to loopback.
     await page.context().grantPermissions(['local-network-access']);
+    // Stays after a reconnection, because `unroute` would fail a request that is in flight.
     await page.route(isAppFileUrl, serveAppFile);
     // A font requested before this route would fail with the network.
     await page.evaluate('document.fonts.ready');
   }
   await page.context().setOffline(isOffline);
-  if (!isOffline) await page.unroute(isAppFileUrl, serveAppFile);
 }
