@@ -95,6 +95,24 @@ export interface ParsedPosting {
   load_texts: string[];
 }
 
+export function createEmptyPosting(): ParsedPosting {
+  return {
+    origin: null,
+    dest: null,
+    cargo_name: null,
+    weight_t: null,
+    volume_m3: null,
+    truck_type: null,
+    min_length_m: null,
+    load_from: null,
+    load_to: null,
+    target_price_cny: null,
+    price_per_tonne_cny: null,
+    handling_tags: [],
+    load_texts: [],
+  };
+}
+
 export function toLoadSummary(load: LoadSummary): LoadSummary {
   return {
     origin: load.origin,

@@ -1,6 +1,7 @@
 import type { ParsedPosting } from '@camelbell/domain';
+import { createEmptyPosting } from '@camelbell/domain';
 import { listLoadTexts } from './posting/loadTexts';
-import { createEmptyPosting, readLoad } from './posting/readLoad';
+import { readLoad } from './posting/readLoad';
 
 /** Reads a chat message about a load. A field that is missing or ambiguous is null. */
 export function readPosting(text: string, nowMs: number): ParsedPosting {

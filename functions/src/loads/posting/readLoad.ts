@@ -1,4 +1,5 @@
 import type { ParsedPosting } from '@camelbell/domain';
+import { createEmptyPosting } from '@camelbell/domain';
 import { extractCargoName } from './cargo';
 import { extractHandlingTags } from './handling';
 import { extractLoadingWindow } from './loadingWindow';
@@ -10,24 +11,6 @@ import { PostingScanner } from './scanner';
 import { extractTruck } from './truck';
 
 const FREIGHT_WORDS = /[货吨装卸→]|运费|[求找要]车|\b(?:load|truck|cargo|freight)/i;
-
-export function createEmptyPosting(): ParsedPosting {
-  return {
-    origin: null,
-    dest: null,
-    cargo_name: null,
-    weight_t: null,
-    volume_m3: null,
-    truck_type: null,
-    min_length_m: null,
-    load_from: null,
-    load_to: null,
-    target_price_cny: null,
-    price_per_tonne_cny: null,
-    handling_tags: [],
-    load_texts: [],
-  };
-}
 
 /** Ordinary chat also has places, times and numbers, so one of them alone is not a posting. */
 function isFreightPosting(posting: ParsedPosting, text: string): boolean {

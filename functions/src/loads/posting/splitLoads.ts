@@ -12,12 +12,10 @@ export function splitLoads(text: string, isLoad: (part: string) => boolean): str
   const partSets = SEPARATORS.map(
     (separator) => new Set(text.split(new RegExp(separator)).map((part) => part.trim())),
   ).filter((parts) => parts.size > 1);
-  const distinctParts = new Set(partSets.flatMap((parts) => [...parts]));
-  const loadParts = new Set([...distinctParts].filter(isLoad));
 
   let loadTexts: string[] = [];
   for (const parts of partSets) {
-    const candidates = [...parts].filter((part) => loadParts.has(part));
+    const candidates = [...parts].filter(isLoad);
     if (candidates.length > loadTexts.length) loadTexts = candidates;
   }
   return loadTexts.length > 1 ? loadTexts : [];

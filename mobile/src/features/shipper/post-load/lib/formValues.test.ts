@@ -1,4 +1,4 @@
-import { DAY_MS, toLoadInput, type ParsedPosting } from '@camelbell/domain';
+import { createEmptyPosting, DAY_MS, toLoadInput } from '@camelbell/domain';
 import { FOSHAN, LOAD, NOW } from '@camelbell/domain/src/testing/fixtures';
 import { describe, expect, test } from 'vitest';
 import {
@@ -11,20 +11,7 @@ import {
 import { getDefaultWindow } from './loadingWindow';
 import { parseLoadInput } from './validation';
 
-const EMPTY_POSTING: ParsedPosting = {
-  origin: null,
-  dest: null,
-  cargo_name: null,
-  weight_t: null,
-  volume_m3: null,
-  truck_type: null,
-  min_length_m: null,
-  load_from: null,
-  load_to: null,
-  target_price_cny: null,
-  price_per_tonne_cny: null,
-  handling_tags: [],
-};
+const EMPTY_POSTING = createEmptyPosting();
 
 test('an unedited load parses back to the same input', () => {
   const load = { ...LOAD, insured: true, volume_m3: 42.5, target_price_cny: 3800, notes: '北门进' };
